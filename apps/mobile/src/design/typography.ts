@@ -1,0 +1,29 @@
+import type { TextStyle } from 'react-native';
+
+import { fonts, fontSizes } from './tokens';
+
+export const textVariants = {
+  display: { fontFamily: fonts.heading, fontSize: fontSizes.display, lineHeight: 42 },
+  heading: { fontFamily: fonts.heading, fontSize: fontSizes.heading, lineHeight: 31 },
+  title: { fontFamily: fonts.heading, fontSize: fontSizes.title, lineHeight: 26 },
+  subtitle: { fontFamily: fonts.heading, fontSize: fontSizes.body, lineHeight: 21 },
+  assistant: { fontFamily: fonts.assistant, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: fonts.regular, fontSize: fontSizes.body, lineHeight: 23 },
+  bodyStrong: { fontFamily: fonts.semiBold, fontSize: fontSizes.body, lineHeight: 21 },
+  small: { fontFamily: fonts.regular, fontSize: fontSizes.small, lineHeight: 20 },
+  smallMedium: { fontFamily: fonts.medium, fontSize: fontSizes.small, lineHeight: 20 },
+  smallStrong: { fontFamily: fonts.semiBold, fontSize: fontSizes.small, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: fontSizes.caption, lineHeight: 16 },
+  captionMedium: { fontFamily: fonts.medium, fontSize: fontSizes.caption, lineHeight: 16 },
+  overline: {
+    fontFamily: fonts.semiBold,
+    fontSize: fontSizes.caption,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textVariants;
+
+export const maxFontScale = 2;
