@@ -1,0 +1,60 @@
+const preset = require('@react-native/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'react-error-boundary',
+  'immer',
+  'uuid',
+  'quick-lru',
+  'rbush',
+  'quickselect',
+  'd3-[^/]*',
+];
+const FLOW_TESTS = '<rootDir>/test/flows/';
+const SERVER_TESTS = '<rootDir>/test/server/';
+
+function createProject(platform, overrides) {
+  return {
+    preset: '@react-native/jest-preset',
+    displayName: platform,
+    haste: { ...preset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    transform: {
+      '^.+\\.(m?js|tsx?)$': 'babel-jest',
+      '^.+\\.ttf$': '<rootDir>/test/support/fontTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    ...overrides,
+  };
+}
+
+function createServerProject(platform, directories) {
+  return createProject(platform, {
+    testMatch: directories.map(directory => `${directory}**/*.test.ts?(x)`),
+    globalSetup: '<rootDir>/test/support/startServer.ts',
+    globalTeardown: '<rootDir>/test/support/stopServer.ts',
+  });
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createProject('ios', { testPathIgnorePatterns: [FLOW_TESTS, SERVER_TESTS] }),
+    createServerProject('ios', [FLOW_TESTS, SERVER_TESTS]),
+    createServerProject('android', [FLOW_TESTS]),
+  ],
+};
