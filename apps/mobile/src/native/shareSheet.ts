@@ -1,0 +1,18 @@
+export interface SharedText {
+  title: string;
+  text: string;
+}
+
+export interface SharedFile {
+  /** Includes the extension. */
+  name: string;
+  mimeType: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
+
+/** Both methods also resolve when the user dismisses the sheet. */
+export interface ShareSheet {
+  shareText(text: SharedText): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
