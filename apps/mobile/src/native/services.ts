@@ -6,6 +6,7 @@ import type { FallbackFont } from './fallbackFonts';
 import type { FilePicker } from './filePicker';
 import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photoPicker';
@@ -21,6 +22,7 @@ export interface AppServices {
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   network: Network;
+  links: Links;
   clipboard: Clipboard;
   shareSheet: ShareSheet;
   photoPicker: PhotoPicker;

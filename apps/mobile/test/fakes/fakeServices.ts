@@ -2,6 +2,7 @@ import type { AppServices } from '../../src/native/services';
 import { FakeClipboard } from './fakeClipboard';
 import { FakeFileStorage } from './fakeFileStorage';
 import { FakeKeyValueStorage } from './fakeKeyValueStorage';
+import { FakeLinks } from './fakeLinks';
 import { FakeNetwork } from './fakeNetwork';
 import { FakeNotifications } from './fakeNotifications';
 import { FakeFilePicker, FakePhotoPicker } from './fakePickers';
@@ -14,6 +15,7 @@ export interface FakeServices extends AppServices {
   tokenStorage: FakeTokenStorage;
   keyValueStorage: FakeKeyValueStorage;
   network: FakeNetwork;
+  links: FakeLinks;
   clipboard: FakeClipboard;
   shareSheet: FakeShareSheet;
   photoPicker: FakePhotoPicker;
@@ -31,6 +33,7 @@ export function createFakeServices(serverUrl: string): FakeServices {
     tokenStorage: new FakeTokenStorage(),
     keyValueStorage: new FakeKeyValueStorage(),
     network: new FakeNetwork(),
+    links: new FakeLinks(),
     clipboard: new FakeClipboard(),
     shareSheet: new FakeShareSheet(),
     photoPicker: new FakePhotoPicker(),

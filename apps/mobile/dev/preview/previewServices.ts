@@ -1,0 +1,59 @@
+import type { Links } from '../../src/native/links';
+import type { Network } from '../../src/native/network';
+import type { AppServices } from '../../src/native/services';
+import type { ShareSheet } from '../../src/native/shareSheet';
+import { FakeNotifications } from '../../test/fakes/fakeNotifications';
+import { FakeSystemSettings } from '../../test/fakes/fakeSystemSettings';
+import { SandboxBilling } from '../../test/fakes/sandboxBilling';
+import { browserFileStorage, createBlob } from './browserFileStorage';
+import { browserFilePicker, browserPhotoPicker } from './browserPickers';
+import { browserKeyValueStorage, browserTokenStorage } from './browserStorage';
+
+const network: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    addEventListener('online', reportState, { signal: controller.signal });
+    addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+/** Treats the page's own path as the link that launched the app, once. */
+const links: Links = {
+  subscribe(listener) {
+    const path = location.pathname + location.search;
+    history.replaceState(null, '', '/');
+    listener(path);
+    return () => {};
+  },
+};
+
+const shareSheet: ShareSheet = {
+  shareText: ({ text }) => navigator.clipboard.writeText(text),
+  async shareFile({ name, mimeType, content, encoding }) {
+    const href = URL.createObjectURL(createBlob(content, encoding, mimeType));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  },
+};
+
+export function createPreviewServices(serverUrl: string): AppServices {
+  return {
+    serverUrl,
+    tokenStorage: browserTokenStorage,
+    keyValueStorage: browserKeyValueStorage,
+    network,
+    links,
+    clipboard: navigator.clipboard,
+    shareSheet,
+    photoPicker: browserPhotoPicker,
+    filePicker: browserFilePicker,
+    fileStorage: browserFileStorage,
+    systemSettings: new FakeSystemSettings(),
+    notifications: new FakeNotifications(),
+    platformSignIn: null,
+    billing: new SandboxBilling(),
+    fallbackFonts: [],
+  };
+}
