@@ -46,3 +46,23 @@ export function normalizeSearchText(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
+
+/**
+ * Applies a text field's edit within `maxLength` code points. Only the inserted part is shortened,
+ * so text after the caret is never pushed out.
+ */
+export function limitTextEdit(previousText: string, nextText: string, maxLength: number): string {
+  if (countCodePoints(nextText) <= maxLength) {
+    return nextText;
+  }
+  const previous = [...splitGraphemes(previousText)];
+  const next = [...splitGraphemes(nextText)];
+  const firstChangedIndex = previous.findIndex((grapheme, index) => grapheme !== next[index]);
+  const prefixLength = firstChangedIndex === -1 ? previous.length : firstChangedIndex;
+  let suffix = '';
+  while (previous.length > prefixLength && previous.at(-1) === next.at(-1)) {
+    suffix = `${previous.pop()}${suffix}`;
+    next.pop();
+  }
+  return truncateText(next.join(''), Math.max(0, maxLength - countCodePoints(suffix))) + suffix;
+}

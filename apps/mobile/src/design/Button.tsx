@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { type ColorName, minTouchTarget, radii, spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const variants = {
+  primary: { background: 'accent', foreground: 'onAccent', border: 'transparent' },
+  secondary: { background: 'surface', foreground: 'text', border: 'border' },
+  tonal: { background: 'accentMuted', foreground: 'accent', border: 'transparent' },
+  inverse: { background: 'text', foreground: 'background', border: 'transparent' },
+  danger: { background: 'danger', foreground: 'onAccent', border: 'transparent' },
+  ghost: { background: 'transparent', foreground: 'textMuted', border: 'transparent' },
+  link: { background: 'transparent', foreground: 'accent', border: 'transparent' },
+} satisfies Record<string, Record<'background' | 'foreground' | 'border', ColorName>>;
+
+export type ButtonVariant = keyof typeof variants;
+
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  /** Artwork shown before the label. */
+  leading?: ReactNode;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  leading,
+  isLoading = false,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { background, foreground, border } = variants[variant];
+  const isSmall = size === 'small';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : onPress}
+      feedback={background === 'transparent' ? 'highlight' : 'scale'}
+      style={[
+        styles.button,
+        isSmall && styles.small,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
+      {...props}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && leading}
+      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 22} color={foreground} />}
+      <Text
+        variant={isSmall ? 'smallStrong' : 'bodyStrong'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.large,
+    borderWidth: 1,
+  },
+  small: { minHeight: minTouchTarget, gap: 6, paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
+});

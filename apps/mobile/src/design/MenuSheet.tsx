@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName } from './Icon';
+import { Panel } from './Panel';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** When defined, the item is a radio button. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+  items: readonly MenuItem[];
+  /** Also called when an item is chosen, before that item's `onPress`. */
+  onClose: () => void;
+}
+
+export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
+  return (
+    <Sheet {...sheetProps}>
+      <Panel>
+        {items.map((item, index) => (
+          <Row
+            key={index}
+            role={item.isSelected === undefined ? 'button' : 'radio'}
+            aria-checked={item.isSelected}
+            title={item.label}
+            subtitle={item.description}
+            icon={item.icon}
+            leading={item.leading}
+            trailing={item.isSelected && <Icon name="check" color="accent" />}
+            color={item.isDestructive ? 'danger' : 'text'}
+            disabled={item.disabled}
+            onPress={() => {
+              sheetProps.onClose();
+              item.onPress();
+            }}
+          />
+        ))}
+      </Panel>
+    </Sheet>
+  );
+}

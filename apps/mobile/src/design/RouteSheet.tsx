@@ -1,0 +1,170 @@
+import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { timings } from './motion';
+import { SheetScrollView } from './SheetScrollView';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { durationsMs, radii, screenPadding, spacing } from './tokens';
+import { useBottomInset } from './useBottomInset';
+import { useIsTablet } from './useIsTablet';
+
+export interface RouteSheetProps {
+  /** The heading, and the accessible name of the dialog. */
+  title: string;
+  subtitle?: string;
+  /** Artwork shown before the title. */
+  leading?: ReactNode;
+  /** Replaces the visible title. The close button stays. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** Tablets always centre a sheet. */
+  placement?: 'bottom' | 'center';
+  /** Pass `false` when the child is a `BottomSheetFlatList` with `sheetScrollableStyle`. */
+  isScrollable?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+// The library slides a transparent full-height layer. Flexbox sizes and positions the visible
+// panel inside it, so the panel follows its content and the keyboard with no measuring.
+const snapPoints = ['100%'];
+const panActivationOffset: [number, number] = [-12, 12];
+
+function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />;
+}
+
+/** A sheet that is the whole content of a transparent route. Inside a screen, use `Sheet`. */
+export function RouteSheet({
+  title,
+  subtitle,
+  leading,
+  header,
+  footer,
+  placement = 'bottom',
+  isScrollable = true,
+  onClose,
+  children,
+}: RouteSheetProps) {
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isCentered = useIsTablet() || placement === 'center';
+
+  // The library reports no close when it is dismissed before its first layout, so a timer does.
+  const finishClosing = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isClosing) {
+      return;
+    }
+    const timer = setTimeout(() => finishClosing(), durationsMs.base);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  function startClosing() {
+    Keyboard.dismiss();
+    sheetRef.current?.close(timings.base);
+    setIsClosing(true);
+  }
+
+  const layerStyle = {
+    justifyContent: isCentered ? 'center' : 'flex-end',
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: bottomInset + spacing.md,
+    paddingHorizontal: Math.max(insets.left, insets.right) + spacing.md,
+  } as const;
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      enablePanDownToClose
+      activeOffsetY={panActivationOffset}
+      detached
+      animationConfigs={timings.slow}
+      handleComponent={null}
+      backgroundComponent={null}
+      backdropComponent={SheetBackdrop}
+      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && setIsClosing(true)}
+    >
+      <View style={[styles.layer, layerStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={startClosing}
+        />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={startClosing}
+          style={styles.panel}
+        >
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.headerContent}>
+              {header ?? (
+                <Text role="heading" variant="title" numberOfLines={3}>
+                  {title}
+                </Text>
+              )}
+              {subtitle ? (
+                <Text variant="small" color="textMuted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton icon="close" label="Close" color="textMuted" onPress={startClosing} />
+          </View>
+          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
+  StyleSheet.create({
+    backdrop: { backgroundColor: colors.backdrop },
+    layer: { flex: 1, alignItems: 'center' },
+    panel: {
+      width: '100%',
+      maxWidth: 520,
+      flexShrink: 1,
+      overflow: 'hidden',
+      borderRadius: radii.sheet,
+      borderWidth: isDark ? 1 : 0,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingTop: spacing.lg,
+      paddingBottom: spacing.sm,
+      paddingLeft: screenPadding,
+      paddingRight: spacing.sm + 2,
+    },
+    headerContent: { flex: 1, alignItems: 'flex-start' },
+    footer: { gap: spacing.sm, paddingHorizontal: screenPadding, paddingBottom: screenPadding },
+  })
+);

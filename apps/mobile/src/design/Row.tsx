@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { type ColorName, spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  /** Muted text at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  color?: ColorName;
+}
+
+/** A row of a `Panel`. With `onPress` it is a button. */
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  color = 'text',
+  style,
+  ...props
+}: RowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color === 'text' ? 'textMuted' : color} />}
+      {leading}
+      <View style={styles.text}>
+        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text variant="small" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+    </>
+  );
+  return props.onPress ? (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      feedback="highlight"
+      style={[styles.row, style]}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  text: { flex: 1, gap: 1, paddingVertical: spacing.md },
+  value: { maxWidth: '45%' },
+});
