@@ -1,4 +1,9 @@
+const buildVariables = require('./buildVariables');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: buildVariables }],
+    'react-native-worklets/plugin',
+  ],
 };

@@ -11,6 +11,6 @@ export interface PlatformCredential {
 
 export interface PlatformSignIn {
   provider: IdentityProvider;
-  /** Resolves to null when the user cancels. */
-  requestCredential(): Promise<PlatformCredential | null>;
+  /** Resolves to null when the user cancels. Google issues the token to the server's `clientId`. */
+  requestCredential(clientId?: string): Promise<PlatformCredential | null>;
 }

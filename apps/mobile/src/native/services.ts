@@ -30,7 +30,7 @@ export interface AppServices {
   fileStorage: FileStorage;
   systemSettings: SystemSettings;
   notifications: Notifications;
-  /** Null when the build has no identity provider configured. */
+  /** Null on a platform that has no identity provider. */
   platformSignIn: PlatformSignIn | null;
   billing: Billing;
   /** Fonts that the canvas tries after its own. Empty where Skia can use system fonts. */
