@@ -1,0 +1,145 @@
+import {
+  type SkCanvas,
+  Skia,
+  type SkParagraph,
+  type SkParagraphBuilder,
+  TextAlign,
+  TextDecoration,
+  TextDirection,
+} from '@shopify/react-native-skia';
+import QuickLRU from 'quick-lru';
+
+import { truncateText } from '../../design/unicode';
+import type { CanvasFonts } from './canvasFonts';
+import { parseColor, resolveColor } from './paints';
+import type { RenderContext } from './renderContext';
+
+export interface TextStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+export interface TextOptions {
+  style: TextStyle;
+  color: string;
+  maxWidth: number;
+  maxLines: number;
+  isCentered?: boolean;
+  isStruckThrough?: boolean;
+}
+
+/** Do not keep a `TextBlock`: its paragraph is disposed when it leaves the cache. */
+export interface TextBlock {
+  paragraph: SkParagraph;
+  /** Width of the longest line. */
+  width: number;
+  height: number;
+  /** Distance from the left of the layout box to the longest line. */
+  offsetX: number;
+}
+
+const MIN_GLYPH_WIDTH_EM = 0.2;
+const RIGHT_TO_LEFT_START = /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
+const NON_LATIN = /[^ -\u024F]/;
+
+const textBlocks = new QuickLRU<string, TextBlock>({
+  maxSize: 1000,
+  onEviction: (_key, block) => block.paragraph.dispose(),
+});
+
+// A builder owns a font collection and its shaping caches, so builders are reused.
+const buildersByFonts = new WeakMap<CanvasFonts, Map<string, SkParagraphBuilder>>();
+const fontsIds = new WeakMap<CanvasFonts, number>();
+let lastFontsId = 0;
+
+function getFontsId(fonts: CanvasFonts): number {
+  const id = fontsIds.get(fonts) ?? ++lastFontsId;
+  fontsIds.set(fonts, id);
+  return id;
+}
+
+export function isRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT_START.test(text);
+}
+
+function getBuilder(
+  fonts: CanvasFonts,
+  { maxLines, isCentered = false }: TextOptions,
+  textDirection: TextDirection
+): SkParagraphBuilder {
+  const builders = buildersByFonts.get(fonts) ?? new Map<string, SkParagraphBuilder>();
+  buildersByFonts.set(fonts, builders);
+  const key = `${maxLines} ${isCentered} ${textDirection}`;
+  const builder =
+    builders.get(key) ??
+    Skia.ParagraphBuilder.Make(
+      {
+        maxLines,
+        ellipsis: '…',
+        replaceTabCharacters: true,
+        textAlign: isCentered ? TextAlign.Center : TextAlign.Start,
+        textDirection,
+      },
+      fonts.provider
+    );
+  builders.set(key, builder);
+  return builder;
+}
+
+function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions): TextBlock {
+  const { style, maxWidth, isCentered, isStruckThrough } = options;
+  const isReversed = isRightToLeft(text);
+  const color = parseColor(options.color);
+  const builder = getBuilder(fonts, options, isReversed ? TextDirection.RTL : TextDirection.LTR);
+  builder.reset();
+  builder.pushStyle({
+    color,
+    fontFamilies: [style.fontFamily, ...fonts.fallbackFamilies],
+    fontSize: style.fontSize,
+    heightMultiplier: style.lineHeight / style.fontSize,
+    halfLeading: true,
+    ...(isStruckThrough && { decoration: TextDecoration.LineThrough, decorationColor: color }),
+  });
+  const paragraph = builder.addText(text).build();
+  paragraph.layout(maxWidth);
+
+  const width = Math.min(Math.max(0, paragraph.getLongestLine()), maxWidth);
+  // Fallback fonts make a line slightly taller. Whole lines keep sizes equal across devices.
+  const lineCount = Math.round(paragraph.getHeight() / style.lineHeight);
+  const height = Math.min(Math.max(1, lineCount), options.maxLines) * style.lineHeight;
+  const alignment = isCentered ? 0.5 : Number(isReversed);
+  return { paragraph, width, height, offsetX: (maxWidth - width) * alignment };
+}
+
+/** Wraps `text` and truncates it with an ellipsis. Results are cached. */
+export function layoutText(context: RenderContext, text: string, options: TextOptions): TextBlock {
+  const { style, maxLines, isCentered, isStruckThrough } = options;
+  const maxWidth = Math.max(1, options.maxWidth);
+  // Shaping costs time per character, including characters that the ellipsis replaces.
+  const maxLength = Math.ceil((maxLines * maxWidth) / (style.fontSize * MIN_GLYPH_WIDTH_EM));
+  const visibleText = truncateText(text.trim(), maxLength);
+  const color = resolveColor(context, options.color);
+  const key = `${getFontsId(context.fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxWidth} ${maxLines} ${isCentered} ${isStruckThrough} ${visibleText}`;
+
+  let block = textBlocks.get(key);
+  if (!block) {
+    if (NON_LATIN.test(visibleText)) {
+      // Without its fallback font, text is drawn with placeholder glyphs.
+      context.fonts.loadFallbackFonts(visibleText).catch(() => undefined);
+    }
+    block = buildTextBlock(context.fonts, visibleText, { ...options, color, maxWidth });
+    textBlocks.set(key, block);
+  }
+  return block;
+}
+
+/** `x` is the left of the layout box, within which the text is aligned. */
+export function drawText(canvas: SkCanvas, block: TextBlock, x: number, y: number): void {
+  block.paragraph.paint(canvas, x, y);
+}
+
+/** `x` is the left of the longest line, whatever the text's alignment. */
+export function drawInlineText(canvas: SkCanvas, block: TextBlock, x: number, y: number): void {
+  block.paragraph.paint(canvas, x - block.offsetX, y);
+}
