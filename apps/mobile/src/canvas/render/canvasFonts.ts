@@ -58,7 +58,9 @@ export function createFontStore(fallbackFonts: readonly FallbackFont[]): FontSto
   function publishFonts(): CanvasFonts {
     const nextFonts: CanvasFonts = {
       provider,
-      fallbackFamilies: fallbackFonts.filter(font => loadedFonts.has(font)).map(font => font.family),
+      fallbackFamilies: fallbackFonts
+        .filter(font => loadedFonts.has(font))
+        .map(font => font.family),
       async loadFallbackFonts(text) {
         const requiredFonts = [...unrequestedFonts].filter(font => font.pattern.test(text));
         requiredFonts.forEach(font => unrequestedFonts.delete(font));

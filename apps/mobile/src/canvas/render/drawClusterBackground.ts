@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { applyOpacity } from '../../design/color';
-import type { Point, Rect } from '../geometry';
+import { inflateRect, type Point, type Rect, uniteRects } from '../geometry';
 import { getFillPaint } from './paints';
 import { drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
@@ -15,11 +15,7 @@ const ASYMMETRY = 0.45;
 
 /** `rects` must not be empty. */
 export function getClusterBackgroundBounds(rects: readonly Rect[]): Rect {
-  const left = Math.min(...rects.map(rect => rect.x)) - PADDING;
-  const top = Math.min(...rects.map(rect => rect.y)) - PADDING;
-  const right = Math.max(...rects.map(rect => rect.x + rect.width)) + PADDING;
-  const bottom = Math.max(...rects.map(rect => rect.y + rect.height)) + PADDING;
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  return inflateRect(rects.reduce(uniteRects), PADDING);
 }
 
 /** Draws one convex shape of four arcs behind a cluster's `rects`. */

@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { mixColors } from '../../design/color';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { Size } from '../geometry';
 import type { CardContent } from './cardContent';
 import { drawBox } from './primitives';

@@ -1,7 +1,7 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { radii } from '../../design/tokens';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { Rect } from '../geometry';
 import { type Curve, getConnectionCurve, getCurvePoint } from './connectionCurve';
 import { applyFading, getStrokePaint } from './paints';

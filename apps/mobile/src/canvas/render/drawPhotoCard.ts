@@ -8,7 +8,7 @@ import {
 
 import { applyOpacity } from '../../design/color';
 import { radii } from '../../design/tokens';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { Rect } from '../geometry';
 import type { CardContent } from './cardContent';
 import { drawFittedTitle } from './drawFittedTitle';
@@ -21,9 +21,7 @@ import { getTitleOptions } from './textCardLayout';
 import { textStyles } from './textStyles';
 
 export type UploadIndicator =
-  | { status: 'waiting' }
-  | { status: 'uploading'; progress: number }
-  | { status: 'failed' };
+  { status: 'waiting' } | { status: 'uploading'; progress: number } | { status: 'failed' };
 
 export interface PhotoContent {
   /** Null while the thumbnail is loading or unavailable. */
@@ -40,7 +38,12 @@ const INDICATOR_MARGIN = 6;
 function drawImage(canvas: SkCanvas, context: RenderContext, image: SkImage, rect: Rect): void {
   const scale = Math.max(rect.width / image.width(), rect.height / image.height());
   const [width, height] = [rect.width / scale, rect.height / scale];
-  const source = { x: (image.width() - width) / 2, y: (image.height() - height) / 2, width, height };
+  const source = {
+    x: (image.width() - width) / 2,
+    y: (image.height() - height) / 2,
+    width,
+    height,
+  };
   canvas.save();
   canvas.clipRRect(createRoundedRect(rect, radii.small), ClipOp.Intersect, true);
   const paint = getFillPaint(context, applyOpacity(context.colors.surface, context.opacity));

@@ -3,7 +3,7 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { mixColors } from '../../design/color';
 import { namedCategoryColors, radii } from '../../design/tokens';
 import type { Card } from '../../records/types';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { Rect } from '../geometry';
 import type { CardContent } from './cardContent';
 import { drawFittedTitle } from './drawFittedTitle';

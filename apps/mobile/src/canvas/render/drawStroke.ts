@@ -3,8 +3,15 @@ import { getStroke } from 'perfect-freehand';
 
 import type { Colors } from '../../design/tokens';
 import type { Stroke } from '../../records/types';
-import type { DetailLevel } from '../camera/camera';
-import type { Point, Rect } from '../geometry';
+import type { DetailLevel } from './detailLevel';
+import {
+  getDistance,
+  getDistanceToSegment,
+  getPointBounds,
+  inflateRect,
+  type Point,
+  type Rect,
+} from '../geometry';
 import { getFillPaint, getStrokePaint } from './paints';
 import { addPolyline, drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
@@ -32,20 +39,8 @@ export function getStrokeRadius(width: number, pressure: number): number {
 }
 
 export function getStrokeBounds({ points, width }: Omit<StrokeContent, 'color'>): Rect {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
-  }
   const margin = Math.max(getStrokeRadius(width, 1), MIN_SIMPLIFIED_WIDTH);
-  return {
-    x: left - margin,
-    y: top - margin,
-    width: right - left + 2 * margin,
-    height: bottom - top + 2 * margin,
-  };
+  return inflateRect(getPointBounds(points), margin);
 }
 
 /** Ramer–Douglas–Peucker: keeps the points that deviate from a line by more than the tolerance. */
@@ -103,7 +98,7 @@ export function drawStroke(
   const meanPressure = points.reduce((sum, point) => sum + point.pressure, 0) / points.length;
   const radius = getStrokeRadius(stroke.width, meanPressure);
 
-  if (points.every(({ x, y }) => Math.hypot(x - first.x, y - first.y) <= radius)) {
+  if (points.every(point => getDistance(first, point) <= radius)) {
     const dotRadius = Math.max(radius, stroke.width / 2, MIN_SIMPLIFIED_WIDTH / 2);
     canvas.drawCircle(first.x, first.y, dotRadius, getFillPaint(context, color));
   } else if (detailLevel === 'title') {

@@ -3,7 +3,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { mixColors } from '../../design/color';
 import { radii } from '../../design/tokens';
 import type { Suggestion } from '../../records/types';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { Point, Rect, Size } from '../geometry';
 import { getConnectionCurve } from './connectionCurve';
 import { drawRoundButton } from './drawCardBadges';

@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { mixColors } from '../../design/color';
 import { radii } from '../../design/tokens';
-import type { DetailLevel } from '../camera/camera';
+import type { DetailLevel } from './detailLevel';
 import type { CardContent } from './cardContent';
 import { drawChips } from './drawChips';
 import { drawFittedTitle } from './drawFittedTitle';

@@ -1,6 +1,6 @@
 import { minTouchTarget } from '../../design/tokens';
 import type { Card } from '../../records/types';
-import type { Point, Rect, Size } from '../geometry';
+import { createCenteredRect, type Point, type Rect, type Size } from '../geometry';
 import type { CardContent } from './cardContent';
 import { layoutClusterCard, MAX_CLUSTER_SIZE } from './drawClusterCard';
 import type { RenderContext } from './renderContext';
@@ -15,9 +15,8 @@ export interface CardMeasurement extends Size {
 /** How far the handle, counts, shadow and rotation reach beyond a card's rectangle. */
 export const CARD_OVERFLOW = 32;
 
-export function createTouchTarget({ x, y }: Point): Rect {
-  const offset = minTouchTarget / 2;
-  return { x: x - offset, y: y - offset, width: minTouchTarget, height: minTouchTarget };
+export function createTouchTarget(center: Point): Rect {
+  return createCenteredRect(center, { width: minTouchTarget, height: minTouchTarget });
 }
 
 /** An upper bound that needs no text layout. */

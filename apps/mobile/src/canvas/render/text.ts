@@ -40,7 +40,8 @@ export interface TextBlock {
 }
 
 const MIN_GLYPH_WIDTH_EM = 0.2;
-const RIGHT_TO_LEFT_START = /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
+const RIGHT_TO_LEFT_START =
+  /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
 const NON_LATIN = /[^ -\u024F]/;
 
 const textBlocks = new QuickLRU<string, TextBlock>({

@@ -1,0 +1,8 @@
+export type DetailLevel = 'title' | 'full';
+
+export const FULL_DETAIL_MIN_ZOOM = 0.6;
+
+export function getDetailLevel(zoom: number): DetailLevel {
+  'worklet';
+  return zoom < FULL_DETAIL_MIN_ZOOM ? 'title' : 'full';
+}
