@@ -1,0 +1,1313 @@
+// Generated from apps/server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health/live": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Liveness */
+        get: operations["get_liveness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Readiness */
+        get: operations["get_readiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** AccessChangedEvent */
+        AccessChangedEvent: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            /** @description Null when access has ended or the board is deleted. */
+            role: components["schemas"]["Role"] | null;
+        };
+        /** Board */
+        Board: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Title */
+            title: string;
+            /** Gravityon */
+            gravityOn: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** BoardFields */
+        BoardFields: {
+            /** Title */
+            title?: string;
+            /** Gravityon */
+            gravityOn?: boolean;
+        };
+        /** BoardList */
+        BoardList: {
+            /**
+             * Epoch
+             * Format: uuid
+             */
+            epoch: string;
+            /**
+             * Boards
+             * @description The most recently updated first.
+             */
+            boards: components["schemas"]["BoardSummary"][];
+        };
+        /** BoardSummary */
+        BoardSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            role: components["schemas"]["Role"];
+            /** Revision */
+            revision: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Updatedby */
+            updatedBy: string | null;
+            /** Members */
+            members: components["schemas"]["Member"][];
+            miniature: components["schemas"]["Miniature"];
+        };
+        /**
+         * BoardUpdateOperation
+         * @description `recordId` is the board's id.
+         */
+        BoardUpdateOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "board:update";
+            fields: components["schemas"]["BoardFields"];
+            previousFields?: components["schemas"]["BoardFields"];
+        };
+        /** Card */
+        Card: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            kind: components["schemas"]["CardKind"];
+            /** Title */
+            title: string;
+            /** Notes */
+            notes: string;
+            /**
+             * Categoryid
+             * @description A deleted category counts as none.
+             */
+            categoryId: string | null;
+            /** Tags */
+            tags: string[];
+            status: components["schemas"]["CardStatus"];
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+            /** W */
+            w: number;
+            /** H */
+            h: number;
+            /** Photokey */
+            photoKey: string | null;
+            shapeType: components["schemas"]["ShapeType"] | null;
+            /** Ispinned */
+            isPinned: boolean;
+            /** Createdby */
+            createdBy: string | null;
+            /** Updatedby */
+            updatedBy: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /**
+         * CardDeleteOperation
+         * @description With `isUndo`, it is skipped when the card no longer matches `previousFields`.
+         */
+        CardDeleteOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "card:delete";
+            previousFields?: components["schemas"]["CardFields"];
+        };
+        /**
+         * CardFields
+         * @description A new card needs `kind`, `x` and `y`.
+         */
+        CardFields: {
+            kind?: components["schemas"]["CardKind"];
+            /** Title */
+            title?: string;
+            /** Notes */
+            notes?: string;
+            /** Categoryid */
+            categoryId?: string | null;
+            /** Tags */
+            tags?: string[];
+            status?: components["schemas"]["CardStatus"];
+            /** X */
+            x?: number;
+            /** Y */
+            y?: number;
+            /** W */
+            w?: number;
+            /** H */
+            h?: number;
+            /** Photokey */
+            photoKey?: string | null;
+            shapeType?: components["schemas"]["ShapeType"] | null;
+            /** Ispinned */
+            isPinned?: boolean;
+        };
+        /**
+         * CardKind
+         * @enum {string}
+         */
+        CardKind: "idea" | "sticky" | "checklist" | "photo" | "shape" | "cluster";
+        /**
+         * CardStatus
+         * @enum {string}
+         */
+        CardStatus: "open" | "exploring" | "decided" | "dropped";
+        /** CardUpsertOperation */
+        CardUpsertOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "card:upsert";
+            fields: components["schemas"]["CardFields"];
+            previousFields?: components["schemas"]["CardFields"];
+        };
+        /** Category */
+        Category: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Name */
+            name: string;
+            /** Color */
+            color: string;
+            /** Order */
+            order: number;
+        };
+        /**
+         * CategoryFields
+         * @description A new category needs `name` and `color`.
+         */
+        CategoryFields: {
+            /** Name */
+            name?: string;
+            /** Color */
+            color?: string;
+            /** Order */
+            order?: number;
+        };
+        /** CategoryUpsertOperation */
+        CategoryUpsertOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "category:upsert";
+            fields: components["schemas"]["CategoryFields"];
+            previousFields?: components["schemas"]["CategoryFields"];
+        };
+        /**
+         * ChangeSet
+         * @description Every record whose revision is above `fromRevision`, tombstones included.
+         */
+        ChangeSet: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            /**
+             * Epoch
+             * Format: uuid
+             */
+            epoch: string;
+            /** Fromrevision */
+            fromRevision: number;
+            /** Revision */
+            revision: number;
+            /** @description Null when unchanged. */
+            board: components["schemas"]["Board"] | null;
+            /**
+             * Members
+             * @description The complete list, or null when unchanged.
+             */
+            members: components["schemas"]["Member"][] | null;
+            /** Categories */
+            categories: components["schemas"]["Category"][];
+            /** Cards */
+            cards: components["schemas"]["Card"][];
+            /** Checklistitems */
+            checklistItems: components["schemas"]["ChecklistItem"][];
+            /** Connections */
+            connections: components["schemas"]["Connection"][];
+            /** Strokes */
+            strokes: components["schemas"]["Stroke"][];
+            /** Suggestions */
+            suggestions: components["schemas"]["Suggestion"][];
+            /** Decisions */
+            decisions: components["schemas"]["Decision"][];
+            /** Comments */
+            comments: components["schemas"]["Comment"][];
+            /** Reactions */
+            reactions: components["schemas"]["Reaction"][];
+            /** Conflictingvalues */
+            conflictingValues: components["schemas"]["ConflictingValue"][];
+        };
+        /** ChecklistItem */
+        ChecklistItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /** Text */
+            text: string;
+            /** Done */
+            done: boolean;
+            /** Order */
+            order: number;
+            /** Updatedby */
+            updatedBy: string | null;
+        };
+        /**
+         * ChecklistItemFields
+         * @description A new item needs `cardId`, which never changes.
+         */
+        ChecklistItemFields: {
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId?: string;
+            /** Text */
+            text?: string;
+            /** Done */
+            done?: boolean;
+            /** Order */
+            order?: number;
+        };
+        /** ChecklistItemUpsertOperation */
+        ChecklistItemUpsertOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "checklistItem:upsert";
+            fields: components["schemas"]["ChecklistItemFields"];
+            previousFields?: components["schemas"]["ChecklistItemFields"];
+        };
+        /** Comment */
+        Comment: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /** Userid */
+            userId: string | null;
+            /** Text */
+            text: string;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+        };
+        /** CommentAddOperation */
+        CommentAddOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "comment:add";
+            fields: components["schemas"]["CommentFields"];
+        };
+        /** CommentFields */
+        CommentFields: {
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /** Text */
+            text: string;
+        };
+        /** ConflictingValue */
+        ConflictingValue: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /**
+             * Field
+             * @enum {string}
+             */
+            field: "title" | "notes";
+            /** Value */
+            value: string;
+            /** Userid */
+            userId: string | null;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+        };
+        /** Connection */
+        Connection: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Fromcardid
+             * Format: uuid
+             */
+            fromCardId: string;
+            /**
+             * Tocardid
+             * Format: uuid
+             */
+            toCardId: string;
+            /** Label */
+            label: string | null;
+            /** Updatedby */
+            updatedBy: string | null;
+        };
+        /**
+         * ConnectionFields
+         * @description A new connection needs both endpoints, which never change.
+         */
+        ConnectionFields: {
+            /**
+             * Fromcardid
+             * Format: uuid
+             */
+            fromCardId?: string;
+            /**
+             * Tocardid
+             * Format: uuid
+             */
+            toCardId?: string;
+            /** Label */
+            label?: string | null;
+        };
+        /**
+         * ConnectionUpsertOperation
+         * @description `recordId` is uuid5(fromCardId, toCardId). Sending both endpoints revives a deleted one.
+         */
+        ConnectionUpsertOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "connection:upsert";
+            fields: components["schemas"]["ConnectionFields"];
+            previousFields?: components["schemas"]["ConnectionFields"];
+        };
+        /** CreateBoardRequest */
+        CreateBoardRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+        };
+        /** CursorEvent */
+        CursorEvent: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            pointer: components["schemas"]["Point"] | null;
+            /** Draggedcards */
+            draggedCards?: components["schemas"]["DraggedCard"][];
+            /** @default null */
+            stroke?: components["schemas"]["StrokeProgress"] | null;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+        };
+        /** CursorRequest */
+        CursorRequest: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            pointer: components["schemas"]["Point"] | null;
+            /** Draggedcards */
+            draggedCards?: components["schemas"]["DraggedCard"][];
+            /** @default null */
+            stroke?: components["schemas"]["StrokeProgress"] | null;
+        };
+        /** Decision */
+        Decision: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Cardid
+             * @description The anchor, for a dismissed suggestion.
+             */
+            cardId: string | null;
+            /** Suggestionid */
+            suggestionId: string | null;
+            /** Perspectivename */
+            perspectiveName: string | null;
+            action: components["schemas"]["DecisionAction"];
+            /** Summary */
+            summary: string;
+            /** Byuserid */
+            byUserId: string | null;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+        };
+        /**
+         * DecisionAction
+         * @enum {string}
+         */
+        DecisionAction: "accepted" | "explored" | "dropped";
+        /** DeleteOperation */
+        DeleteOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "category:delete" | "checklistItem:delete" | "comment:delete" | "conflictingValue:delete" | "connection:delete" | "stroke:delete";
+        };
+        /** DraggedCard */
+        DraggedCard: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+        };
+        /** DuplicateBoardRequest */
+        DuplicateBoardRequest: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The copy's id; a retry is idempotent.
+             */
+            id?: string;
+            /**
+             * Title
+             * @description Defaults to the original's title.
+             * @default null
+             */
+            title?: string | null;
+        };
+        /**
+         * ErrorCode
+         * @enum {string}
+         */
+        ErrorCode: "invalid_request" | "unauthorized" | "paywall" | "forbidden" | "not_found" | "method_not_allowed" | "conflict" | "limit_exceeded" | "already_decided" | "payload_too_large" | "rate_limited" | "internal_error" | "unavailable";
+        /** ErrorResponse */
+        ErrorResponse: {
+            code: components["schemas"]["ErrorCode"];
+            /** Message */
+            message: string;
+            /**
+             * Retryat
+             * @description Set for `rate_limited`.
+             */
+            retryAt?: string | null;
+        };
+        /** HealthResponse */
+        HealthResponse: {
+            /** Status */
+            status: string;
+        };
+        /**
+         * InvalidOperation
+         * @description What remains of an operation that failed validation, so that it is refused on its own.
+         */
+        InvalidOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /**
+         * JoinRequest
+         * @description The payload of `join` and `leave`. A socket is in one room, so a join replaces the last.
+         */
+        JoinRequest: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+        };
+        /** JoinResponse */
+        JoinResponse: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            role: components["schemas"]["Role"];
+            /**
+             * Epoch
+             * Format: uuid
+             */
+            epoch: string;
+            /** Revision */
+            revision: number;
+        };
+        /** Member */
+        Member: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The user's id.
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            role: components["schemas"]["Role"];
+        };
+        /**
+         * Miniature
+         * @description A bounded sample of a board's content.
+         */
+        Miniature: {
+            /** Cards */
+            cards: components["schemas"]["MiniatureCard"][];
+            /** Connections */
+            connections: components["schemas"]["MiniatureConnection"][];
+            /** Strokes */
+            strokes: components["schemas"]["MiniatureStroke"][];
+        };
+        /** MiniatureCard */
+        MiniatureCard: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["CardKind"];
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+            /** W */
+            w: number;
+            /** H */
+            h: number;
+            /**
+             * Color
+             * @description The colour of the card's category.
+             */
+            color: string | null;
+        };
+        /** MiniatureConnection */
+        MiniatureConnection: {
+            /**
+             * Fromcardid
+             * Format: uuid
+             */
+            fromCardId: string;
+            /**
+             * Tocardid
+             * Format: uuid
+             */
+            toCardId: string;
+        };
+        /** MiniatureStroke */
+        MiniatureStroke: {
+            /**
+             * Points
+             * @description A few [x, y] pairs.
+             */
+            points: number[][];
+            /** Color */
+            color: string;
+        };
+        /** OperationResult */
+        OperationResult: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            errorCode: components["schemas"]["ErrorCode"] | null;
+        };
+        /** OperationsRequest */
+        OperationsRequest: {
+            /** Sincerevision */
+            sinceRevision: number;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            /** Operations */
+            operations: (components["schemas"]["BoardUpdateOperation"] | components["schemas"]["CardUpsertOperation"] | components["schemas"]["CardDeleteOperation"] | components["schemas"]["CategoryUpsertOperation"] | components["schemas"]["ChecklistItemUpsertOperation"] | components["schemas"]["ConnectionUpsertOperation"] | components["schemas"]["StrokeAppendOperation"] | components["schemas"]["CommentAddOperation"] | components["schemas"]["ReactionSetOperation"] | components["schemas"]["SuggestionAcceptOperation"] | components["schemas"]["SuggestionDismissOperation"] | components["schemas"]["DeleteOperation"] | components["schemas"]["RestoreOperation"])[];
+        };
+        /** OperationsResponse */
+        OperationsResponse: {
+            /** Results */
+            results: components["schemas"]["OperationResult"][];
+            changes: components["schemas"]["ChangeSet"];
+        };
+        /** Point */
+        Point: {
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+        };
+        /** PresenceLeaveEvent */
+        PresenceLeaveEvent: {
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+        };
+        /** Reaction */
+        Reaction: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /** Userid */
+            userId: string | null;
+            /** Emoji */
+            emoji: string;
+        };
+        /** ReactionFields */
+        ReactionFields: {
+            /**
+             * Cardid
+             * Format: uuid
+             */
+            cardId: string;
+            /** Emoji */
+            emoji: string;
+            /** Isactive */
+            isActive: boolean;
+        };
+        /**
+         * ReactionSetOperation
+         * @description `recordId` is uuid5(cardId, "userId:emoji").
+         */
+        ReactionSetOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "reaction:set";
+            fields: components["schemas"]["ReactionFields"];
+        };
+        /** RestoreOperation */
+        RestoreOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "card:restore" | "category:restore" | "checklistItem:restore" | "comment:restore" | "connection:restore" | "stroke:restore";
+        };
+        /**
+         * Role
+         * @enum {string}
+         */
+        Role: "owner" | "editor" | "viewer";
+        /**
+         * ShapeType
+         * @enum {string}
+         */
+        ShapeType: "rect" | "ellipse" | "arrow";
+        /** SocketAuth */
+        SocketAuth: {
+            /** Token */
+            token: string;
+        };
+        /**
+         * SocketOperationsRequest
+         * @description The payload of an event that is named after an operation type.
+         */
+        SocketOperationsRequest: {
+            /** Sincerevision */
+            sinceRevision: number;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            /** Operations */
+            operations: (components["schemas"]["BoardUpdateOperation"] | components["schemas"]["CardUpsertOperation"] | components["schemas"]["CardDeleteOperation"] | components["schemas"]["CategoryUpsertOperation"] | components["schemas"]["ChecklistItemUpsertOperation"] | components["schemas"]["ConnectionUpsertOperation"] | components["schemas"]["StrokeAppendOperation"] | components["schemas"]["CommentAddOperation"] | components["schemas"]["ReactionSetOperation"] | components["schemas"]["SuggestionAcceptOperation"] | components["schemas"]["SuggestionDismissOperation"] | components["schemas"]["DeleteOperation"] | components["schemas"]["RestoreOperation"])[];
+            /**
+             * Boardid
+             * Format: uuid
+             */
+            boardId: string;
+        };
+        /** Stroke */
+        Stroke: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Points */
+            points: components["schemas"]["StrokePoint"][];
+            /** Color */
+            color: string;
+            /** Width */
+            width: number;
+            /** Createdby */
+            createdBy: string | null;
+        };
+        /** StrokeAppendOperation */
+        StrokeAppendOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "stroke:append";
+            fields: components["schemas"]["StrokeFields"];
+        };
+        /** StrokeFields */
+        StrokeFields: {
+            /** Points */
+            points: components["schemas"]["StrokePoint"][];
+            /**
+             * Color
+             * @description `ink` follows the theme.
+             */
+            color: string;
+            /** Width */
+            width: number;
+        };
+        /** StrokePoint */
+        StrokePoint: {
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+            /** Pressure */
+            pressure: number;
+        };
+        /**
+         * StrokeProgress
+         * @description The points added to a stroke in progress since the previous message.
+         */
+        StrokeProgress: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Color
+             * @description `ink` follows the theme.
+             */
+            color: string;
+            /** Width */
+            width: number;
+            /** Startindex */
+            startIndex: number;
+            /** Points */
+            points: components["schemas"]["StrokePoint"][];
+        };
+        /** Suggestion */
+        Suggestion: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Revision */
+            revision: number;
+            /** Deletedat */
+            deletedAt: string | null;
+            /**
+             * Anchorcardid
+             * Format: uuid
+             */
+            anchorCardId: string;
+            /**
+             * Perspectiveid
+             * Format: uuid
+             */
+            perspectiveId: string;
+            /** Perspectivename */
+            perspectiveName: string;
+            /** Title */
+            title: string;
+            /** Notes */
+            notes: string;
+            state: components["schemas"]["SuggestionState"];
+            /** Offsetx */
+            offsetX: number;
+            /** Offsety */
+            offsetY: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * SuggestionAcceptOperation
+         * @description The new card takes the suggestion's id, and `fields` is its top-left corner.
+         */
+        SuggestionAcceptOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "suggestion:accept";
+            fields: components["schemas"]["Point"];
+        };
+        /** SuggestionDismissOperation */
+        SuggestionDismissOperation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Isundo */
+            isUndo?: boolean;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "suggestion:dismiss";
+        };
+        /**
+         * SuggestionState
+         * @enum {string}
+         */
+        SuggestionState: "pending" | "accepted" | "dismissed";
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    get_liveness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description A refusal or a failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_readiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description A refusal or a failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,80 @@
+from collections.abc import AsyncIterator
+
+import pytest
+from fastapi import FastAPI
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.databases import create_temporary_database
+from dev.settings import DevSettings
+from holt.app import create_app
+from holt.context import AppContext
+from holt.database import migrate_database
+from holt.models.metadata import load_metadata
+from holt.models.sync import SyncEpoch
+from holt.services import Services
+from holt.settings import Settings
+from tests.support.clock import FakeClock
+
+pytest_plugins = ["tests.support.board_fixtures"]
+
+
+@pytest.fixture(scope="session")
+async def database_url() -> AsyncIterator[str]:
+    async with create_temporary_database() as url:
+        await migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def settings(database_url: str) -> Settings:
+    return DevSettings(database_url=database_url, public_url="http://holt.test", redis_url=None)
+
+
+@pytest.fixture
+def clock() -> FakeClock:
+    return FakeClock()
+
+
+@pytest.fixture
+def services(clock: FakeClock) -> Services:
+    return Services(
+        clock=clock,
+    )
+
+
+async def delete_all_rows(context: AppContext) -> None:
+    deletions = "".join(
+        f"DELETE FROM {table.name};"
+        for table in reversed(load_metadata().sorted_tables)
+        if table is not SyncEpoch.__table__
+    )
+    async with context.session_factory.begin() as session:
+        await session.execute(text(f"DO $$ BEGIN {deletions} END $$"))
+
+
+@pytest.fixture
+async def app(settings: Settings, services: Services) -> AsyncIterator[FastAPI]:
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        await delete_all_rows(app.state.context)
+        yield app
+
+
+@pytest.fixture
+def context(app: FastAPI) -> AppContext:
+    return app.state.context
+
+
+@pytest.fixture
+async def session(context: AppContext) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+async def client(app: FastAPI) -> AsyncIterator[AsyncClient]:
+    """A signed-out client."""
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://holt.test") as client:
+        yield client
