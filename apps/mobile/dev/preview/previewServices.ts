@@ -8,6 +8,7 @@ import { SandboxBilling } from '../../test/fakes/sandboxBilling';
 import { browserFileStorage, createBlob } from './browserFileStorage';
 import { browserFilePicker, browserPhotoPicker } from './browserPickers';
 import { browserKeyValueStorage, browserTokenStorage } from './browserStorage';
+import { fallbackFonts } from './fallbackFonts';
 
 const network: Network = {
   subscribe(listener) {
@@ -54,6 +55,6 @@ export function createPreviewServices(serverUrl: string): AppServices {
     notifications: new FakeNotifications(),
     platformSignIn: null,
     billing: new SandboxBilling(),
-    fallbackFonts: [],
+    fallbackFonts,
   };
 }

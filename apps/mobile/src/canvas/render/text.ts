@@ -8,7 +8,9 @@ import {
   TextDirection,
 } from '@shopify/react-native-skia';
 import QuickLRU from 'quick-lru';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { fonts as fontNames } from '../../design/tokens';
 import { truncateText } from '../../design/unicode';
 import type { CanvasFonts } from './canvasFonts';
 import { parseColor, resolveColor } from './paints';
@@ -42,6 +44,8 @@ export interface TextBlock {
 const MIN_GLYPH_WIDTH_EM = 0.2;
 const RIGHT_TO_LEFT_START =
   /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
+const EMOJI_SELECTOR = '\uFE0F';
+const EMOJI_FAMILIES = ['Apple Color Emoji', 'Noto Color Emoji'];
 const NON_LATIN = /[^ -\u024F]/;
 
 const textBlocks = new QuickLRU<string, TextBlock>({
@@ -93,16 +97,28 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
   const isReversed = isRightToLeft(text);
   const color = parseColor(options.color);
   const builder = getBuilder(fonts, options, isReversed ? TextDirection.RTL : TextDirection.LTR);
-  builder.reset();
-  builder.pushStyle({
+  // The heading font has no Greek or Cyrillic, which the body font supplies.
+  const fontFamilies = [style.fontFamily, fontNames.medium, ...fonts.fallbackFamilies];
+  const textStyle = {
     color,
-    fontFamilies: [style.fontFamily, ...fonts.fallbackFamilies],
+    fontFamilies,
     fontSize: style.fontSize,
     heightMultiplier: style.lineHeight / style.fontSize,
     halfLeading: true,
     ...(isStruckThrough && { decoration: TextDecoration.LineThrough, decorationColor: color }),
-  });
-  const paragraph = builder.addText(text).build();
+  };
+  builder.reset();
+  builder.pushStyle(textStyle);
+  const emojiStyle = { ...textStyle, fontFamilies: [...EMOJI_FAMILIES, ...fontFamilies] };
+  // The bundled fonts have monochrome glyphs for a few emoji, such as the heart.
+  for (const run of text.includes(EMOJI_SELECTOR) ? splitGraphemes(text) : [text]) {
+    if (run.includes(EMOJI_SELECTOR)) {
+      builder.pushStyle(emojiStyle).addText(run).pop();
+    } else {
+      builder.addText(run);
+    }
+  }
+  const paragraph = builder.build();
   paragraph.layout(maxWidth);
 
   const width = Math.min(Math.max(0, paragraph.getLongestLine()), maxWidth);
