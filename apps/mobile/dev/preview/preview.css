@@ -45,3 +45,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone grows a multiline field with its text. */
+textarea {
+  field-sizing: content;
+}
