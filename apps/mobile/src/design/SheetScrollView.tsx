@@ -1,7 +1,8 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { StyleSheet, type TextInput, View, type ViewStyle } from 'react-native';
 
+import { InputFocusContext } from './InputFocusContext';
 import { screenPadding, spacing } from './tokens';
 
 interface SheetScrollViewProps {
@@ -20,15 +21,51 @@ export const sheetContentStyle = {
   paddingBottom: screenPadding,
 } satisfies ViewStyle;
 
+/** Keeps the focused input in view when the keyboard shortens the sheet or the content grows. */
 export function SheetScrollView({ children }: SheetScrollViewProps) {
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const focusedInputRef = useRef<TextInput>(null);
+  const viewportRef = useRef({ offset: 0, height: Infinity });
+
+  const revealFocusedInput = useCallback(() => {
+    if (!contentRef.current) {
+      return;
+    }
+    focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + spacing.sm - viewportRef.current.height;
+      if (minOffset > viewportRef.current.offset) {
+        scrollRef.current?.scrollTo({ y: minOffset, animated: false });
+      }
+    });
+  }, []);
+
+  const setFocusedInput = useCallback(
+    (input: TextInput | null) => {
+      focusedInputRef.current = input;
+      revealFocusedInput();
+    },
+    [revealFocusedInput]
+  );
+
   return (
     <BottomSheetScrollView
+      ref={scrollRef}
       style={sheetScrollableStyle}
-      contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="none"
+      onScroll={event => {
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+      }}
+      onLayout={event => {
+        viewportRef.current.height = event.nativeEvent.layout.height;
+        revealFocusedInput();
+      }}
+      onContentSizeChange={revealFocusedInput}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <InputFocusContext value={setFocusedInput}>{children}</InputFocusContext>
+      </View>
     </BottomSheetScrollView>
   );
 }

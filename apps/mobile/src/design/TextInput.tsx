@@ -1,10 +1,11 @@
-import type { Ref } from 'react';
+import { type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
 
+import { InputFocusContext } from './InputFocusContext';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 import { maxFontScale, type TextVariant, textVariants } from './typography';
@@ -31,15 +32,30 @@ export function TextInput({
   variant = 'body',
   color = 'text',
   onChangeText,
+  onFocus,
+  onBlur,
   style,
+  ref,
   ...props
 }: TextInputProps) {
   const { colors, isDark } = useTheme();
+  const setFocusedInput = useContext(InputFocusContext);
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as NativeTextInput, []);
   return (
     <NativeTextInput
+      ref={inputRef}
       aria-label={label}
       value={value}
       onChangeText={text => onChangeText?.(limitTextEdit(value, text, maxLength))}
+      onFocus={event => {
+        setFocusedInput?.(inputRef.current);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setFocusedInput?.(null);
+        onBlur?.(event);
+      }}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
