@@ -7,6 +7,14 @@ export const ERROR_MESSAGES = {
   not_found: 'That’s no longer here. It may have been deleted.',
   invalid_credentials: 'That code or link is wrong or has expired.',
   rate_limited: 'That’s a lot of tries. Wait a few minutes and try again.',
+  invalid_request: 'Something in that can’t be saved. Check it and try again.',
+  method_not_allowed: 'This version of Holt can’t do that. Update the app and try again.',
+  conflict: 'That changed in the meantime. Take another look and try again.',
+  limit_exceeded: 'This board has no room for more of those.',
+  already_decided: 'Someone has already decided that suggestion.',
+  payload_too_large: 'That’s too large to send.',
+  internal_error: 'Something went wrong on our side. Nothing was lost, so try again.',
+  unavailable: 'Holt can’t be reached just now. Nothing was lost, so try again soon.',
   paywall: 'You’ve used what the free plan includes.',
 };
 

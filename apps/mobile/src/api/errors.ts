@@ -6,6 +6,8 @@ import { ERROR_MESSAGES, type ErrorCode } from './errorMessages';
 export interface ApiError {
   code: ErrorCode;
   message: string;
+  /** ISO 8601; when a rate-limited request may be repeated. */
+  retryAt?: string | null;
 }
 
 function isApiError(value: unknown): value is ApiError {

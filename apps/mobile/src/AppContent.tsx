@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { restoreSession } from './auth/session';
+import { selectSessionStatus } from './auth/sessionSlice';
+import { useLinkRouting } from './auth/useLinkRouting';
+import { useSessionRefresh } from './auth/useSessionRefresh';
+import { useNavigationTheme } from './navigation/useNavigationTheme';
+import { RootNavigator } from './screens/RootNavigator';
+import { useAppliedAppearance } from './settings/appearance';
+import { useAppDispatch, useAppSelector } from './state/hooks';
+
+function LinkRouter() {
+  useLinkRouting();
+  return null;
+}
+
+/** Background work and notices that last as long as a session. */
+function SessionTasks() {
+  useSessionRefresh();
+  return null;
+}
+
+export function AppContent() {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectSessionStatus);
+  const navigationTheme = useNavigationTheme();
+  const { showBoundary } = useErrorBoundary();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+
+  useAppliedAppearance();
+  useEffect(() => {
+    dispatch(restoreSession()).catch(showBoundary);
+  }, [dispatch, showBoundary]);
+
+  if (status === 'restoring') {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsNavigationReady(true)}
+    >
+      <RootNavigator />
+      {isNavigationReady && <LinkRouter />}
+      {status !== 'signedOut' && <SessionTasks />}
+    </NavigationContainer>
+  );
+}

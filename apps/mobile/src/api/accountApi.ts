@@ -1,0 +1,18 @@
+import { baseApi } from './baseApi';
+import type { Schemas } from './types';
+
+export type Account = Schemas['Account'];
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getAccount: build.query<Account, void>({
+      query: () => ({ url: '/account' }),
+      providesTags: ['Account'],
+    }),
+    updateAccount: build.mutation<Account, Schemas['AccountUpdate']>({
+      query: data => ({ method: 'PATCH', url: '/account', data }),
+    }),
+  }),
+});
+
+export const { useGetAccountQuery, useUpdateAccountMutation } = accountApi;

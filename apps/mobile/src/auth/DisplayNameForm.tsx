@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { useUpdateAccountMutation } from '../api/accountApi';
+import { getErrorMessage } from '../api/errors';
+import { Button } from '../design/Button';
+import { TextField } from '../design/TextField';
+
+const MAX_LENGTH = 40;
+
+interface DisplayNameFormProps {
+  initialName?: string;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: DisplayNameFormProps) {
+  const [name, setName] = useState(initialName);
+  const [updateAccount, { isLoading, error }] = useUpdateAccountMutation();
+  const displayName = name.trim();
+
+  async function saveName() {
+    if (displayName !== '' && !(await updateAccount({ displayName })).error) {
+      onSaved?.();
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label="Your name"
+        placeholder="Your name"
+        value={name}
+        maxLength={MAX_LENGTH}
+        error={error ? getErrorMessage(error) : null}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onChangeText={setName}
+        onSubmitEditing={saveName}
+      />
+      <Button
+        label={submitLabel}
+        disabled={displayName === ''}
+        isLoading={isLoading}
+        onPress={saveName}
+      />
+    </>
+  );
+}

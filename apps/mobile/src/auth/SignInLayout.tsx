@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { AssistantExpression } from '../design/assistantArtwork';
+import { AssistantFigure } from '../design/AssistantFigure';
+import { Screen } from '../design/Screen';
+import { Text } from '../design/Text';
+import { spacing } from '../design/tokens';
+import type { TextVariant } from '../design/typography';
+import { useIsTablet } from '../design/useIsTablet';
+
+interface SignInLayoutProps {
+  title: string;
+  titleVariant?: TextVariant;
+  message: string;
+  messageVariant?: TextVariant;
+  expression?: AssistantExpression;
+  /** The form, which sits within reach of a thumb on a phone. */
+  children?: ReactNode;
+}
+
+export function SignInLayout({
+  title,
+  titleVariant = 'heading',
+  message,
+  messageVariant = 'assistant',
+  expression,
+  children,
+}: SignInLayoutProps) {
+  const { height } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  return (
+    <Screen header={null} hasGrid contentStyle={styles.content}>
+      <View style={[styles.hero, !isTablet && styles.phoneHero]}>
+        <AssistantFigure expression={expression} size={Math.min(190, height * 0.22)} />
+        <Text role="heading" variant={titleVariant} align="center">
+          {title}
+        </Text>
+        <Text variant={messageVariant} color="textMuted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: 440, justifyContent: 'center', paddingBottom: spacing.md },
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  phoneHero: { flexGrow: 1 },
+  message: { maxWidth: '100%' },
+});

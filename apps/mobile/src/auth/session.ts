@@ -1,0 +1,112 @@
+import { accountApi, type Account } from '../api/accountApi';
+import { baseApi } from '../api/baseApi';
+import { buildAuthorizationHeader } from '../api/client';
+import { getErrorCode } from '../api/errors';
+import type { Schemas } from '../api/types';
+import { deleteAccountStorage } from '../state/accountStorage';
+import { loadPreferences } from '../state/preferences';
+import type { AppThunk } from '../state/store';
+import { deleteCachedAccount, readCachedAccount, writeCachedAccount } from './accountCache';
+import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
+
+type SignInMethod = 'email/code' | 'email/link' | 'apple' | 'google';
+
+function startSession(account: Account): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(loadPreferences(account.id));
+    dispatch(sessionStarted(account));
+  };
+}
+
+/** A refused token keeps the account's cache and outbox for its next sign-in. */
+export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, credentials }) => {
+    const { userId } = getState().session;
+    const eraseData = reason !== 'refused';
+    credentials.setToken(null);
+    try {
+      await services.tokenStorage.deleteToken();
+      await services.notifications.cancelNotifications();
+      await deleteCachedAccount(services.keyValueStorage);
+      if (eraseData && userId !== null) {
+        await deleteAccountStorage(services, userId);
+      }
+    } finally {
+      dispatch(sessionEnded(reason));
+      dispatch(baseApi.util.resetApiState());
+    }
+  };
+}
+
+/** Needs the server only when a token is stored without its account, as after a reinstall. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, credentials, apiClient }) => {
+    const token = await services.tokenStorage.readToken();
+    if (token === null) {
+      dispatch(sessionEnded('signedOut'));
+      return;
+    }
+    credentials.setToken(token);
+    try {
+      const account =
+        (await readCachedAccount(services.keyValueStorage)) ??
+        (await apiClient.get<Account>('/account')).data;
+      await dispatch(startSession(account));
+    } catch (error) {
+      // The client has already reported a refused token, which ends the session.
+      if (getErrorCode(error) !== 'unauthorized') {
+        throw error;
+      }
+    }
+  };
+}
+
+export function signIn(method: SignInMethod, body: object): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, credentials, apiClient }) => {
+    const { data } = await apiClient.post<Schemas['SignInResult']>(`/auth/${method}`, body);
+    // The account is stored first, so that a stored token never meets another account's cache.
+    await writeCachedAccount(services.keyValueStorage, data.account);
+    await services.tokenStorage.writeToken(data.token);
+    credentials.setToken(data.token);
+    await dispatch(startSession(data.account));
+  };
+}
+
+/** A failure is ignored: the current token stays valid, and the next visit tries again. */
+export function renewToken(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services, credentials, apiClient }) => {
+    const previousToken = credentials.getToken();
+    const response = await apiClient.post<{ token: string }>('/auth/refresh').catch(() => null);
+    if (response !== null && credentials.getToken() === previousToken) {
+      credentials.setToken(response.data.token);
+      await services.tokenStorage.writeToken(response.data.token);
+    }
+  };
+}
+
+export function refreshAccount(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const options = { forceRefetch: true, subscribe: false };
+    await dispatch(accountApi.endpoints.getAccount.initiate(undefined, options));
+  };
+}
+
+/** Works offline too; the token is then deleted from the device without being revoked. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { credentials, apiClient }) => {
+    const token = credentials.getToken();
+    // Ending the session first keeps the revocation from being handled as a refused token.
+    await dispatch(endSession('signedOut'));
+    if (token !== null) {
+      const headers = buildAuthorizationHeader(token);
+      await apiClient.post('/auth/sign-out', undefined, { headers }).catch(() => null);
+    }
+  };
+}
+
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    await apiClient.delete('/account');
+    await dispatch(endSession('accountDeleted'));
+  };
+}

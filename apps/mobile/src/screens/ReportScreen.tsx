@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../api/errors';
+import { useSendReportMutation } from '../api/reportsApi';
+import { Banner } from '../design/Banner';
+import { Button } from '../design/Button';
+import { Icon } from '../design/Icon';
+import { Panel } from '../design/Panel';
+import { RouteSheet } from '../design/RouteSheet';
+import { Row } from '../design/Row';
+import { TextField } from '../design/TextField';
+import { showToast } from '../design/toast';
+import type { ScreenProps } from '../navigation/routes';
+import { REPORT_OPTIONS } from '../reports/reportOptions';
+
+/** Leaves room for the reason, which shares the request's one text field with the details. */
+const MAX_DETAILS_LENGTH = 500;
+
+export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
+  const { title, reasons } = REPORT_OPTIONS[route.params.targetType];
+  const [selectedReason, setSelectedReason] = useState<string | null>(null);
+  const [details, setDetails] = useState('');
+  const [sendReport, { isLoading, error }] = useSendReportMutation();
+
+  async function submitReport() {
+    const reason = `${selectedReason}\n\n${details}`.trim();
+    if (!(await sendReport({ ...route.params, reason })).error) {
+      showToast({ message: 'Report sent. Thank you.' });
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  }
+
+  return (
+    <RouteSheet
+      title={title}
+      subtitle="Only the Holt team sees your report."
+      onClose={() => navigation.goBack()}
+      footer={
+        <>
+          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <Button
+            label="Send report"
+            disabled={selectedReason === null}
+            isLoading={isLoading}
+            onPress={submitReport}
+          />
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Reason">
+        <Panel>
+          {reasons.map(reason => {
+            const isSelected = reason === selectedReason;
+            return (
+              <Row
+                key={reason}
+                role="radio"
+                aria-checked={isSelected}
+                title={reason}
+                leading={
+                  <Icon
+                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                    color={isSelected ? 'accent' : 'textMuted'}
+                  />
+                }
+                onPress={() => setSelectedReason(reason)}
+              />
+            );
+          })}
+        </Panel>
+      </View>
+      <TextField
+        label="Details"
+        placeholder="Anything we should know? (optional)"
+        value={details}
+        maxLength={MAX_DETAILS_LENGTH}
+        multiline
+        onChangeText={setDetails}
+      />
+    </RouteSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { selectSessionStatus } from '../auth/sessionSlice';
+import type { RootStackParamList } from '../navigation/routes';
+import { useAppSelector } from '../state/hooks';
+import { DisplayNameScreen } from './DisplayNameScreen';
+import { ReportScreen } from './ReportScreen';
+import { ScreenBoundary } from './ScreenBoundary';
+import { SettingsScreen } from './SettingsScreen';
+import { SignInScreen } from './SignInScreen';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** A sheet route draws its own backdrop and animates itself. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+};
+
+export function RootNavigator() {
+  const status = useAppSelector(selectSessionStatus);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {status === 'needsDisplayName' && (
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      )}
+      {status === 'signedIn' && (
+        <>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="Report" component={ReportScreen} />
+          </Stack.Group>
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { RecoveryScreen } from './RecoveryScreen';
+
+interface ScreenBoundaryProps {
+  children: ReactNode;
+}
+
+/** Confines a render error to one screen; the store and the outbox keep running. */
+export function ScreenBoundary({ children }: ScreenBoundaryProps) {
+  const navigation = useAppNavigation();
+  return (
+    <ErrorBoundary
+      fallbackRender={props => (
+        <RecoveryScreen
+          {...props}
+          onGoBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
+        />
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
