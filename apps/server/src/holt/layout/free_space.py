@@ -1,0 +1,48 @@
+"""Finds room for a new card beside an existing one."""
+
+from collections.abc import Sequence
+
+from holt.layout.geometry import Point, Rectangle, Size
+
+_SEARCH_RADIUS = 720
+_SEARCH_STEP = 24
+_ANCHOR_GAP = 40
+_OBSTACLE_GAP = 16
+# A phone is narrow: a position above or below keeps both cards on screen.
+_HORIZONTAL_COST = 1.6
+_UPWARD_COST = 1.15
+
+
+def find_free_position(anchor: Rectangle, size: Size, obstacles: Sequence[Rectangle]) -> Point:
+    """Return the top-left corner nearest to `anchor` at which `size` overlaps nothing."""
+    centre = Point(
+        round(anchor.x + (anchor.width - size.width) / 2),
+        round(anchor.y + (anchor.height - size.height) / 2),
+    )
+    search_area = Rectangle(*centre, *size)
+    nearby_obstacles = [
+        obstacle
+        for obstacle in obstacles
+        if obstacle.intersects(search_area, _SEARCH_RADIUS + _OBSTACLE_GAP)
+    ]
+    steps = range(-_SEARCH_RADIUS, _SEARCH_RADIUS + 1, _SEARCH_STEP)
+    for offset in sorted((Point(x, y) for x in steps for y in steps), key=_get_offset_cost):
+        candidate = Rectangle(centre.x + offset.x, centre.y + offset.y, *size)
+        if not candidate.intersects(anchor, _ANCHOR_GAP) and not any(
+            candidate.intersects(obstacle, _OBSTACLE_GAP) for obstacle in nearby_obstacles
+        ):
+            return Point(candidate.x, candidate.y)
+    return _find_position_below(anchor, size, obstacles)
+
+
+def _get_offset_cost(offset: Point) -> float:
+    vertical_cost = _UPWARD_COST if offset.y < 0 else 1
+    return (offset.x * _HORIZONTAL_COST) ** 2 + (offset.y * vertical_cost) ** 2
+
+
+def _find_position_below(anchor: Rectangle, size: Size, obstacles: Sequence[Rectangle]) -> Point:
+    candidate = Rectangle(anchor.x, anchor.bottom + _ANCHOR_GAP, *size)
+    for obstacle in sorted(obstacles, key=lambda rectangle: rectangle.y):
+        if candidate.intersects(obstacle, _OBSTACLE_GAP):
+            candidate = candidate._replace(y=obstacle.bottom + _OBSTACLE_GAP)
+    return Point(candidate.x, candidate.y)
