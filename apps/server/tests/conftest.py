@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from pathlib import Path
 
 import pytest
 from fastapi import FastAPI
@@ -7,12 +8,15 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
+from dev.inbox import Inbox
+from dev.push_gateway import RecordingPushGateway
 from dev.settings import DevSettings
 from holt.app import create_app
 from holt.context import AppContext
 from holt.database import migrate_database
 from holt.models.metadata import load_metadata
 from holt.models.sync import SyncEpoch
+from holt.photos.disk_store import DiskPhotoStore
 from holt.services import Services
 from holt.settings import Settings
 from tests.support.clock import FakeClock
@@ -38,9 +42,27 @@ def clock() -> FakeClock:
 
 
 @pytest.fixture
-def services(clock: FakeClock) -> Services:
+def inbox(clock: FakeClock) -> Inbox:
+    return Inbox(clock)
+
+
+@pytest.fixture
+def push_gateway() -> RecordingPushGateway:
+    return RecordingPushGateway()
+
+
+@pytest.fixture
+def services(
+    clock: FakeClock,
+    inbox: Inbox,
+    push_gateway: RecordingPushGateway,
+    tmp_path: Path,
+) -> Services:
     return Services(
         clock=clock,
+        mailer=inbox,
+        photo_store=DiskPhotoStore(tmp_path / "photos"),
+        push_gateway=push_gateway,
     )
 
 

@@ -15,6 +15,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id_hash", name=op.f("pk_deleted_boards")),
     )
     op.create_table(
+        "sign_in_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_challenges")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_sign_in_challenges_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_email"), "sign_in_challenges", ["email"], unique=False
+    )
+    op.create_table(
         "sync_epoch",
         sa.Column("epoch", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("epoch", name=op.f("pk_sync_epoch")),
@@ -22,7 +36,7 @@ def upgrade() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -72,6 +86,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_boards_owner_id"), "boards", ["owner_id"], unique=False)
     op.create_index(op.f("ix_boards_updated_by"), "boards", ["updated_by"], unique=False)
     op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
+    op.create_table(
         "perspectives",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -83,6 +113,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_perspectives")),
     )
     op.create_index(op.f("ix_perspectives_owner_id"), "perspectives", ["owner_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
         "applied_operations",
         sa.Column("board_id", sa.Uuid(), nullable=False),
@@ -251,6 +292,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_decisions_by_user_id"), "decisions", ["by_user_id"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("board_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "editor", "viewer", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["accepted_by"],
+            ["users.id"],
+            name=op.f("fk_invitations_accepted_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["board_id"], ["boards.id"], name=op.f("fk_invitations_board_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("board_id", "email", name=op.f("uq_invitations_board_id_email")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invitations_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_invitations_accepted_by"), "invitations", ["accepted_by"], unique=False
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_table(
+        "issued_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_issued_reminders_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_issued_reminders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_issued_reminders")),
+    )
+    op.create_index(
+        op.f("ix_issued_reminders_session_id"), "issued_reminders", ["session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_issued_reminders_user_id"), "issued_reminders", ["user_id"], unique=False
+    )
+    op.create_table(
         "members",
         sa.Column("board_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -275,6 +369,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("board_id", "user_id", name=op.f("pk_members")),
     )
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("board_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["board_id"], ["boards.id"], name=op.f("fk_photos_board_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("board_id", "key", name=op.f("pk_photos")),
+    )
     op.create_table(
         "plan_drafts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -564,8 +670,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_strokes_board_id_revision"), table_name="strokes")
     op.drop_table("strokes")
     op.drop_table("plan_drafts")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_issued_reminders_user_id"), table_name="issued_reminders")
+    op.drop_index(op.f("ix_issued_reminders_session_id"), table_name="issued_reminders")
+    op.drop_table("issued_reminders")
+    op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
+    op.drop_index(op.f("ix_invitations_accepted_by"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_decisions_by_user_id"), table_name="decisions")
     op.drop_index(op.f("ix_decisions_board_id_revision"), table_name="decisions")
     op.drop_table("decisions")
@@ -580,11 +693,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cards_board_id_revision"), table_name="cards")
     op.drop_table("cards")
     op.drop_table("applied_operations")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
     op.drop_index(op.f("ix_perspectives_owner_id"), table_name="perspectives")
     op.drop_table("perspectives")
+    op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
+    op.drop_table("identities")
     op.drop_index(op.f("ix_boards_updated_by"), table_name="boards")
     op.drop_index(op.f("ix_boards_owner_id"), table_name="boards")
     op.drop_table("boards")
     op.drop_table("users")
     op.drop_table("sync_epoch")
+    op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")
+    op.drop_table("sign_in_challenges")
     op.drop_table("deleted_boards")

@@ -10,6 +10,8 @@ from holt.schemas import ApiModel
 
 class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
+    INVALID_CREDENTIALS = "invalid_credentials"
+    INVALID_IMAGE = "invalid_image"
     UNAUTHORIZED = "unauthorized"
     PAYWALL = "paywall"
     FORBIDDEN = "forbidden"
@@ -26,6 +28,8 @@ class ErrorCode(StrEnum):
 
 STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_REQUEST: 422,
+    ErrorCode.INVALID_CREDENTIALS: 400,
+    ErrorCode.INVALID_IMAGE: 422,
     ErrorCode.UNAUTHORIZED: 401,
     ErrorCode.PAYWALL: 402,
     ErrorCode.FORBIDDEN: 403,

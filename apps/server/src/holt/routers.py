@@ -2,12 +2,25 @@ from fastapi import APIRouter
 from fastapi.routing import APIRoute
 
 from holt import health
+from holt.accounts.router import router as accounts_router
+from holt.auth.router import router as auth_router
 from holt.errors import ErrorResponse
+from holt.pages import associations, legal, links
+from holt.reminders.router import router as reminders_router
+from holt.reports.router import router as reports_router
 
-API_ROUTERS: list[APIRouter] = []
+API_ROUTERS: list[APIRouter] = [
+    auth_router,
+    accounts_router,
+    reminders_router,
+    reports_router,
+]
 
 ROOT_ROUTERS: list[APIRouter] = [
     health.router,
+    associations.router,
+    legal.router,
+    links.router,
 ]
 
 

@@ -1,6 +1,9 @@
 from dataclasses import dataclass
 
 from holt.clock import Clock
+from holt.mail.mailer import Mailer
+from holt.photos.store import PhotoStore
+from holt.reminders.gateway import PushGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -8,3 +11,6 @@ class Services:
     """The implementations that an entry point passes to `create_app`."""
 
     clock: Clock
+    mailer: Mailer
+    photo_store: PhotoStore
+    push_gateway: PushGateway

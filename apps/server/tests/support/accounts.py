@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 
+from holt.auth.sessions import create_session
 from holt.context import AppContext
 from holt.models.user import User
 
@@ -26,7 +27,7 @@ async def create_account(app: FastAPI, name: str) -> Account:
     async with context.session_factory() as session:
         session.add(user)
         await session.flush()
-        token = str(user.id)
+        token = create_session(session, context.settings, now, user.id)
         await session.commit()
     client = AsyncClient(
         transport=ASGITransport(app),

@@ -15,7 +15,8 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[PrimaryKey]
-    email: Mapped[str] = mapped_column(unique=True)
+    # None when Apple or Google gave no trusted address.
+    email: Mapped[str | None] = mapped_column(unique=True)
     # Empty until the user has chosen one.
     display_name: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime]

@@ -1,0 +1,44 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holt.accounts.plans import is_subscriber
+from holt.accounts.schemas import Account, Allowance, Quota, UpdateAccountRequest
+from holt.context import AppContext
+from holt.limits import FREE_DRAFT_COUNT, FREE_QUESTION_COUNT, FREE_SUGGESTION_COUNT
+from holt.models.user import Plan, User
+
+
+def _build_allowance(used_count: int, limit: int) -> Allowance:
+    return Allowance(remaining=max(0, limit - used_count), limit=limit)
+
+
+def build_account(user: User, now: datetime) -> Account:
+    return Account(
+        id=user.id,
+        email=user.email,
+        display_name=user.display_name,
+        plan=Plan.PAID if is_subscriber(user, now) else Plan.FREE,
+        plan_expires_at=user.plan_expires_at,
+        quota=Quota(
+            drafts=_build_allowance(user.drafts_used, FREE_DRAFT_COUNT),
+            suggestions=_build_allowance(user.free_suggestions_used, FREE_SUGGESTION_COUNT),
+            questions=_build_allowance(user.free_chat_used, FREE_QUESTION_COUNT),
+        ),
+        reminders_on=user.reminders_on,
+        reminder_every_days=user.reminder_every_days,
+    )
+
+
+async def update_user(
+    context: AppContext, session: AsyncSession, user: User, request: UpdateAccountRequest
+) -> None:
+    if request.display_name is not None:
+        user.display_name = request.display_name
+    if request.reminders_on is not None:
+        user.reminders_on = request.reminders_on
+    if request.reminder_every_days is not None:
+        user.reminder_every_days = request.reminder_every_days
+    if "push_token" in request.model_fields_set:
+        user.push_token = request.push_token
+    await session.commit()

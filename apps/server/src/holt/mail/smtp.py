@@ -1,0 +1,57 @@
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.policy import SMTP
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Literal
+
+import aiosmtplib
+
+from holt.mail.mailer import MailDeliveryError, MailMessage
+
+SMTP_TIMEOUT_SECONDS = 15
+# RFC 5322's hard limit. The default of 78 would encode a long List-Unsubscribe URL as
+# encoded-words, which mail clients do not recognise as a URL.
+MAX_HEADER_LINE_LENGTH = 998
+
+
+@dataclass(frozen=True)
+class SmtpMailer:
+    host: str
+    port: int
+    security: Literal["tls", "starttls", "none"]
+    sender: str
+    username: str | None = None
+    password: str | None = None
+
+    async def send_message(self, message: MailMessage) -> None:
+        try:
+            await aiosmtplib.send(
+                self._build_mime_message(message),
+                recipients=[message.recipient],
+                hostname=self.host,
+                port=self.port,
+                username=self.username,
+                password=self.password,
+                use_tls=self.security == "tls",
+                start_tls=self.security == "starttls",
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise MailDeliveryError(f"delivery through {self.host}:{self.port} failed") from error
+
+    def _build_mime_message(self, message: MailMessage) -> EmailMessage:
+        mime_message = EmailMessage(policy=SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH))
+        mime_message["From"] = self.sender
+        mime_message["To"] = message.recipient
+        # The subject can hold user text: a line break would start a new header, and "=?" an
+        # encoded-word, which the header parser decodes and which may itself hold line breaks.
+        mime_message["Subject"] = " ".join(message.subject.split()).replace("=?", "= ?")
+        mime_message["Date"] = formatdate(usegmt=True)
+        mime_message["Message-ID"] = make_msgid(domain=parseaddr(self.sender)[1].split("@")[-1])
+        if message.unsubscribe_url is not None:
+            mime_message["List-Unsubscribe"] = f"<{message.unsubscribe_url}>"
+            mime_message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+        mime_message.set_content(message.text)
+        if message.html is not None:
+            mime_message.add_alternative(message.html, subtype="html")
+        return mime_message

@@ -1,0 +1,73 @@
+"""Decoding and re-encoding of uploads. CPU-bound: call from a worker thread."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from holt.errors import ApiError, ErrorCode
+from holt.limits import MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_PIXEL_COUNT, THUMBNAIL_EDGE_PIXELS
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF")
+OUTPUT_MEDIA_TYPE = "image/webp"
+OUTPUT_QUALITY = 82
+
+register_heif_opener()
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    full_content: bytes
+    thumbnail_content: bytes
+    width: int
+    height: int
+
+
+def process_image(content: bytes) -> ProcessedImage:
+    """Returns upright, scaled copies that hold no metadata except the colour profile."""
+    try:
+        image = _decode_image(content)
+    # Pillow's and libheif's decoders report corrupt input with all of these types.
+    except (
+        OSError,
+        ValueError,
+        SyntaxError,
+        EOFError,
+        RuntimeError,
+        Image.DecompressionBombError,
+    ) as error:
+        raise ApiError(
+            ErrorCode.INVALID_IMAGE, f"file is not a decodable {', '.join(ACCEPTED_FORMATS)} image"
+        ) from error
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    return ProcessedImage(_encode_image(image), _encode_image(thumbnail), *image.size)
+
+
+def _decode_image(content: bytes) -> Image.Image:
+    source = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    pixel_count = source.width * source.height
+    if pixel_count > MAX_PHOTO_PIXEL_COUNT:
+        raise ApiError(
+            ErrorCode.INVALID_IMAGE,
+            f"file has {pixel_count} pixels; maximum is {MAX_PHOTO_PIXEL_COUNT}",
+        )
+    size = (MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS)
+    # Lets the JPEG decoder downscale while decoding; other formats ignore it.
+    source.draft(None, size)
+    image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+    image.thumbnail(size)
+    ImageOps.exif_transpose(image, in_place=True)
+    # A CMYK or greyscale profile does not describe the converted pixels.
+    keeps_profile = source.mode in ("RGB", "RGBA")
+    image.info = {"icc_profile": source.info.get("icc_profile") if keeps_profile else None}
+    return image
+
+
+def _encode_image(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(
+        output, "WEBP", quality=OUTPUT_QUALITY, method=2, icc_profile=image.info["icc_profile"]
+    )
+    return output.getvalue()
