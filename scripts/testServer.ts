@@ -20,7 +20,7 @@ export async function startTestServer(): Promise<TestServer> {
     env: {
       ...process.env,
       SERVER_PORT: String(port),
-      LOG_LEVEL: 'WARNING',
+      LOG_LEVEL: 'warning',
       ASSISTANT_BASE_URL: undefined,
     },
     stdio: ['ignore', 'ignore', 'inherit'],

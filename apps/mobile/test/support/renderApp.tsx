@@ -1,0 +1,35 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import type { TestAccount } from '../../../../scripts/testAccount';
+import { App } from '../../src/App';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+
+interface RenderAppOptions {
+  /** Starts signed in to this account. */
+  account?: TestAccount;
+  /** Pass an earlier result to restart the app on the same device. */
+  services?: FakeServices;
+}
+
+/** Renders the whole app against the real test server, with fake device services. */
+export async function renderApp({
+  account,
+  services = createFakeServices(process.env.TEST_SERVER_URL),
+}: RenderAppOptions = {}) {
+  if (account) {
+    await services.tokenStorage.writeToken(account.token);
+  }
+  render(<App services={services} />);
+  // Replies from a real server arrive outside act(); tests wait for their effects instead.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return services;
+}
+
+/** Waits for an enabled control, then presses it. */
+export async function pressButton(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
