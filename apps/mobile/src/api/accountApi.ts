@@ -9,7 +9,7 @@ export const accountApi = baseApi.injectEndpoints({
       query: () => ({ url: '/account' }),
       providesTags: ['Account'],
     }),
-    updateAccount: build.mutation<Account, Schemas['AccountUpdate']>({
+    updateAccount: build.mutation<Account, Schemas['UpdateAccountRequest']>({
       query: data => ({ method: 'PATCH', url: '/account', data }),
     }),
   }),

@@ -3,7 +3,7 @@ import type { Schemas } from './types';
 
 export const { useGetProvidersQuery, useSendSignInEmailMutation } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getProviders: build.query<Schemas['Providers'], void>({
+    getProviders: build.query<Schemas['SignInProviders'], void>({
       query: () => ({ url: '/auth/providers' }),
     }),
     sendSignInEmail: build.mutation<void, string>({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSendSignInEmailMutation } from '../api/authApi';
 import { getErrorMessage, type ApiError } from '../api/errors';
+import { LIMITS } from '../api/generated/limits';
 import { useRequest } from '../api/useRequest';
 import { Button } from '../design/Button';
 import { TextField } from '../design/TextField';
@@ -11,8 +12,6 @@ import { fonts, fontSizes } from '../design/tokens';
 import { useAppDispatch } from '../state/hooks';
 import { signIn } from './session';
 import { SignInLayout } from './SignInLayout';
-
-const CODE_LENGTH = 6;
 
 interface CodeStepProps {
   email: string;
@@ -32,13 +31,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const [sendEmail, { isLoading: isResending }] = useSendSignInEmailMutation();
 
   function submitCode(digits: string) {
-    if (digits.length === CODE_LENGTH && !isLoading) {
+    if (digits.length === LIMITS.signInCodeLength && !isLoading) {
       void runRequest(() => dispatch(signIn('email/code', { email, code: digits })));
     }
   }
 
   function changeCode(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, '').slice(0, LIMITS.signInCodeLength);
     if (digits !== code) {
       setCode(digits);
       clearError();
@@ -77,7 +76,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
       />
       <Button
         label="Sign in"
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < LIMITS.signInCodeLength}
         isLoading={isLoading}
         onPress={() => submitCode(code)}
       />

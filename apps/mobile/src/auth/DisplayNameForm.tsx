@@ -2,10 +2,9 @@ import { useState } from 'react';
 
 import { useUpdateAccountMutation } from '../api/accountApi';
 import { getErrorMessage } from '../api/errors';
+import { LIMITS } from '../api/generated/limits';
 import { Button } from '../design/Button';
 import { TextField } from '../design/TextField';
-
-const MAX_LENGTH = 40;
 
 interface DisplayNameFormProps {
   initialName?: string;
@@ -30,7 +29,7 @@ export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: Disp
         label="Your name"
         placeholder="Your name"
         value={name}
-        maxLength={MAX_LENGTH}
+        maxLength={LIMITS.maxDisplayNameLength}
         error={error ? getErrorMessage(error) : null}
         autoComplete="name"
         autoCapitalize="words"

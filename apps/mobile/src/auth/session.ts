@@ -9,7 +9,12 @@ import type { AppThunk } from '../state/store';
 import { deleteCachedAccount, readCachedAccount, writeCachedAccount } from './accountCache';
 import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
 
-type SignInMethod = 'email/code' | 'email/link' | 'apple' | 'google';
+interface SignInRequests {
+  'email/code': Schemas['CodeSignInRequest'];
+  'email/link': Schemas['LinkSignInRequest'];
+  apple: Schemas['AppleSignInRequest'];
+  google: Schemas['GoogleSignInRequest'];
+}
 
 function startSession(account: Account): AppThunk<Promise<void>> {
   return async dispatch => {
@@ -61,7 +66,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-export function signIn(method: SignInMethod, body: object): AppThunk<Promise<void>> {
+export function signIn<Method extends keyof SignInRequests>(
+  method: Method,
+  body: SignInRequests[Method]
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, credentials, apiClient }) => {
     const { data } = await apiClient.post<Schemas['SignInResult']>(`/auth/${method}`, body);
     // The account is stored first, so that a stored token never meets another account's cache.
@@ -76,7 +84,9 @@ export function signIn(method: SignInMethod, body: object): AppThunk<Promise<voi
 export function renewToken(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services, credentials, apiClient }) => {
     const previousToken = credentials.getToken();
-    const response = await apiClient.post<{ token: string }>('/auth/refresh').catch(() => null);
+    const response = await apiClient
+      .post<Schemas['SessionToken']>('/auth/refresh')
+      .catch(() => null);
     if (response !== null && credentials.getToken() === previousToken) {
       credentials.setToken(response.data.token);
       await services.tokenStorage.writeToken(response.data.token);

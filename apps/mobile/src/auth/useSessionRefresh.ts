@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { useGetAccountQuery } from '../api/accountApi';
 import { useServices } from '../native/services';
@@ -17,12 +17,10 @@ export function useSessionRefresh(): void {
   // The subscription makes every invalidation of the Account tag refetch.
   useGetAccountQuery();
 
-  useForegroundEffect(
-    useCallback(() => {
-      void dispatch(renewToken());
-      void dispatch(refreshAccount());
-    }, [dispatch])
-  );
+  useForegroundEffect(() => {
+    void dispatch(renewToken());
+    void dispatch(refreshAccount());
+  });
 
   useEffect(() => {
     if (account !== null) {

@@ -1,16 +1,19 @@
-export type IdentityProvider = 'apple' | 'google';
-
-export interface PlatformCredential {
+export interface AppleCredential {
   idToken: string;
-  nonce: string | null;
-  /** Apple only; the server exchanges it for the token that account deletion revokes. */
-  authorizationCode: string | null;
+  /** The raw value; `idToken` holds its SHA-256. */
+  nonce: string;
+  /** The server exchanges it for the token that account deletion revokes. */
+  authorizationCode: string;
   /** Apple sends the name on the first sign-in only. */
   displayName: string | null;
 }
 
+export interface GoogleCredential {
+  idToken: string;
+}
+
 export interface PlatformSignIn {
-  provider: IdentityProvider;
+  provider: 'apple' | 'google';
   /** Resolves to null when the user cancels. Google issues the token to the server's `clientId`. */
-  requestCredential(clientId?: string): Promise<PlatformCredential | null>;
+  requestCredential(clientId?: string): Promise<AppleCredential | GoogleCredential | null>;
 }

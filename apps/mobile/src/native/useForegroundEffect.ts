@@ -1,15 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Runs `effect` on mount, when it changes, and each time the app returns to the foreground. */
-export function useForegroundEffect(effect: () => void): void {
+/** Runs `effect` on mount, when `key` changes, and each time the app returns to the foreground. */
+export function useForegroundEffect(effect: () => void, key?: string | boolean): void {
+  const runEffect = useEffectEvent(effect);
   useEffect(() => {
-    effect();
+    runEffect();
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'active') {
-        effect();
+        runEffect();
       }
     });
     return () => subscription.remove();
-  }, [effect]);
+  }, [key]);
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
+import { LIMITS } from '../api/generated/limits';
 import { useSendReportMutation } from '../api/reportsApi';
 import { Banner } from '../design/Banner';
 import { Button } from '../design/Button';
@@ -15,7 +16,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { REPORT_OPTIONS } from '../reports/reportOptions';
 
 /** Leaves room for the reason, which shares the request's one text field with the details. */
-const MAX_DETAILS_LENGTH = 500;
+const MAX_DETAILS_LENGTH = LIMITS.maxReportReasonLength - 100;
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   const { title, reasons } = REPORT_OPTIONS[route.params.targetType];

@@ -13,10 +13,10 @@ export const platformSignIn: PlatformSignIn = {
     if (response.type === 'cancelled') {
       return null;
     }
-    const { idToken, user } = response.data;
+    const { idToken } = response.data;
     if (idToken === null) {
       throw new Error(`Google returned no idToken for clientId ${clientId}`);
     }
-    return { idToken, nonce: null, authorizationCode: null, displayName: user.givenName };
+    return { idToken };
   },
 };

@@ -1,15 +1,15 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 
-import type { PlatformCredential, PlatformSignIn } from '../platformSignIn';
+import type { AppleCredential, PlatformSignIn } from '../platformSignIn';
 
-async function requestAppleCredential(): Promise<PlatformCredential> {
+async function requestAppleCredential(): Promise<AppleCredential> {
   // The library generates the nonce, sends Apple its SHA-256 and returns the raw value.
   const { identityToken, nonce, authorizationCode, fullName } = await appleAuth.performRequest({
     requestedOperation: appleAuth.Operation.LOGIN,
     requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
   });
-  if (identityToken === null) {
-    throw new Error('Apple returned no identityToken');
+  if (identityToken === null || authorizationCode === null) {
+    throw new Error('Apple returned no identityToken or no authorizationCode');
   }
   return {
     idToken: identityToken,
