@@ -1,0 +1,141 @@
+import { createBoardState } from '../records/boardState';
+import { buildBoardCopy } from '../records/operations/boardCopy';
+import { buildBoardUpdate } from '../records/operations/boardOperations';
+import { buildCardRestore } from '../records/operations/cardOperations';
+import { listRecords } from '../records/recordTable';
+import type { OperationDraft } from '../records/types';
+import type { AppThunk } from '../state/store';
+import { syncAccount } from './accountSync';
+import { fetchBoardList, updateLocalSummary } from './boardList';
+import { buildLocalSnapshot, loadBoard, loadSnapshot, markBoardRecent, runWithBoard } from './boardMemory';
+import { getRecoveryCache, removeLocalBoard } from './boardRemoval';
+import { refreshBoard, syncBoard } from './boardSync';
+import { sendRequest } from './connectivity';
+import { submitOutbox } from './editQueue';
+import { applyEdit } from './edits';
+import { persistOutbox, persistSyncState, trackWrite } from './persistence';
+import { getLoadedBoard, getTimestamp, type SyncHandle, type SyncSession } from './syncSession';
+import { recoveryChanged } from './syncSlice';
+
+function requireSession({ session }: SyncHandle): SyncSession {
+  if (!session) {
+    throw new Error('sync has not been started');
+  }
+  return session;
+}
+
+/** Works offline. Returns the new board's id; `drafts` are its first content. */
+export function createBoard(title: string, drafts: readonly OperationDraft[] = []): AppThunk<string> {
+  return (dispatch, _getState, { sync }) => {
+    const session = requireSession(sync);
+    const boardId = session.generateId();
+    const creation = { kind: 'createBoard', title, createdAt: getTimestamp(session) } as const;
+    session.outbox.addEntry(boardId, creation);
+    markBoardRecent(session, boardId);
+    loadSnapshot(session, buildLocalSnapshot(session, boardId, creation));
+    dispatch(applyEdit(boardId, drafts, { undo: 'none' }));
+    updateLocalSummary(session, boardId);
+    submitOutbox(session, boardId);
+    return boardId;
+  };
+}
+
+/** `applyEdit` for a board that may not be open. */
+function editStoredBoard(boardId: string, drafts: readonly OperationDraft[]): AppThunk<Promise<boolean>> {
+  return (dispatch, _getState, { sync }) => {
+    const session = requireSession(sync);
+    return runWithBoard(session, boardId, async () => {
+      if (!getLoadedBoard(session, boardId)) {
+        await refreshBoard(session, boardId);
+        await loadBoard(session, boardId);
+      }
+      const isApplied = dispatch(applyEdit(boardId, drafts));
+      if (isApplied) {
+        updateLocalSummary(session, boardId);
+      }
+      return isApplied;
+    });
+  };
+}
+
+/** Works offline. Resolves to false when the board is neither on the device nor reachable. */
+export function renameBoard(boardId: string, title: string): AppThunk<Promise<boolean>> {
+  return editStoredBoard(boardId, [buildBoardUpdate(boardId, { title })]);
+}
+
+export function restoreCards(boardId: string, cardIds: readonly string[]): AppThunk<Promise<boolean>> {
+  return editStoredBoard(boardId, cardIds.map(buildCardRestore));
+}
+
+/** Updates the list, then the boards in the background. Resolves to whether the list arrived. */
+export function refreshBoardList(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { sync: { session } }) => {
+    if (!session) {
+      return false;
+    }
+    const isFetched = await fetchBoardList(session);
+    void syncAccount(session);
+    return isFetched;
+  };
+}
+
+/**
+ * Resolves to the copy's id. Offline the copy is made on the device, which cannot copy photos, so
+ * a board that has any rejects with the code `network`.
+ */
+export function duplicateBoard(boardId: string, title: string): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { sync }) => {
+    const session = requireSession(sync);
+    if (!getState().sync.isOnline) {
+      const records = await runWithBoard(session, boardId, () => getLoadedBoard(session, boardId)?.visible.records);
+      if (records && !listRecords(records.cards).some(card => card.kind === 'photo')) {
+        return dispatch(createBoard(title, buildBoardCopy(records, session.userId, session.generateId)));
+      }
+    }
+    const copyId = session.generateId();
+    await syncBoard(session, boardId);
+    await sendRequest(session, () => session.transport.duplicateBoard(boardId, copyId, title));
+    await dispatch(refreshBoardList());
+    return copyId;
+  };
+}
+
+/** Works offline. For the owner only. */
+export function deleteBoard(boardId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { sync }) => {
+    const session = requireSession(sync);
+    const removal = removeLocalBoard(session, boardId);
+    session.outbox.addEntry(boardId, { kind: 'deleteBoard' });
+    submitOutbox(session, boardId);
+    await removal;
+  };
+}
+
+/** Removes the device's copy of a board that the user has left, with its unsent changes. */
+export function forgetBoard(boardId: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { sync }) => removeLocalBoard(requireSession(sync), boardId);
+}
+
+export function discardRecovery(recoveryId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { sync }) => {
+    const session = requireSession(sync);
+    dispatch(recoveryChanged({ id: recoveryId, value: null }));
+    // A board made from this version must be stored before the version is removed.
+    if ((await persistOutbox(session)) && (await persistSyncState(session))) {
+      await trackWrite(session, 'syncState', getRecoveryCache(session, recoveryId).clear());
+    }
+  };
+}
+
+/** Saves the kept version as a new board. Resolves to its id, or null when it is unreadable. */
+export function keepRecovery(recoveryId: string, title: string): AppThunk<Promise<string | null>> {
+  return async (dispatch, _getState, { sync }) => {
+    const session = requireSession(sync);
+    const { userId, generateId } = session;
+    const snapshot = await getRecoveryCache(session, recoveryId).readSnapshot();
+    const records = snapshot && createBoardState(userId, snapshot, []).visible.records;
+    const boardId = records && dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
+    await dispatch(discardRecovery(recoveryId));
+    return boardId;
+  };
+}

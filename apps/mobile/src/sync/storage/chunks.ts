@@ -1,0 +1,45 @@
+import { buildRecordLists, TABLE_NAMES } from '../../records/tables';
+import type { AnyRecord, RecordLists, TableName } from '../../records/types';
+
+/** In UTF-16 units of at most 3 bytes each, so that a chunk stays under Android's 2 MB limit. */
+export const MAX_CHUNK_LENGTH = 400_000;
+
+export type Chunk = Partial<RecordLists>;
+
+function joinChunk(recordsByTable: ReadonlyMap<TableName, readonly string[]>): string {
+  const tables = Array.from(recordsByTable, ([name, records]) => `"${name}":[${records.join()}]`);
+  return `{${tables.join()}}`;
+}
+
+/** The JSON of each chunk. Every record is serialized once, which also measures it. */
+export function serializeChunks(lists: RecordLists): string[] {
+  const chunks: string[] = [];
+  const recordsByTable = new Map<TableName, string[]>();
+  let length = 0;
+  for (const name of TABLE_NAMES) {
+    for (const record of lists[name]) {
+      const json = JSON.stringify(record);
+      if (length > 0 && length + json.length > MAX_CHUNK_LENGTH) {
+        chunks.push(joinChunk(recordsByTable));
+        recordsByTable.clear();
+        length = 0;
+      }
+      const records = recordsByTable.get(name) ?? [];
+      records.push(json);
+      recordsByTable.set(name, records);
+      length += json.length + 1;
+    }
+  }
+  return length > 0 ? [...chunks, joinChunk(recordsByTable)] : chunks;
+}
+
+/** A record in a later chunk replaces the same record in an earlier one. */
+export function mergeChunks(chunks: readonly Chunk[]): RecordLists {
+  return buildRecordLists(name => {
+    const records = new Map<string, AnyRecord>();
+    for (const chunk of chunks) {
+      chunk[name]?.forEach(record => records.set(record.id, record));
+    }
+    return Array.from(records.values());
+  });
+}
