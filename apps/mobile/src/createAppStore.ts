@@ -12,6 +12,7 @@ export function createAppStore(services: AppServices): AppStore {
     services,
     credentials,
     apiClient: createApiClient(services.serverUrl, credentials),
+    sync: { session: null, stopSession: null },
     clock: Date,
     generateId: () => generateUuid(),
   });

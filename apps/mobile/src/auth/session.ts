@@ -6,6 +6,7 @@ import type { Schemas } from '../api/types';
 import { deleteAccountStorage } from '../state/accountStorage';
 import { loadPreferences } from '../state/preferences';
 import type { AppThunk } from '../state/store';
+import { startSync, stopSync } from '../sync/lifecycle';
 import { deleteCachedAccount, readCachedAccount, writeCachedAccount } from './accountCache';
 import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
 
@@ -19,6 +20,7 @@ interface SignInRequests {
 function startSession(account: Account): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(loadPreferences(account.id));
+    await dispatch(startSync(account.id));
     dispatch(sessionStarted(account));
   };
 }
@@ -30,6 +32,7 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     const eraseData = reason !== 'refused';
     credentials.setToken(null);
     try {
+      await dispatch(stopSync());
       await services.tokenStorage.deleteToken();
       await services.notifications.cancelNotifications();
       await deleteCachedAccount(services.keyValueStorage);

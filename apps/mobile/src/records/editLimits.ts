@@ -16,7 +16,14 @@ export const BOARD_LIMITS = {
 
 export type BoardLimitName = keyof typeof BOARD_LIMITS;
 
-const COUNTED_TABLES = ['cards', 'connections', 'strokes', 'categories', 'checklistItems', 'comments'] as const;
+const COUNTED_TABLES = [
+  'cards',
+  'connections',
+  'strokes',
+  'categories',
+  'checklistItems',
+  'comments',
+] as const;
 
 function getCountChange(operation: Operation, table: (typeof COUNTED_TABLES)[number]): number {
   if (operation.type === 'suggestion:accept') {

@@ -55,6 +55,10 @@ export function getCardCategory(records: BoardRecords, card: Card): Category | u
   return card.categoryId ? getRecord(records.categories, card.categoryId) : undefined;
 }
 
+export function getOtherCardId(connection: Connection, cardId: string): string {
+  return connection.fromCardId === cardId ? connection.toCardId : connection.fromCardId;
+}
+
 /** The connection between two cards, in either direction. */
 export function findConnection(
   records: BoardRecords,
@@ -64,10 +68,6 @@ export function findConnection(
   return getCardConnections(records, cardId).find(
     connection => getOtherCardId(connection, cardId) === otherCardId
   );
-}
-
-export function getOtherCardId(connection: Connection, cardId: string): string {
-  return connection.fromCardId === cardId ? connection.toCardId : connection.fromCardId;
 }
 
 export function compareByOrder(

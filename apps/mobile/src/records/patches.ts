@@ -79,7 +79,11 @@ function getSuggestionPatches(
   if (operation.type === 'suggestion:dismiss') {
     return [
       { table: 'suggestions', id, fields: { state: 'dismissed' } },
-      buildDecisionPatch(operation, userId, { ...decision, action: 'dropped', cardId: anchorCardId }),
+      buildDecisionPatch(operation, userId, {
+        ...decision,
+        action: 'dropped',
+        cardId: anchorCardId,
+      }),
     ];
   }
   const categoryId = reader.getRecord('cards', anchorCardId)?.categoryId ?? null;
@@ -112,7 +116,11 @@ function getSuggestionPatches(
   ];
 }
 
-function getStatusPatches(operation: Operation, userId: string, reader: RecordReader): PatchContent[] {
+function getStatusPatches(
+  operation: Operation,
+  userId: string,
+  reader: RecordReader
+): PatchContent[] {
   const { status } = operation.fields;
   const card = reader.getRecord('cards', operation.recordId);
   if (!card || operation.isUndo || (status !== 'exploring' && status !== 'dropped')) {
@@ -134,7 +142,12 @@ function getWritePatch(operation: Operation, table: TableName, userId: string): 
   const initialFields = getServerFields(table, id, editedAt, userId);
   if (table === 'reactions') {
     const { isActive, ...identity } = fields;
-    return { table, id, fields: { ...identity, deletedAt: isActive ? null : editedAt }, initialFields };
+    return {
+      table,
+      id,
+      fields: { ...identity, deletedAt: isActive ? null : editedAt },
+      initialFields,
+    };
   }
   if (!isCreation(operation)) {
     return { table, id, fields };
@@ -143,7 +156,11 @@ function getWritePatch(operation: Operation, table: TableName, userId: string): 
   return { table, id, fields: revivedFields, initialFields };
 }
 
-function getPatchContents(operation: Operation, userId: string, reader: RecordReader): PatchContent[] {
+function getPatchContents(
+  operation: Operation,
+  userId: string,
+  reader: RecordReader
+): PatchContent[] {
   const { table, action } = OPERATION_TYPES[operation.type];
   if (table === null) {
     return [];

@@ -12,7 +12,9 @@ export interface OperationContext {
 export const POSITION_FIELD_NAMES = ['x', 'y'];
 
 export function isEqualValue(first: unknown, second: unknown): boolean {
-  return first === second || (Array.isArray(first) && JSON.stringify(first) === JSON.stringify(second));
+  return (
+    first === second || (Array.isArray(first) && JSON.stringify(first) === JSON.stringify(second))
+  );
 }
 
 export function pickFields(fields: Fields, names: readonly string[]): Fields {
@@ -29,7 +31,9 @@ export function getTargetFields(
 }
 
 function getChangedFieldNames(fields: Fields, current: Fields): string[] {
-  const changedNames = Object.keys(fields).filter(name => !isEqualValue(fields[name], current[name]));
+  const changedNames = Object.keys(fields).filter(
+    name => !isEqualValue(fields[name], current[name])
+  );
   const isMove = changedNames.some(name => POSITION_FIELD_NAMES.includes(name));
   return Object.keys(fields).filter(
     name => changedNames.includes(name) || (isMove && POSITION_FIELD_NAMES.includes(name))

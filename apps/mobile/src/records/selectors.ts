@@ -44,7 +44,11 @@ export function selectSuggestion(
   return getRecord(selectBoardRecords(state, boardId)?.suggestions ?? EMPTY_TABLE, suggestionId);
 }
 
-export function selectMember(state: RootState, boardId: string, userId: string): Member | undefined {
+export function selectMember(
+  state: RootState,
+  boardId: string,
+  userId: string
+): Member | undefined {
   return getRecord(selectBoardRecords(state, boardId)?.members ?? EMPTY_TABLE, userId);
 }
 

@@ -21,7 +21,13 @@ export function buildEmptySnapshot(board: Board, owner: Member): BoardSnapshot {
 
 function getHeader({ epoch, revision, confirmed, visible }: BoardState) {
   const { board } = confirmed;
-  return { boardId: board.id, epoch, revision, board, members: listRecords(visible.records.members) };
+  return {
+    boardId: board.id,
+    epoch,
+    revision,
+    board,
+    members: listRecords(visible.records.members),
+  };
 }
 
 export function getConfirmedSnapshot(state: BoardState): BoardSnapshot {

@@ -53,6 +53,8 @@ export function removeOperations(
   predicate: (operation: Operation) => boolean
 ): UndoHistory {
   const filterSteps = (steps: readonly UndoStep[]) =>
-    steps.map(step => step.filter(operation => !predicate(operation))).filter(step => step.length > 0);
+    steps
+      .map(step => step.filter(operation => !predicate(operation)))
+      .filter(step => step.length > 0);
   return { undoSteps: filterSteps(history.undoSteps), redoSteps: filterSteps(history.redoSteps) };
 }

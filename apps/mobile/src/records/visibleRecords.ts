@@ -30,7 +30,9 @@ export function getOwningCardIds(table: TableName, record: AnyRecord): readonly 
   if ('anchorCardId' in record) {
     return [record.anchorCardId];
   }
-  return table !== 'decisions' && 'cardId' in record && record.cardId ? [record.cardId] : NO_RECORDS;
+  return table !== 'decisions' && 'cardId' in record && record.cardId
+    ? [record.cardId]
+    : NO_RECORDS;
 }
 
 function isLive(record: AnyRecord | undefined): record is AnyRecord {

@@ -10,6 +10,9 @@ import { baseApi } from '../api/baseApi';
 import type { Credentials } from '../api/credentials';
 import { sessionEnded, sessionSlice } from '../auth/sessionSlice';
 import type { AppServices } from '../native/services';
+import { recordsSlice } from '../records/recordsSlice';
+import type { SyncHandle } from '../sync/syncSession';
+import { syncSlice } from '../sync/syncSlice';
 import { preferencesSlice } from './preferencesSlice';
 
 export interface Clock {
@@ -21,11 +24,18 @@ export interface ThunkExtra {
   services: AppServices;
   apiClient: AxiosInstance;
   credentials: Credentials;
+  sync: SyncHandle;
   clock: Clock;
   generateId(): string;
 }
 
-const combinedReducer = combineSlices(baseApi, preferencesSlice, sessionSlice);
+const combinedReducer = combineSlices(
+  baseApi,
+  preferencesSlice,
+  recordsSlice,
+  sessionSlice,
+  syncSlice
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 

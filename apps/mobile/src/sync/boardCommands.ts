@@ -7,7 +7,13 @@ import type { OperationDraft } from '../records/types';
 import type { AppThunk } from '../state/store';
 import { syncAccount } from './accountSync';
 import { fetchBoardList, updateLocalSummary } from './boardList';
-import { buildLocalSnapshot, loadBoard, loadSnapshot, markBoardRecent, runWithBoard } from './boardMemory';
+import {
+  buildLocalSnapshot,
+  loadBoard,
+  loadSnapshot,
+  markBoardRecent,
+  runWithBoard,
+} from './boardMemory';
 import { getRecoveryCache, removeLocalBoard } from './boardRemoval';
 import { refreshBoard, syncBoard } from './boardSync';
 import { sendRequest } from './connectivity';
@@ -25,7 +31,10 @@ function requireSession({ session }: SyncHandle): SyncSession {
 }
 
 /** Works offline. Returns the new board's id; `drafts` are its first content. */
-export function createBoard(title: string, drafts: readonly OperationDraft[] = []): AppThunk<string> {
+export function createBoard(
+  title: string,
+  drafts: readonly OperationDraft[] = []
+): AppThunk<string> {
   return (dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
     const boardId = session.generateId();
@@ -41,7 +50,10 @@ export function createBoard(title: string, drafts: readonly OperationDraft[] = [
 }
 
 /** `applyEdit` for a board that may not be open. */
-function editStoredBoard(boardId: string, drafts: readonly OperationDraft[]): AppThunk<Promise<boolean>> {
+function editStoredBoard(
+  boardId: string,
+  drafts: readonly OperationDraft[]
+): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
     return runWithBoard(session, boardId, async () => {
@@ -63,7 +75,10 @@ export function renameBoard(boardId: string, title: string): AppThunk<Promise<bo
   return editStoredBoard(boardId, [buildBoardUpdate(boardId, { title })]);
 }
 
-export function restoreCards(boardId: string, cardIds: readonly string[]): AppThunk<Promise<boolean>> {
+export function restoreCards(
+  boardId: string,
+  cardIds: readonly string[]
+): AppThunk<Promise<boolean>> {
   return editStoredBoard(boardId, cardIds.map(buildCardRestore));
 }
 
@@ -87,9 +102,15 @@ export function duplicateBoard(boardId: string, title: string): AppThunk<Promise
   return async (dispatch, getState, { sync }) => {
     const session = requireSession(sync);
     if (!getState().sync.isOnline) {
-      const records = await runWithBoard(session, boardId, () => getLoadedBoard(session, boardId)?.visible.records);
+      const records = await runWithBoard(
+        session,
+        boardId,
+        () => getLoadedBoard(session, boardId)?.visible.records
+      );
       if (records && !listRecords(records.cards).some(card => card.kind === 'photo')) {
-        return dispatch(createBoard(title, buildBoardCopy(records, session.userId, session.generateId)));
+        return dispatch(
+          createBoard(title, buildBoardCopy(records, session.userId, session.generateId))
+        );
       }
     }
     const copyId = session.generateId();
@@ -134,7 +155,8 @@ export function keepRecovery(recoveryId: string, title: string): AppThunk<Promis
     const { userId, generateId } = session;
     const snapshot = await getRecoveryCache(session, recoveryId).readSnapshot();
     const records = snapshot && createBoardState(userId, snapshot, []).visible.records;
-    const boardId = records && dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
+    const boardId =
+      records && dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
     await dispatch(discardRecovery(recoveryId));
     return boardId;
   };

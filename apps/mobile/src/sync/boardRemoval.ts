@@ -2,7 +2,13 @@ import { addOperations, createBoardState, type BoardState } from '../records/boa
 import { getVisibleSnapshot } from '../records/snapshots';
 import { buildLocalSnapshot, loadBoard, unloadBoard } from './boardMemory';
 import { sendRequest } from './connectivity';
-import { persistBoard, persistOutbox, persistSyncState, publishUnsentCount, trackWrite } from './persistence';
+import {
+  persistBoard,
+  persistOutbox,
+  persistSyncState,
+  publishUnsentCount,
+  trackWrite,
+} from './persistence';
 import { BoardCache } from './storage/boardCache';
 import { StorageError } from './storage/jsonStorage';
 import { getOperations } from './storage/outbox';
@@ -59,13 +65,20 @@ export async function removeLocalBoard(session: SyncSession, boardId: string): P
   unloadBoard(session, boardId);
   const removal = runtime.cacheQueue.runTask(() => runtime.cache.clear());
   await trackWrite(session, boardId, removal);
-  await Promise.all([persistOutbox(session), persistSyncState(session), persistBoard(session, boardId)]);
+  await Promise.all([
+    persistOutbox(session),
+    persistSyncState(session),
+    persistBoard(session, boardId),
+  ]);
 }
 
 function getUnsentState(session: SyncSession, boardId: string): BoardState {
   const { outbox, userId } = session;
   const title = session.getState().sync.summaries[boardId]?.title ?? '';
-  const emptySnapshot = buildLocalSnapshot(session, boardId, { title, createdAt: getTimestamp(session) });
+  const emptySnapshot = buildLocalSnapshot(session, boardId, {
+    title,
+    createdAt: getTimestamp(session),
+  });
   const state =
     getLoadedBoard(session, boardId) ??
     createBoardState(userId, emptySnapshot, getOperations(outbox.getEntries(boardId)));

@@ -63,11 +63,13 @@ async function sendOperations(session: SyncSession, boardId: string): Promise<vo
 }
 
 async function sendDeletion(session: SyncSession, boardId: string): Promise<void> {
-  await sendRequest(session, () => session.transport.deleteBoard(boardId)).catch((error: unknown) => {
-    if (getErrorCode(error) !== 'not_found') {
-      throw error;
+  await sendRequest(session, () => session.transport.deleteBoard(boardId)).catch(
+    (error: unknown) => {
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
     }
-  });
+  );
   await removeLocalBoard(session, boardId);
 }
 
@@ -105,7 +107,9 @@ async function runSyncStep(session: SyncSession, boardId: string): Promise<void>
 }
 
 export function hasSyncWork(session: SyncSession, boardId: string): boolean {
-  return getBoardRuntime(session, boardId).needsFetch || session.outbox.getEntries(boardId).size > 0;
+  return (
+    getBoardRuntime(session, boardId).needsFetch || session.outbox.getEntries(boardId).size > 0
+  );
 }
 
 async function runSyncSteps(session: SyncSession, boardId: string): Promise<boolean> {

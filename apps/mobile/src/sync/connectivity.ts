@@ -12,7 +12,9 @@ export function setOnline(session: SyncSession, isOnline: boolean): void {
 
 function isUnreachable(error: unknown): boolean {
   const status = isAxiosError(error) ? (error.status ?? 0) : 0;
-  return status >= HttpStatusCode.BadGateway || ['network', 'timeout'].includes(getErrorCode(error));
+  return (
+    status >= HttpStatusCode.BadGateway || ['network', 'timeout'].includes(getErrorCode(error))
+  );
 }
 
 /** Every request goes through here, so a stopped session never sends with another account's token. */

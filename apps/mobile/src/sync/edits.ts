@@ -5,7 +5,11 @@ import { getCardComments, getChecklistItems } from '../records/lookups';
 import { buildCardDelete } from '../records/operations/cardOperations';
 import { isAllowedForViewer } from '../records/operationTypes';
 import { isCreation } from '../records/patches';
-import { prepareOperations, stageOperation, type OperationContext } from '../records/prepareOperations';
+import {
+  prepareOperations,
+  stageOperation,
+  type OperationContext,
+} from '../records/prepareOperations';
 import { getRecord } from '../records/recordTable';
 import { selectCanEdit } from '../records/selectors';
 import type { BoardRecords, Operation, OperationDraft } from '../records/types';
@@ -133,10 +137,17 @@ export function discardEmptyCard(boardId: string, cardId: string): AppThunk {
       .filter(({ recordId, fields }) => recordId === cardId || fields.cardId === cardId);
     const recordIds = new Set(cardOperations.map(operation => operation.recordId));
     const creationStep =
-      history.undoSteps.find(step => step.some(item => item.recordId === cardId && isCreation(item))) ?? [];
+      history.undoSteps.find(step =>
+        step.some(item => item.recordId === cardId && isCreation(item))
+      ) ?? [];
     const context = getContext(session);
     const sideEffects = creationStep.filter(({ recordId }) => !recordIds.has(recordId));
-    const deletion = stageOperation(beginTransaction(state), buildCardDelete(cardId), context, true);
+    const deletion = stageOperation(
+      beginTransaction(state),
+      buildCardDelete(cardId),
+      context,
+      true
+    );
     const operations = prepareInverseOperations(state, sideEffects, context).concat(deletion ?? []);
     if (checkOperations(session, state.visible.records, operations)) {
       const isDiscarded = (operation: Operation) =>

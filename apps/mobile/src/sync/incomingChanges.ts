@@ -27,7 +27,11 @@ export function hasEpochChanged(version: BoardVersion, changes: ChangeSet): bool
   return version.epoch !== changes.epoch && version.epoch !== UNCONFIRMED_EPOCH;
 }
 
-function recordRecentChanges(session: SyncSession, version: BoardVersion, changes: ChangeSet): void {
+function recordRecentChanges(
+  session: SyncSession,
+  version: BoardVersion,
+  changes: ChangeSet
+): void {
   const { boardId } = changes;
   if (getBoardRuntime(session, boardId).isLive || changes.revision <= version.revision) {
     return;
@@ -40,7 +44,11 @@ function recordRecentChanges(session: SyncSession, version: BoardVersion, change
   }
 }
 
-function settleEntries(session: SyncSession, boardId: string, entries: readonly OutboxEntry[]): void {
+function settleEntries(
+  session: SyncSession,
+  boardId: string,
+  entries: readonly OutboxEntry[]
+): void {
   session.outbox.settleEntries(entries);
   getBoardRuntime(session, boardId).settledEntries.push(...entries);
 }
@@ -55,7 +63,9 @@ export function applyToLoadedBoard(
   const { boardId } = changes;
   recordRecentChanges(session, state, changes);
   settleEntries(session, boardId, entries);
-  session.dispatch(changesReceived({ changes, settledIds: getOperations(entries).map(({ id }) => id) }));
+  session.dispatch(
+    changesReceived({ changes, settledIds: getOperations(entries).map(({ id }) => id) })
+  );
   publishUnsentCount(session, boardId);
   return persistBoard(session, boardId);
 }
@@ -65,7 +75,8 @@ async function applyToUnloadedBoard(session: SyncSession, changes: ChangeSet): P
   const { boardId } = changes;
   const runtime = getBoardRuntime(session, boardId);
   const manifest = await runtime.cache.getManifest();
-  const isNeeded = session.openBoardIds.includes(boardId) || session.outbox.countChanges(boardId) > 0;
+  const isNeeded =
+    session.openBoardIds.includes(boardId) || session.outbox.countChanges(boardId) > 0;
   if (!isSnapshot(changes)) {
     if (manifest) {
       recordRecentChanges(session, manifest, changes);

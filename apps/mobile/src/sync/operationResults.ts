@@ -67,6 +67,8 @@ export function reportDeletedCardEdits(
   const [firstCard] = cards;
   if (firstCard) {
     const cardIds = cards.map(card => card.id);
-    session.dispatch(noticeAdded({ kind: 'deletedCardEdited', boardId, cardIds, title: firstCard.title }));
+    session.dispatch(
+      noticeAdded({ kind: 'deletedCardEdited', boardId, cardIds, title: firstCard.title })
+    );
   }
 }

@@ -60,7 +60,11 @@ export function persistBoard(session: SyncSession, boardId: string): Promise<boo
     const state = getLoadedBoard(session, boardId);
     const { cache, persistedState } = runtime;
     const settledEntries = [...runtime.settledEntries];
-    if (state && state.epoch !== UNCONFIRMED_EPOCH && state.confirmed !== persistedState?.confirmed) {
+    if (
+      state &&
+      state.epoch !== UNCONFIRMED_EPOCH &&
+      state.confirmed !== persistedState?.confirmed
+    ) {
       const isAppended =
         persistedState?.epoch === state.epoch &&
         (await cache.appendChanges(getConfirmedChanges(persistedState, state)));

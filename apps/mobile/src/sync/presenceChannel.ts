@@ -65,7 +65,10 @@ export class PresenceChannel {
   }
 
   /** Give the finished stroke the same id, so that others can replace the preview with it. */
-  appendStrokePoints(stroke: Omit<StrokeInProgress, 'points'>, points: readonly StrokePoint[]): void {
+  appendStrokePoints(
+    stroke: Omit<StrokeInProgress, 'points'>,
+    points: readonly StrokePoint[]
+  ): void {
     const { id, color, width } = stroke;
     const progress = this.stroke?.id === id ? this.stroke : { startIndex: 0, points: [] };
     const { startIndex } = progress;

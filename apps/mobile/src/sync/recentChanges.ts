@@ -20,7 +20,9 @@ function listCardChanges(changes: ChangeSet, ownUserId: string): RecentCardChang
   const candidates = [
     ...changes.cards.map(card => [card, card.id, card.updatedBy, 'edit'] as const),
     ...changes.checklistItems.map(item => [item, item.cardId, item.updatedBy, 'edit'] as const),
-    ...changes.comments.map(comment => [comment, comment.cardId, comment.userId, 'comment'] as const),
+    ...changes.comments.map(
+      comment => [comment, comment.cardId, comment.userId, 'comment'] as const
+    ),
   ];
   return candidates.flatMap(([{ revision, deletedAt }, cardId, userId, kind]) =>
     userId === null || userId === ownUserId || deletedAt ? [] : { cardId, userId, kind, revision }

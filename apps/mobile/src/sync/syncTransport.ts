@@ -76,9 +76,9 @@ function createSocket(
       }
     },
     async sendRequest<Response extends object>(name: string, payload: object) {
-      const response = (await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(name, payload)) as
-        | Response
-        | Schemas['ErrorResponse'];
+      const response = (await socket
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+        .emitWithAck(name, payload)) as Response | Schemas['ErrorResponse'];
       if ('code' in response) {
         throw Object.assign(new Error(response.message), { code: response.code });
       }

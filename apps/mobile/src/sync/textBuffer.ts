@@ -31,7 +31,9 @@ export function updateTextBuffer(
       flushTextBuffer(session);
     }
     const previousFields = outbox.getTextBuffer()?.operation.previousFields ?? displayedFields;
-    const isChanged = Object.entries(draft.fields).some(([name, text]) => text !== previousFields[name]);
+    const isChanged = Object.entries(draft.fields).some(
+      ([name, text]) => text !== previousFields[name]
+    );
     const operation = {
       ...draft,
       id: session.generateId(),

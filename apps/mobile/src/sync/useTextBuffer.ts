@@ -60,7 +60,9 @@ export function useTextBuffer(options: TextBufferOptions): TextBufferProps {
       const previousText = latestText.current ?? value;
       const text = limitTextEdit(previousText, typedText, maxLength);
       setText(text);
-      dispatch(updateTextBuffer(boardId, buildOperation(text), buildOperation(previousText).fields));
+      dispatch(
+        updateTextBuffer(boardId, buildOperation(text), buildOperation(previousText).fields)
+      );
     },
     onFocus: () => setText(latestText.current ?? value),
     onBlur() {

@@ -103,7 +103,9 @@ export class Outbox {
     return this.writeQueue.runTask(async () => {
       const entries = Array.from(this.unstoredEntries);
       const buffer = this.textBuffer;
-      await this.storage.writeJson(entries.map(entry => [getEntryKey(entry), JSON.stringify(entry)]));
+      await this.storage.writeJson(
+        entries.map(entry => [getEntryKey(entry), JSON.stringify(entry)])
+      );
       entries.forEach(entry => this.unstoredEntries.delete(entry));
       if (buffer !== this.storedTextBuffer) {
         await (buffer

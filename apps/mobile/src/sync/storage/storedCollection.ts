@@ -25,7 +25,9 @@ export class StoredCollection<Value> {
       if (values === storedValues) {
         return;
       }
-      const changedEntries = Object.entries(values).filter(([id, value]) => value !== storedValues[id]);
+      const changedEntries = Object.entries(values).filter(
+        ([id, value]) => value !== storedValues[id]
+      );
       const removedIds = Object.keys(storedValues).filter(id => !(id in values));
       await this.storage.writeJson(
         changedEntries.map(entry => [this.keyPrefix + entry[0], JSON.stringify(entry)])
