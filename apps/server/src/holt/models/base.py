@@ -57,6 +57,6 @@ class BoardRecord(Base):
 class MergeableFields:
     """The columns that last-write-wins needs."""
 
-    # Column name → [edit time in seconds since the Unix epoch, author's user id].
-    field_versions: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
+    # Column name → time of its latest edit, in seconds since the Unix epoch.
+    field_edit_times: Mapped[dict[str, float]] = mapped_column(JSONB, default=dict)
     updated_by: Mapped[AuthorId]

@@ -4,6 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from holt.models.base import Base, MergeableFields, PrimaryKey
@@ -35,6 +36,8 @@ class Board(MergeableFields, Base):
     # The revisions at which the board's own fields and its member list last changed.
     fields_revision: Mapped[int] = mapped_column(BigInteger, default=1)
     members_revision: Mapped[int] = mapped_column(BigInteger, default=1)
+    # Table name → row count with tombstones. Live records are counted only near a limit.
+    row_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
 
 
 class DeletedBoard(Base):

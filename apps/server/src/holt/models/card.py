@@ -57,6 +57,8 @@ class Card(MergeableFields, BoardRecord):
     shape_type: Mapped[ShapeType | None]
     is_pinned: Mapped[bool]
     created_by: Mapped[AuthorId]
+    title_updated_by: Mapped[AuthorId]
+    notes_updated_by: Mapped[AuthorId]
     updated_at: Mapped[datetime]
 
 

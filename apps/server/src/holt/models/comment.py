@@ -12,6 +12,7 @@ class Comment(BoardRecord):
     user_id: Mapped[AuthorId]
     text: Mapped[str]
     created_at: Mapped[datetime]
+    deleted_by: Mapped[AuthorId]
 
 
 class Reaction(BoardRecord):

@@ -148,3 +148,11 @@ ClientOperation = Annotated[
 ]
 
 Operation = ClientOperation | SuggestionNewOperation
+
+UpsertOperation = (
+    BoardUpdateOperation
+    | CardUpsertOperation
+    | CategoryUpsertOperation
+    | ChecklistItemUpsertOperation
+    | ConnectionUpsertOperation
+)

@@ -1,0 +1,105 @@
+import hashlib
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holt.access.permissions import Permission, build_board_not_found_error, require_permission
+from holt.boards.record_copy import copy_records
+from holt.boards.schemas import DuplicateBoardRequest
+from holt.context import AppContext
+from holt.errors import ApiError, ErrorCode
+from holt.models.board import Board, DeletedBoard
+from holt.models.member import Member, Role
+from holt.sync.schemas.operations import Operation
+from holt.sync.submit import Submission, submit_operations
+
+
+def hash_board_id(board_id: UUID) -> bytes:
+    return hashlib.sha256(board_id.bytes).digest()
+
+
+async def insert_board(
+    context: AppContext, session: AsyncSession, board_id: UUID, owner_id: UUID, title: str
+) -> Board | None:
+    """Returns None when the owner already has this board. Does not commit."""
+    now = context.services.clock()
+    board = await session.scalar(
+        insert(Board)
+        .values(
+            id=board_id,
+            owner_id=owner_id,
+            title=title,
+            created_at=now,
+            updated_at=now,
+            updated_by=owner_id,
+        )
+        .on_conflict_do_nothing(index_elements=[Board.id])
+        .returning(Board)
+    )
+    # Read after the insert, which waits for a concurrent deletion to commit.
+    if await session.get(DeletedBoard, hash_board_id(board_id)):
+        raise build_board_not_found_error(board_id)
+    if board is None:
+        await require_permission(session, board_id, owner_id, Permission.MANAGE)
+    else:
+        session.add(Member(board_id=board_id, user_id=owner_id, role=Role.OWNER))
+    return board
+
+
+async def lock_board(
+    session: AsyncSession, board_id: UUID, user_id: UUID, permission: Permission
+) -> Board:
+    """Checks the role once the lock is held, so that a concurrent removal counts."""
+    board = await session.scalar(
+        select(Board)
+        .where(Board.id == board_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if board is None:
+        raise build_board_not_found_error(board_id)
+    await require_permission(session, board_id, user_id, permission)
+    return board
+
+
+async def create_board_with_operations(
+    context: AppContext,
+    session: AsyncSession,
+    board_id: UUID,
+    owner_id: UUID,
+    title: str,
+    operations: Sequence[Operation],
+) -> Submission:
+    """Commits `session` with the board and all its content, or raises and commits nothing."""
+    if await insert_board(context, session, board_id, owner_id, title) is None:
+        raise ApiError(ErrorCode.CONFLICT, f"board {board_id} already exists")
+    return await submit_operations(context, session, board_id, owner_id, operations, is_atomic=True)
+
+
+async def duplicate_board(
+    context: AppContext,
+    session: AsyncSession,
+    board_id: UUID,
+    user_id: UUID,
+    request: DuplicateBoardRequest,
+) -> None:
+    source = await lock_board(session, board_id, user_id, Permission.MANAGE)
+    title = source.title if request.title is None else request.title
+    copy = await insert_board(context, session, request.id, user_id, title)
+    if copy is not None:
+        copy.gravity_on = source.gravity_on
+        await copy_records(session, source, copy)
+    await session.commit()
+
+
+async def delete_board(
+    context: AppContext, session: AsyncSession, board_id: UUID, user_id: UUID
+) -> None:
+    await lock_board(session, board_id, user_id, Permission.MANAGE)
+    await session.execute(delete(Board).where(Board.id == board_id))
+    session.add(DeletedBoard(id_hash=hash_board_id(board_id)))
+    await session.commit()
+    await context.broadcaster.recheck_board(board_id)

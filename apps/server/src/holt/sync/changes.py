@@ -1,0 +1,75 @@
+"""Change sets are serialised by PostgreSQL.
+
+One statement sees one snapshot, and a large board never becomes Python objects on the event loop.
+"""
+
+from uuid import UUID
+
+from pydantic import BaseModel
+from pydantic.alias_generators import to_camel
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from holt.access.permissions import build_board_not_found_error
+from holt.sync.schemas import records
+from holt.sync.tables import RECORD_TABLES
+
+# The member list of the enclosing query's `board`.
+MEMBERS_SQL = """
+    SELECT users.id, users.display_name AS "displayName", members.role
+    FROM members JOIN users ON users.id = members.user_id
+    WHERE members.board_id = board.id
+    ORDER BY members.created_at, users.id
+"""
+
+
+def build_json_array_sql(select_sql: str) -> str:
+    return f"array_to_json(ARRAY(SELECT item FROM ({select_sql}) AS item))"
+
+
+def build_column_list_sql(schema: type[BaseModel]) -> str:
+    return ", ".join(f'"{name}" AS "{field.alias}"' for name, field in schema.model_fields.items())
+
+
+def build_change_set_sql() -> str:
+    record_lists = ", ".join(
+        build_json_array_sql(
+            f"SELECT {build_column_list_sql(table.schema)} FROM {model.__tablename__} "
+            "WHERE board_id = board.id AND revision > :since_revision"
+        )
+        + f' AS "{to_camel(model.__tablename__)}"'
+        for model, table in RECORD_TABLES.items()
+    )
+    return f"""
+        SELECT CAST(row_to_json(change_set) AS text) FROM (
+            SELECT
+                board.id AS "boardId",
+                (SELECT epoch FROM sync_epoch) AS epoch,
+                CAST(:since_revision AS bigint) AS "fromRevision",
+                board.revision,
+                CASE WHEN board.fields_revision > :since_revision THEN (
+                    SELECT item FROM (SELECT {build_column_list_sql(records.Board)}) AS item
+                ) END AS board,
+                CASE WHEN board.members_revision > :since_revision
+                    THEN {build_json_array_sql(MEMBERS_SQL)}
+                END AS members,
+                {record_lists}
+            FROM boards AS board
+            WHERE board.id = :board_id
+        ) AS change_set
+    """
+
+
+SELECT_CHANGE_SET = text(build_change_set_sql())
+
+
+async def load_changes_json(
+    connection: AsyncConnection, board_id: UUID, since_revision: int
+) -> str:
+    """Returns a serialised `ChangeSet`. The caller checks the role."""
+    changes_json: str | None = await connection.scalar(
+        SELECT_CHANGE_SET, {"board_id": board_id, "since_revision": since_revision}
+    )
+    if changes_json is None:
+        raise build_board_not_found_error(board_id)
+    return changes_json

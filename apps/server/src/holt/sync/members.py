@@ -1,0 +1,80 @@
+from collections.abc import AsyncIterator, Collection, Mapping
+from contextlib import asynccontextmanager
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select, union, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holt.context import AppContext
+from holt.models.board import Board
+from holt.models.comment import Comment, Reaction
+from holt.models.member import Member
+from holt.sync.changes import load_changes_json
+from holt.sync.submit import CHANGES_EVENT
+
+
+@asynccontextmanager
+async def change_members(
+    context: AppContext, session: AsyncSession, board_ids: Collection[UUID]
+) -> AsyncIterator[dict[UUID, Board]]:
+    """Yields the locked boards that exist, each already at its next revision.
+
+    The caller checks roles and changes rows. Leaving the block commits `session`, applies the new
+    roles to open sockets and broadcasts the member lists.
+    """
+    locked_boards = await session.scalars(
+        select(Board)
+        .where(Board.id.in_(board_ids))
+        # A fixed order keeps two callers from deadlocking.
+        .order_by(Board.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    boards = {board.id: board for board in locked_boards}
+    for board in boards.values():
+        board.revision += 1
+        board.members_revision = board.revision
+    await session.flush()
+
+    yield boards
+
+    # The block may have deleted some of the boards.
+    remaining = await session.execute(select(Board.id, Board.revision).where(Board.id.in_(boards)))
+    connection = await session.connection()
+    changes_by_board_id = {
+        board_id: await load_changes_json(connection, board_id, revision - 1)
+        for board_id, revision in remaining.all()
+    }
+    await session.commit()
+    for board_id in boards:
+        await context.broadcaster.recheck_board(board_id)
+    for board_id, changes_json in changes_by_board_id.items():
+        await context.broadcaster.publish_changes(board_id, CHANGES_EVENT, changes_json)
+
+
+async def list_user_board_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
+    """The boards that hold the user as a member, or a comment or reaction of theirs."""
+    statement = union(
+        select(Member.board_id).where(Member.user_id == user_id),
+        select(Comment.board_id).where(Comment.user_id == user_id),
+        select(Reaction.board_id).where(Reaction.user_id == user_id),
+    )
+    return list(await session.scalars(statement))
+
+
+async def erase_user_content(
+    session: AsyncSession, boards: Mapping[UUID, Board], user_id: UUID, now: datetime
+) -> None:
+    """Turns the user's comments and reactions into empty tombstones, inside `change_members`."""
+    erased_values: dict[type[Comment | Reaction], dict[str, str | None]] = {
+        Comment: {"text": "", "deleted_by": None},
+        Reaction: {"emoji": ""},
+    }
+    for model, values in erased_values.items():
+        await session.execute(
+            update(model)
+            .where(model.user_id == user_id, model.board_id == Board.id, Board.id.in_(boards))
+            .values(user_id=None, deleted_at=now, revision=Board.revision, **values)
+            .execution_options(synchronize_session=False)
+        )
