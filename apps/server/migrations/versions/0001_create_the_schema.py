@@ -72,7 +72,8 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("fields_revision", sa.BigInteger(), nullable=False),
         sa.Column("members_revision", sa.BigInteger(), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_boards_owner_id"), ondelete="CASCADE"
@@ -185,8 +186,10 @@ def upgrade() -> None:
         ),
         sa.Column("is_pinned", sa.Boolean(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("title_updated_by", sa.Uuid(), nullable=True),
+        sa.Column("notes_updated_by", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -197,6 +200,18 @@ def upgrade() -> None:
             ["created_by"], ["users.id"], name=op.f("fk_cards_created_by"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
+            ["notes_updated_by"],
+            ["users.id"],
+            name=op.f("fk_cards_notes_updated_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["title_updated_by"],
+            ["users.id"],
+            name=op.f("fk_cards_title_updated_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
             ["updated_by"], ["users.id"], name=op.f("fk_cards_updated_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
@@ -205,6 +220,8 @@ def upgrade() -> None:
         op.f("ix_cards_board_id_revision"), "cards", ["board_id", "revision"], unique=False
     )
     op.create_index(op.f("ix_cards_created_by"), "cards", ["created_by"], unique=False)
+    op.create_index(op.f("ix_cards_notes_updated_by"), "cards", ["notes_updated_by"], unique=False)
+    op.create_index(op.f("ix_cards_title_updated_by"), "cards", ["title_updated_by"], unique=False)
     op.create_index(op.f("ix_cards_updated_by"), "cards", ["updated_by"], unique=False)
     op.create_table(
         "categories",
@@ -213,7 +230,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("color", sa.Text(), nullable=False),
         sa.Column("sort_order", sa.Integer(), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -424,7 +441,7 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("is_done", sa.Boolean(), nullable=False),
         sa.Column("sort_order", sa.Integer(), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -465,6 +482,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -472,6 +490,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["card_id"], ["cards.id"], name=op.f("fk_comments_card_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["deleted_by"], ["users.id"], name=op.f("fk_comments_deleted_by"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_comments_user_id"), ondelete="SET NULL"
@@ -482,6 +503,7 @@ def upgrade() -> None:
         op.f("ix_comments_board_id_revision"), "comments", ["board_id", "revision"], unique=False
     )
     op.create_index(op.f("ix_comments_card_id"), "comments", ["card_id"], unique=False)
+    op.create_index(op.f("ix_comments_deleted_by"), "comments", ["deleted_by"], unique=False)
     op.create_index(op.f("ix_comments_user_id"), "comments", ["user_id"], unique=False)
     op.create_table(
         "conflicting_values",
@@ -533,7 +555,7 @@ def upgrade() -> None:
         sa.Column("from_card_id", sa.Uuid(), nullable=False),
         sa.Column("to_card_id", sa.Uuid(), nullable=False),
         sa.Column("label", sa.Text(), nullable=True),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_by", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -659,6 +681,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conflicting_values_board_id_revision"), table_name="conflicting_values")
     op.drop_table("conflicting_values")
     op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_deleted_by"), table_name="comments")
     op.drop_index(op.f("ix_comments_card_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_board_id_revision"), table_name="comments")
     op.drop_table("comments")
@@ -689,6 +712,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_categories_board_id_revision"), table_name="categories")
     op.drop_table("categories")
     op.drop_index(op.f("ix_cards_updated_by"), table_name="cards")
+    op.drop_index(op.f("ix_cards_title_updated_by"), table_name="cards")
+    op.drop_index(op.f("ix_cards_notes_updated_by"), table_name="cards")
     op.drop_index(op.f("ix_cards_created_by"), table_name="cards")
     op.drop_index(op.f("ix_cards_board_id_revision"), table_name="cards")
     op.drop_table("cards")

@@ -4,24 +4,12 @@ import json
 from typing import Any
 
 from fastapi.openapi.utils import get_openapi
-from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import models_json_schema
 
 from holt import limits
-from holt.boards.schemas import BoardList, CreateBoardRequest, DuplicateBoardRequest
 from holt.realtime.schemas import SOCKET_MODELS
 from holt.routers import create_router
-from holt.sync.schemas.requests import OperationsRequest, OperationsResponse
-
-EXTRA_MODELS: list[type[BaseModel]] = [
-    *SOCKET_MODELS,
-    BoardList,
-    CreateBoardRequest,
-    DuplicateBoardRequest,
-    OperationsRequest,
-    OperationsResponse,
-]
 
 
 def build_openapi_document() -> dict[str, Any]:
@@ -32,7 +20,7 @@ def build_openapi_document() -> dict[str, Any]:
         separate_input_output_schemas=False,
     )
     _, socket_schemas = models_json_schema(
-        [(model, "validation") for model in EXTRA_MODELS],
+        [(model, "validation") for model in SOCKET_MODELS],
         ref_template="#/components/schemas/{model}",
     )
     schemas = socket_schemas["$defs"] | document["components"]["schemas"]

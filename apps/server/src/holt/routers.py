@@ -4,6 +4,7 @@ from fastapi.routing import APIRoute
 from holt import health
 from holt.accounts.router import router as accounts_router
 from holt.auth.router import router as auth_router
+from holt.boards.router import router as boards_router
 from holt.errors import ErrorResponse
 from holt.pages import associations, legal, links
 from holt.reminders.router import router as reminders_router
@@ -12,6 +13,7 @@ from holt.reports.router import router as reports_router
 API_ROUTERS: list[APIRouter] = [
     auth_router,
     accounts_router,
+    boards_router,
     reminders_router,
     reports_router,
 ]

@@ -9,6 +9,7 @@ from holt.context import AppContext
 from holt.models.board import Board
 from holt.models.member import Member, Role
 from tests.support.accounts import Account, create_account
+from tests.support.operations import build_card, create_record
 
 
 async def add_member(context: AppContext, board_id: UUID, account: Account, role: Role) -> Account:
@@ -45,3 +46,8 @@ async def viewer(app: FastAPI, context: AppContext, board_id: UUID) -> Account:
 @pytest.fixture
 async def non_member(app: FastAPI) -> Account:
     return await create_account(app, "Non-member")
+
+
+@pytest.fixture
+async def card_id(owner: Account, board_id: UUID) -> str:
+    return await create_record(owner, board_id, build_card(title="Market", notes="Saturdays"))

@@ -44,7 +44,7 @@ def select_copied_rows(model: RecordModel, source: Board, copy: Board) -> Select
         column.name: build_copy_id(column, copy) if column.name in REMAPPED_COLUMNS else column
         for column in model.__table__.c
     }
-    columns["board_id"] = literal(copy.id)
+    columns["board_id"] = literal(copy.id, Uuid)
     columns["revision"] = literal(copy.revision)
     if model is Card:
         columns["category_id"] = (

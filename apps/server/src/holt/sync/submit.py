@@ -89,7 +89,7 @@ async def submit_operations(
         is_atomic=is_atomic,
     )
 
-    # Slices keep an import from holding the event loop. An empty request still has its role checked.
+    # Slices keep an import from holding the event loop. An empty request has its role checked too.
     results: list[OperationResult] = []
     for start in range(0, max(len(operations), 1), MAX_OPERATIONS_PER_REQUEST):
         operation_slice = operations[start : start + MAX_OPERATIONS_PER_REQUEST]
