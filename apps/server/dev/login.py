@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from dev.samples.boards import SAMPLE_EMAIL, create_sample_boards
 from holt.accounts.schemas import DisplayName
 from holt.auth.schemas import SignInResult
 from holt.auth.service import complete_sign_in, get_or_create_user
@@ -25,4 +26,7 @@ async def log_in(
     user = await get_or_create_user(session, context.services.clock(), request.email)
     derived_name = request.email.split("@")[0].capitalize()[:MAX_DISPLAY_NAME_LENGTH]
     user.display_name = request.display_name or user.display_name or derived_name
-    return await complete_sign_in(context, session, user)
+    result = await complete_sign_in(context, session, user)
+    if request.email == SAMPLE_EMAIL:
+        await create_sample_boards(context, user.id)
+    return result

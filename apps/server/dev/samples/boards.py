@@ -1,11 +1,11 @@
-from uuid import UUID, uuid4
-
-from sqlalchemy.ext.asyncio import AsyncSession
+from contextlib import suppress
+from uuid import UUID, uuid5
 
 from dev.samples.coffee_bike import add_coffee_bike
 from dev.samples.content import SampleContent
 from holt.boards.service import create_board_with_operations
 from holt.context import AppContext
+from holt.errors import ApiError
 from holt.models.card import CardKind
 
 SAMPLE_EMAIL = "sample@example.com"
@@ -32,17 +32,32 @@ def add_outline(content: SampleContent, title: str) -> None:
     for column_index, ((name, color), card_titles) in enumerate(outline.items()):
         category_id = content.add_category(name, color)
         x = column_index * COLUMN_WIDTH
-        cluster_id = content.add_card(root_id, kind=CardKind.CLUSTER, title=name, category_id=category_id, x=x, y=180)
+        cluster_id = content.add_card(
+            root_id, kind=CardKind.CLUSTER, title=name, category_id=category_id, x=x, y=180
+        )
         for index, card_title in enumerate(card_titles):
             kind = CardKind.STICKY if card_title.endswith("?") else CardKind.IDEA
-            content.add_card(cluster_id, kind=kind, title=card_title, category_id=category_id, x=x - 140 + index * 240, y=320)
+            content.add_card(
+                cluster_id,
+                kind=kind,
+                title=card_title,
+                category_id=category_id,
+                x=x - 140 + index * 240,
+                y=320,
+            )
 
 
-async def create_sample_boards(context: AppContext, session: AsyncSession, user_id: UUID) -> None:
+async def create_sample_boards(context: AppContext, user_id: UUID) -> None:
     now = context.services.clock()
     contents = {title: SampleContent(now) for title in [*OUTLINES, "Coffee bike"]}
     for title in OUTLINES:
         add_outline(contents[title], title)
     add_coffee_bike(contents["Coffee bike"], user_id)
     for title, content in contents.items():
-        await create_board_with_operations(context, session, uuid4(), user_id, title, content.operations)
+        # The id is fixed, so a board that an earlier login created or the user deleted is refused.
+        board_id = uuid5(user_id, title)
+        with suppress(ApiError):
+            async with context.session_factory() as session:
+                await create_board_with_operations(
+                    context, session, board_id, user_id, title, content.operations
+                )

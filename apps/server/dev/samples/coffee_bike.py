@@ -2,7 +2,6 @@ from uuid import UUID, uuid4
 
 from dev.samples.content import SampleContent, build_ellipse
 from holt.models.card import CardKind, CardStatus, ShapeType
-from holt.perspectives.built_ins import BuiltInPerspectiveId
 from holt.sync.builders import build_card_upsert, build_suggestion_new
 from holt.sync.record_ids import get_reaction_id
 from holt.sync.schemas.operations import CommentAddOperation, ReactionSetOperation
@@ -10,35 +9,123 @@ from holt.sync.schemas.operations import CommentAddOperation, ReactionSetOperati
 
 def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -> None:
     category_id = content.add_category("Location", "#3E8FB8")
-    cluster_id = content.add_card(root_id, kind=CardKind.CLUSTER, title="Where", category_id=category_id, x=340, y=356)
-    content.add_card(cluster_id, kind=CardKind.IDEA, title="Saturday market", notes="A pitch is €25 a day.", category_id=category_id, x=70, y=218, height=104)
-    content.add_card(cluster_id, kind=CardKind.STICKY, title="Does the council allow trading here?", x=530, y=192)
-    card_id = content.add_card(cluster_id, kind=CardKind.IDEA, title="Park at the east station exit", notes="4,000 commuters pass between 7 and 9.", tags=["mornings"], category_id=category_id, x=120, y=500, width=220, height=170)
+    cluster_id = content.add_card(
+        root_id, kind=CardKind.CLUSTER, title="Where", category_id=category_id, x=340, y=356
+    )
+    content.add_card(
+        cluster_id,
+        kind=CardKind.IDEA,
+        title="Saturday market",
+        notes="A pitch is €25 a day.",
+        category_id=category_id,
+        x=70,
+        y=218,
+        height=104,
+    )
+    content.add_card(
+        cluster_id, kind=CardKind.STICKY, title="Does the council allow trading here?", x=530, y=192
+    )
+    card_id = content.add_card(
+        cluster_id,
+        kind=CardKind.IDEA,
+        title="Park at the east station exit",
+        notes="4,000 commuters pass between 7 and 9.",
+        tags=["mornings"],
+        category_id=category_id,
+        x=120,
+        y=500,
+        width=220,
+        height=170,
+    )
     now = content.now
     content.operations += [
         build_card_upsert(card_id, {"status": CardStatus.EXPLORING}, now),
-        CommentAddOperation(id=uuid4(), type="comment:add", record_id=uuid4(), edited_at=now, fields={"card_id": card_id, "text": "Count them on a Monday and a Friday."}),
-        ReactionSetOperation(id=uuid4(), type="reaction:set", record_id=get_reaction_id(card_id, user_id, "🔥"), edited_at=now, fields={"card_id": card_id, "emoji": "🔥", "is_active": True}),
-        build_suggestion_new(uuid4(), {"anchor_card_id": card_id, "perspective_id": UUID(BuiltInPerspectiveId.SCEPTIC), "perspective_name": "Sceptic", "title": "Who buys when it rains?", "notes": "Your whole week rests on five dry mornings.", "offset_x": 230, "offset_y": 220}, now),
+        CommentAddOperation(
+            id=uuid4(),
+            type="comment:add",
+            record_id=uuid4(),
+            edited_at=now,
+            fields={"card_id": card_id, "text": "Count them on a Monday and a Friday."},
+        ),
+        ReactionSetOperation(
+            id=uuid4(),
+            type="reaction:set",
+            record_id=get_reaction_id(card_id, user_id, "🔥"),
+            edited_at=now,
+            fields={"card_id": card_id, "emoji": "🔥", "is_active": True},
+        ),
+        build_suggestion_new(
+            uuid4(),
+            {
+                "anchor_card_id": card_id,
+                "perspective_id": UUID("00000000-0000-4000-8000-000000000004"),
+                "perspective_name": "Sceptic",
+                "title": "Who buys when it rains?",
+                "notes": "Your whole week rests on five dry mornings.",
+                "offset_x": 230,
+                "offset_y": 220,
+            },
+            now,
+        ),
     ]
 
 
 def add_money_cluster(content: SampleContent, root_id: UUID) -> None:
     category_id = content.add_category("Money", "#C9A227")
-    cluster_id = content.add_card(root_id, kind=CardKind.CLUSTER, title="Money", category_id=category_id, x=1000, y=284)
-    content.add_card(cluster_id, kind=CardKind.IDEA, title="€3.20 a cup", notes="Just under the station café.", status=CardStatus.DECIDED, category_id=category_id, x=1218, y=190, height=150)
-    content.add_card(cluster_id, kind=CardKind.IDEA, title="Ten-cup card", notes="Paid up front.", category_id=category_id, x=1188, y=446, height=104)
+    cluster_id = content.add_card(
+        root_id, kind=CardKind.CLUSTER, title="Money", category_id=category_id, x=1000, y=284
+    )
+    content.add_card(
+        cluster_id,
+        kind=CardKind.IDEA,
+        title="€3.20 a cup",
+        notes="Just under the station café.",
+        status=CardStatus.DECIDED,
+        category_id=category_id,
+        x=1218,
+        y=190,
+        height=150,
+    )
+    content.add_card(
+        cluster_id,
+        kind=CardKind.IDEA,
+        title="Ten-cup card",
+        notes="Paid up front.",
+        category_id=category_id,
+        x=1188,
+        y=446,
+        height=104,
+    )
     content.add_stroke(build_ellipse((1290, 498), 150, 84), color="#C8553D", width=6)
-    card_id = content.add_card(cluster_id, kind=CardKind.IDEA, title="Rent a kiosk", category_id=category_id, x=860, y=110)
-    content.operations.append(build_card_upsert(card_id, {"status": CardStatus.DROPPED}, content.now))
+    card_id = content.add_card(
+        cluster_id, kind=CardKind.IDEA, title="Rent a kiosk", category_id=category_id, x=860, y=110
+    )
+    content.operations.append(
+        build_card_upsert(card_id, {"status": CardStatus.DROPPED}, content.now)
+    )
 
 
 def add_equipment_cluster(content: SampleContent, root_id: UUID) -> None:
     category_id = content.add_category("Equipment", "#3F9463")
-    cluster_id = content.add_card(root_id, kind=CardKind.CLUSTER, title="The bike", category_id=category_id, x=815, y=710)
-    card_id = content.add_card(cluster_id, kind=CardKind.CHECKLIST, title="Permits", x=1110, y=692, height=150)
-    content.add_checklist_items(card_id, {"Food hygiene": True, "Insurance": True, "Street licence": False})
-    content.add_card(None, kind=CardKind.SHAPE, shape_type=ShapeType.ELLIPSE, title="Open by May", x=1040, y=880, width=160, height=80)
+    cluster_id = content.add_card(
+        root_id, kind=CardKind.CLUSTER, title="The bike", category_id=category_id, x=815, y=710
+    )
+    card_id = content.add_card(
+        cluster_id, kind=CardKind.CHECKLIST, title="Permits", x=1110, y=692, height=150
+    )
+    content.add_checklist_items(
+        card_id, {"Food hygiene": True, "Insurance": True, "Street licence": False}
+    )
+    content.add_card(
+        None,
+        kind=CardKind.SHAPE,
+        shape_type=ShapeType.ELLIPSE,
+        title="Open by May",
+        x=1040,
+        y=880,
+        width=160,
+        height=80,
+    )
     content.add_stroke(build_ellipse((792, 900), 30, 30))
     content.add_stroke(build_ellipse((922, 902), 30, 30))
     content.add_stroke([(792, 900), (826, 848), (878, 846), (853, 902), (792, 900)])
@@ -48,7 +135,9 @@ def add_equipment_cluster(content: SampleContent, root_id: UUID) -> None:
 
 
 def add_coffee_bike(content: SampleContent, user_id: UUID) -> None:
-    root_id = content.add_card(None, kind=CardKind.CLUSTER, title="Coffee bike", x=660, y=490, width=200)
+    root_id = content.add_card(
+        None, kind=CardKind.CLUSTER, title="Coffee bike", x=660, y=490, width=200
+    )
     add_location_cluster(content, root_id, user_id)
     add_money_cluster(content, root_id)
     add_equipment_cluster(content, root_id)
