@@ -12,24 +12,25 @@ function getCluster(records: BoardRecords, cardId: string): Card | undefined {
 }
 
 /**
- * The card itself if it is a cluster; otherwise a cluster connected to it, preferring a parent;
- * otherwise its parent's cluster.
+ * A cluster connected to the card, preferring an incoming connection; otherwise the source of its
+ * first incoming connection. A cluster has no parent.
  */
-export function findCluster(records: BoardRecords, cardId: string, depth = 0): Card | undefined {
-  const ownCluster = getCluster(records, cardId);
-  if (ownCluster || depth === MAX_DEPTH) {
-    return ownCluster;
+export function findParentId(records: BoardRecords, cardId: string): string | undefined {
+  if (getCluster(records, cardId)) {
+    return undefined;
   }
   const connections = getCardConnections(records, cardId);
   const incomingConnections = connections.filter(connection => connection.toCardId === cardId);
-  for (const connection of [...incomingConnections, ...connections]) {
-    const cluster = getCluster(records, getOtherCardId(connection, cardId));
-    if (cluster) {
-      return cluster;
-    }
-  }
-  const parentId = incomingConnections[0]?.fromCardId;
-  return parentId === undefined ? undefined : findCluster(records, parentId, depth + 1);
+  const clusterId = [...incomingConnections, ...connections]
+    .map(connection => getOtherCardId(connection, cardId))
+    .find(id => getCluster(records, id));
+  return clusterId ?? incomingConnections[0]?.fromCardId;
+}
+
+/** The card itself if it is a cluster, or else the nearest cluster among its ancestors. */
+export function findCluster(records: BoardRecords, cardId: string, depth = 0): Card | undefined {
+  const parentId = depth < MAX_DEPTH ? findParentId(records, cardId) : undefined;
+  return parentId ? findCluster(records, parentId, depth + 1) : getCluster(records, cardId);
 }
 
 /** The cards that belong to a cluster, nearest first, without the cluster card itself. */

@@ -109,7 +109,7 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
   };
   builder.reset();
   builder.pushStyle(textStyle);
-  const emojiStyle = { ...textStyle, fontFamilies: [...EMOJI_FAMILIES, ...fontFamilies] };
+  const emojiStyle = { ...textStyle, fontFamilies: [...EMOJI_FAMILIES, ...fonts.fallbackFamilies] };
   // The bundled fonts have monochrome glyphs for a few emoji, such as the heart.
   for (const run of text.includes(EMOJI_SELECTOR) ? splitGraphemes(text) : [text]) {
     if (run.includes(EMOJI_SELECTOR)) {

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { useAppStore } from '../../state/hooks';
+import type { CardGeometry } from './computeLayout';
+import { startForceLayout } from './forceLayoutRunner';
+
+/** `geometry` must keep its identity between renders; it is null until cards can be measured. */
+export function useForceLayout(boardId: string, geometry: CardGeometry | null): void {
+  const store = useAppStore();
+  useEffect(
+    () => (geometry ? startForceLayout(store, boardId, geometry) : undefined),
+    [store, boardId, geometry]
+  );
+}
