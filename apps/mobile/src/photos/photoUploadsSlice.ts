@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ErrorCode } from '../api/errorMessages';
+import type { PhotoReference } from '../api/photoApi';
+import type { RootState } from '../state/store';
+
+export type UploadState =
+  | { status: 'waiting' }
+  | { status: 'uploading'; progress: number }
+  | { status: 'failed'; errorCode: ErrorCode };
+
+export interface PhotoUpload extends PhotoReference {
+  state: UploadState;
+}
+
+/** The photos that the server does not have yet, by key, oldest first. */
+type PhotoUploadsState = Record<string, PhotoUpload>;
+
+const initialState: PhotoUploadsState = {};
+
+export const photoUploadsSlice = createSlice({
+  name: 'photoUploads',
+  initialState,
+  reducers: {
+    uploadQueued(uploads, { payload: { boardId, key } }: PayloadAction<PhotoReference>) {
+      uploads[key] = { boardId, key, state: { status: 'waiting' } };
+    },
+    uploadStateChanged(uploads, { payload }: PayloadAction<{ key: string; state: UploadState }>) {
+      const upload = uploads[payload.key];
+      if (upload) {
+        upload.state = payload.state;
+      }
+    },
+    uploadRemoved(uploads, { payload: key }: PayloadAction<string>) {
+      delete uploads[key];
+    },
+  },
+});
+
+export const { uploadQueued, uploadStateChanged, uploadRemoved } = photoUploadsSlice.actions;
+
+export function selectPhotoUpload(state: RootState, key: string): PhotoUpload | undefined {
+  return state.photoUploads[key];
+}
+
+export function selectPhotoUploads(state: RootState): PhotoUpload[] {
+  return Object.values(state.photoUploads);
+}
