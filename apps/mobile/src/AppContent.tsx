@@ -7,6 +7,7 @@ import { selectSessionStatus } from './auth/sessionSlice';
 import { useLinkRouting } from './auth/useLinkRouting';
 import { useSessionRefresh } from './auth/useSessionRefresh';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
+import { usePhotoSync } from './photos/usePhotoSync';
 import { RootNavigator } from './screens/RootNavigator';
 import { useAppliedAppearance } from './settings/appearance';
 import { useAppDispatch, useAppSelector } from './state/hooks';
@@ -19,6 +20,7 @@ function LinkRouter() {
 /** Background work and notices that last as long as a session. */
 function SessionTasks() {
   useSessionRefresh();
+  usePhotoSync();
   return null;
 }
 

@@ -17,7 +17,11 @@ function getPhotoPath({ boardId, key }: PhotoReference): string {
   return `/boards/${boardId}/photos/${key}`;
 }
 
-export function getPhotoUrl(serverUrl: string, photo: PhotoReference, variant: PhotoVariant): string {
+export function getPhotoUrl(
+  serverUrl: string,
+  photo: PhotoReference,
+  variant: PhotoVariant
+): string {
   return `${getApiUrl(serverUrl)}${getPhotoPath(photo)}?variant=${variant}`;
 }
 

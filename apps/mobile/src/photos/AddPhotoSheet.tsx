@@ -56,7 +56,11 @@ export function AddPhotoSheet({ boardId, isOpen, onClose }: AddPhotoSheetProps) 
         title="Add a photo"
         onClose={onClose}
         items={[
-          { label: 'Choose from library', icon: 'image-outline', onPress: () => pickPhoto('library') },
+          {
+            label: 'Choose from library',
+            icon: 'image-outline',
+            onPress: () => pickPhoto('library'),
+          },
           { label: 'Take a photo', icon: 'camera-outline', onPress: () => pickPhoto('camera') },
         ]}
       />

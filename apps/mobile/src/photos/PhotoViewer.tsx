@@ -54,7 +54,9 @@ export function PhotoViewer({ photo, label }: PhotoViewerProps) {
                 ? 'This is a small copy. The full photo didn’t load.'
                 : 'This is a small copy. The full photo needs a connection.'
             }
-            action={isOnline && <Button label="Retry" variant="link" size="small" onPress={retry} />}
+            action={
+              isOnline && <Button label="Retry" variant="link" size="small" onPress={retry} />
+            }
           />
         )}
       </View>
@@ -66,5 +68,10 @@ const column = { width: '100%', maxWidth: readableWidth, alignSelf: 'center' } a
 
 const styles = StyleSheet.create({
   placeholder: { ...column, flex: 1, justifyContent: 'center', padding: screenPadding },
-  notices: { ...column, gap: spacing.sm, paddingHorizontal: screenPadding, paddingVertical: spacing.sm },
+  notices: {
+    ...column,
+    gap: spacing.sm,
+    paddingHorizontal: screenPadding,
+    paddingVertical: spacing.sm,
+  },
 });

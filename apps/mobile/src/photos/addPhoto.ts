@@ -10,13 +10,7 @@ import { createThumbnail, fitSize } from './thumbnails';
 import { enqueueUpload, removeUpload } from './uploadQueue';
 
 export type AddPhotoResult =
-  | 'added'
-  | 'cancelled'
-  | 'denied'
-  | 'unavailable'
-  | 'boardFull'
-  | 'tooLarge'
-  | 'storageFailed';
+  'added' | 'cancelled' | 'denied' | 'unavailable' | 'boardFull' | 'tooLarge' | 'storageFailed';
 
 /** Board units. A panorama is cropped to the minimum on its card. */
 const MAX_IMAGE_EDGE = 226;

@@ -46,7 +46,11 @@ export function ensurePhotoFile(
       if (await fileStorage.hasFile(path)) {
         return;
       }
-      await fileStorage.downloadFile({ url: getPhotoUrl(serverUrl, photo, variant), headers, path });
+      await fileStorage.downloadFile({
+        url: getPhotoUrl(serverUrl, photo, variant),
+        headers,
+        path,
+      });
       if (selectUserId(getState()) !== userId) {
         // Sign-out erased the account's files while this one was in transit.
         await fileStorage.deletePath(path);
@@ -54,7 +58,8 @@ export function ensurePhotoFile(
     }
 
     const download =
-      activeDownloads.get(path) ?? downloadMissingFile().finally(() => activeDownloads.delete(path));
+      activeDownloads.get(path) ??
+      downloadMissingFile().finally(() => activeDownloads.delete(path));
     activeDownloads.set(path, download);
     await download;
     return path;

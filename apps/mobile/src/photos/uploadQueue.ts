@@ -2,6 +2,7 @@ import type { ErrorCode } from '../api/errorMessages';
 import { getErrorCode } from '../api/errors';
 import { type PhotoReference, uploadPhoto } from '../api/photoApi';
 import type { AppStore, AppThunk, RootState } from '../state/store';
+import { RetryTimer } from '../sync/retryTimer';
 import { selectBoardSummary, selectBoardUnsentCount, selectIsOnline } from '../sync/selectors';
 import { selectPhotoDirectory, selectPhotoPath } from './photoFiles';
 import {
@@ -12,7 +13,8 @@ import {
   type UploadState,
   uploadStateChanged,
 } from './photoUploadsSlice';
-import { getRetryDelayMs } from './retryDelay';
+
+const RETRY_DELAYS = { minRetryDelayMs: 2_000, maxRetryDelayMs: 60_000 };
 
 /** The server would give the same answer again, so only the user or a restart retries these. */
 const FINAL_ERROR_CODES: readonly ErrorCode[] = [
@@ -57,11 +59,12 @@ function restoreUploads(signal: AbortSignal): AppThunk<Promise<void>> {
 
 /** The board must exist on the server first, and its creation is an unsent change. */
 function selectNextUpload(state: RootState): PhotoUpload | undefined {
-  if (!selectIsOnline(state) || !state.sync.isStarted) {
+  if (!selectIsOnline(state)) {
     return undefined;
   }
   return selectPhotoUploads(state).find(
-    upload => upload.state.status === 'waiting' && selectBoardUnsentCount(state, upload.boardId) === 0
+    upload =>
+      upload.state.status === 'waiting' && selectBoardUnsentCount(state, upload.boardId) === 0
   );
 }
 
@@ -71,10 +74,11 @@ function selectIsBoardGone(state: RootState, boardId: string): boolean {
   return !hasRecovery && selectBoardSummary(state, boardId) === undefined;
 }
 
-/** Resolves to true if the upload failed and a later attempt may succeed. */
+/** Resolves to whether the server now has the photo. */
 function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services: { fileStorage }, apiClient }) => {
-    const setState = (state: UploadState) => dispatch(uploadStateChanged({ key: photo.key, state }));
+    const setState = (state: UploadState) =>
+      dispatch(uploadStateChanged({ key: photo.key, state }));
     setState({ status: 'uploading', progress: 0 });
     try {
       const uri = await fileStorage.getUri(selectPhotoPath(getState(), photo, 'original'));
@@ -85,30 +89,32 @@ function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Pro
         onProgress: progress => setState({ status: 'uploading', progress }),
       });
       await dispatch(removeUpload(photo));
-      return false;
+      return true;
     } catch (error) {
       const errorCode = getErrorCode(error);
       setState({ status: 'failed', errorCode });
       if (errorCode === 'not_found' && selectIsBoardGone(getState(), photo.boardId)) {
         await dispatch(removeUpload(photo));
       }
-      return !FINAL_ERROR_CODES.includes(errorCode);
+      return false;
     }
   };
 }
 
-/** Uploads queued photos one at a time, those of earlier launches included, until `signal` aborts. */
-export async function runUploadQueue(store: AppStore, signal: AbortSignal): Promise<void> {
-  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
-  const failureCounts = new Map<string, number>();
-  let isUploading = false;
+function requeueFailedUploads(): AppThunk {
+  return (dispatch, getState) => {
+    for (const upload of selectPhotoUploads(getState())) {
+      if (upload.state.status === 'failed' && !FINAL_ERROR_CODES.includes(upload.state.errorCode)) {
+        dispatch(uploadQueued(upload));
+      }
+    }
+  };
+}
 
-  function scheduleRetry(key: string): void {
-    const failureCount = (failureCounts.get(key) ?? 0) + 1;
-    failureCounts.set(key, failureCount);
-    const retry = () => store.dispatch(uploadStateChanged({ key, state: { status: 'waiting' } }));
-    retryTimers.set(key, setTimeout(retry, getRetryDelayMs(failureCount)));
-  }
+/** Uploads queued photos one at a time, those of earlier launches too, until `signal` aborts. */
+export async function runUploadQueue(store: AppStore, signal: AbortSignal): Promise<void> {
+  const retryTimer = new RetryTimer(RETRY_DELAYS, () => store.dispatch(requeueFailedUploads()));
+  let isUploading = false;
 
   async function uploadNextPhoto(): Promise<void> {
     const upload = isUploading || signal.aborted ? undefined : selectNextUpload(store.getState());
@@ -116,11 +122,12 @@ export async function runUploadQueue(store: AppStore, signal: AbortSignal): Prom
       return;
     }
     isUploading = true;
-    clearTimeout(retryTimers.get(upload.key));
-    const canRetry = await store.dispatch(attemptUpload(upload, signal)).catch(() => true);
+    const isUploaded = await store.dispatch(attemptUpload(upload, signal)).catch(() => false);
     isUploading = false;
-    if (canRetry && !signal.aborted) {
-      scheduleRetry(upload.key);
+    if (isUploaded) {
+      retryTimer.resetDelay();
+    } else {
+      retryTimer.scheduleRetry();
     }
     await uploadNextPhoto();
   }
@@ -128,7 +135,7 @@ export async function runUploadQueue(store: AppStore, signal: AbortSignal): Prom
   const unsubscribe = store.subscribe(uploadNextPhoto);
   signal.addEventListener('abort', () => {
     unsubscribe();
-    retryTimers.forEach(timer => clearTimeout(timer));
+    retryTimer.stop();
   });
   await store.dispatch(restoreUploads(signal));
 }

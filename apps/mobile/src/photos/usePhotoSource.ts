@@ -6,8 +6,8 @@ import { LIMITS } from '../api/generated/limits';
 import type { PhotoContent } from '../canvas/render/drawPhotoCard';
 import { useAppStore } from '../state/hooks';
 import type { AppStore } from '../state/store';
+import { RetryTimer } from '../sync/retryTimer';
 import { selectPhotoUpload } from './photoUploadsSlice';
-import { getRetryDelayMs } from './retryDelay';
 import { loadThumbnail } from './thumbnails';
 
 export interface PhotoSource {
@@ -17,6 +17,8 @@ export interface PhotoSource {
   subscribe(listener: () => void): () => void;
 }
 
+const RETRY_DELAYS = { minRetryDelayMs: 1_000, maxRetryDelayMs: 15_000 };
+
 export function createPhotoSource(store: AppStore, boardId: string): PhotoSource {
   // A picture that has drawn an image holds its own reference, so disposing the image is safe.
   const images = new QuickLRU<string, SkImage>({
@@ -24,27 +26,36 @@ export function createPhotoSource(store: AppStore, boardId: string): PhotoSource
     onEviction: (_key, image) => image.dispose(),
   });
   const loadingKeys = new Set<string>();
-  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  const failedKeys = new Set<string>();
   const listeners = new Set<() => void>();
+  const notifyListeners = () => listeners.forEach(listener => listener());
 
   // A card syncs before its photo is uploaded, so a missing thumbnail is usually about to appear.
-  async function loadImage(key: string, failureCount = 0): Promise<void> {
-    try {
-      images.set(key, await store.dispatch(loadThumbnail({ boardId, key })));
-    } catch {
-      if (listeners.size > 0) {
-        const retry = () => loadImage(key, failureCount + 1);
-        retryTimers.set(key, setTimeout(retry, getRetryDelayMs(failureCount + 1)));
-        return;
-      }
-    }
+  // The redraw requests again only the thumbnails that are still on screen.
+  const retryTimer = new RetryTimer(RETRY_DELAYS, () => {
+    failedKeys.clear();
+    notifyListeners();
+  });
+
+  async function loadImage(key: string): Promise<void> {
+    loadingKeys.add(key);
+    const image = await store.dispatch(loadThumbnail({ boardId, key })).catch(() => null);
     loadingKeys.delete(key);
-    listeners.forEach(listener => listener());
+    if (listeners.size === 0) {
+      image?.dispose();
+    } else if (image) {
+      images.set(key, image);
+      retryTimer.resetDelay();
+      notifyListeners();
+    } else {
+      failedKeys.add(key);
+      retryTimer.scheduleRetry();
+    }
   }
 
   function releaseResources(): void {
-    retryTimers.forEach(timer => clearTimeout(timer));
-    loadingKeys.clear();
+    retryTimer.cancelRetry();
+    failedKeys.clear();
     for (const image of images.values()) {
       image.dispose();
     }
@@ -54,9 +65,8 @@ export function createPhotoSource(store: AppStore, boardId: string): PhotoSource
   return {
     getPhoto(key) {
       const image = images.get(key) ?? null;
-      if (!image && !loadingKeys.has(key)) {
-        loadingKeys.add(key);
-        loadImage(key);
+      if (!image && !loadingKeys.has(key) && !failedKeys.has(key)) {
+        void loadImage(key);
       }
       return { image, upload: selectPhotoUpload(store.getState(), key)?.state };
     },

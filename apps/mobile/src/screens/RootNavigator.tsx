@@ -7,6 +7,7 @@ import { selectSessionStatus } from '../auth/sessionSlice';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
 import { DisplayNameScreen } from './DisplayNameScreen';
+import { PhotoScreen } from './PhotoScreen';
 import { ReportScreen } from './ReportScreen';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SettingsScreen } from './SettingsScreen';
@@ -34,6 +35,7 @@ export function RootNavigator() {
       {status === 'signedIn' && (
         <>
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="Report" component={ReportScreen} />
           </Stack.Group>

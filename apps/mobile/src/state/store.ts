@@ -10,6 +10,7 @@ import { baseApi } from '../api/baseApi';
 import type { Credentials } from '../api/credentials';
 import { sessionEnded, sessionSlice } from '../auth/sessionSlice';
 import type { AppServices } from '../native/services';
+import { photoUploadsSlice } from '../photos/photoUploadsSlice';
 import { recordsSlice } from '../records/recordsSlice';
 import type { SyncHandle } from '../sync/syncSession';
 import { syncSlice } from '../sync/syncSlice';
@@ -31,6 +32,7 @@ export interface ThunkExtra {
 
 const combinedReducer = combineSlices(
   baseApi,
+  photoUploadsSlice,
   preferencesSlice,
   recordsSlice,
   sessionSlice,

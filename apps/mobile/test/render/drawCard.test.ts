@@ -25,7 +25,9 @@ beforeAll(async () => {
 });
 
 function renderCard(content: CardContent, options: Partial<CardOptions> = {}) {
-  return rasterize(canvas => drawCard(canvas, context, content, { detailLevel: 'full', ...options }));
+  return rasterize(canvas =>
+    drawCard(canvas, context, content, { detailLevel: 'full', ...options })
+  );
 }
 
 describe('detail levels', () => {

@@ -1,6 +1,10 @@
 import { containsRect } from '../../src/canvas/geometry';
 import type { DetailLevel } from '../../src/canvas/render/detailLevel';
-import { drawStroke, getStrokeBounds, type StrokeContent } from '../../src/canvas/render/drawStroke';
+import {
+  drawStroke,
+  getStrokeBounds,
+  type StrokeContent,
+} from '../../src/canvas/render/drawStroke';
 import type { RenderContext } from '../../src/canvas/render/renderContext';
 import { darkColors } from '../../src/design/tokens';
 import { loadRenderContext, rasterize } from './renderSupport';

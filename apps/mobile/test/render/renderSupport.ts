@@ -20,7 +20,11 @@ export const LOCATION: Category = {
   order: 0,
 };
 
-export function createFallbackFont(packageName: string, subset: string, pattern: RegExp): FallbackFont {
+export function createFallbackFont(
+  packageName: string,
+  subset: string,
+  pattern: RegExp
+): FallbackFont {
   const path = require.resolve(
     `@fontsource/${packageName}/files/${packageName}-${subset}-400-normal.woff2`
   );
@@ -28,7 +32,9 @@ export function createFallbackFont(packageName: string, subset: string, pattern:
   return { family: packageName, uri, pattern };
 }
 
-export async function loadRenderContext(fallbackFonts: FallbackFont[] = []): Promise<RenderContext> {
+export async function loadRenderContext(
+  fallbackFonts: FallbackFont[] = []
+): Promise<RenderContext> {
   const fontStore = createFontStore(fallbackFonts.map(font => ({ ...font, pattern: /^/ })));
   await (await fontStore.loadFonts()).loadFallbackFonts('');
   return createRenderContext(await fontStore.loadFonts(), lightColors);
@@ -80,7 +86,7 @@ export interface Pixels {
   /** `#RRGGBB`, or null where nothing was drawn. */
   getColor(x: number, y: number): string | null;
   countColor(color: string): number;
-  /** The bounds of the pixels that have `color`, or of all drawn pixels. */
+  /** The bounds of the opaque pixels that have `color`, or of all drawn pixels. */
   getBounds(color?: string): Rect;
 }
 
@@ -104,7 +110,9 @@ export function rasterize(draw: (canvas: SkCanvas) => void, size = 350): Pixels 
 
   function findPixels(color?: string): number[] {
     const indexes = Array.from({ length: edge * edge }, (_, index) => index);
-    return indexes.filter(index => (color ? readColor(index) === color : readColor(index)));
+    return indexes.filter(index =>
+      color ? bytes[index * 4 + 3] === 255 && readColor(index) === color : readColor(index)
+    );
   }
 
   return {

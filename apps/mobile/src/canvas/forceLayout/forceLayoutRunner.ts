@@ -37,13 +37,15 @@ export function startForceLayout(
     }
     // A card that someone else has moved or deleted in the meantime is left alone.
     const operations = [...positions].flatMap(([id, position]) => {
-      const [initialCard, card] = [initialRecords, records].map(({ cards }) => getRecord(cards, id));
+      const [initialCard, card] = [initialRecords, records].map(({ cards }) =>
+        getRecord(cards, id)
+      );
       const isUnmoved = card && card.x === initialCard?.x && card.y === initialCard.y;
       return isUnmoved ? [buildCardUpdate(id, position)] : [];
     });
     if (operations.length > 0) {
       isCommitting = true;
-      store.dispatch(applyEdit(boardId, operations, 'merge'));
+      store.dispatch(applyEdit(boardId, operations, { undo: 'merge' }));
       isCommitting = false;
     }
   }

@@ -71,7 +71,10 @@ function RemoteCursor({ member, camera }: RemoteCursorProps) {
 
   const positionStyle = useAnimatedStyle(() => {
     const point = toScreenPoint(camera.value, { x: x.value, y: y.value });
-    return { opacity: opacity.value, transform: [{ translateX: point.x }, { translateY: point.y }] };
+    return {
+      opacity: opacity.value,
+      transform: [{ translateX: point.x }, { translateY: point.y }],
+    };
   });
 
   const color = getMemberColor(member.id);
@@ -87,7 +90,7 @@ function RemoteCursor({ member, camera }: RemoteCursorProps) {
         />
       </Svg>
       <View style={[styles.label, { backgroundColor: color }]}>
-        <Text variant="captionStrong" color="onSwatch" numberOfLines={1} allowFontScaling={false}>
+        <Text variant="captionMedium" color="onSwatch" numberOfLines={1} allowFontScaling={false}>
           {member.displayName}
         </Text>
       </View>

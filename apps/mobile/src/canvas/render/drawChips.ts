@@ -73,7 +73,7 @@ export function drawChips(
     const position = { x: origin.x + usedWidth, y: origin.y };
     const reservedWidth = index < chips.length - 1 ? OVERFLOW_CHIP_WIDTH + CHIP_GAP : 0;
     const availableWidth = rowWidth - usedWidth - reservedWidth;
-    if (availableWidth < MIN_CHIP_WIDTH + CHIP_PADDING) {
+    if (availableWidth < MIN_CHIP_WIDTH) {
       const overflowChip: Chip = { label: `+${chips.length - index}`, tone: 'neutral' };
       drawChip(canvas, context, overflowChip, position, MIN_CHIP_WIDTH);
       return;

@@ -3,7 +3,7 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { radii } from '../../design/tokens';
 import type { DetailLevel } from './detailLevel';
 import type { Rect } from '../geometry';
-import { type Curve, getConnectionCurve, getCurvePoint } from './connectionCurve';
+import { type Curve, getConnectionCurve, getCurveMidpoint } from './connectionCurve';
 import { applyFading, getStrokePaint } from './paints';
 import { drawBox, drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
@@ -41,7 +41,7 @@ function drawLabel(canvas: SkCanvas, context: RenderContext, text: string, curve
     maxLines: 2,
     isCentered: true,
   });
-  const center = getCurvePoint(curve, 0.5);
+  const center = getCurveMidpoint(curve);
   const [x, y] = [center.x - label.width / 2, center.y - label.height / 2];
   const rect = {
     x: x - LABEL_PADDING.x,

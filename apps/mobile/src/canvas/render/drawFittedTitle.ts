@@ -1,5 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { fonts } from '../../design/tokens';
 import type { Rect } from '../geometry';
 import type { RenderContext } from './renderContext';
 import { drawText, layoutText, type TextOptions, type TextStyle } from './text';
@@ -10,19 +11,26 @@ type FittedTitleOptions = Pick<TextOptions, 'style' | 'color' | 'isCentered' | '
 const FONT_SIZES = [28, 24, 21, 18];
 const LINE_HEIGHT_EM = 1.18;
 const AVERAGE_GLYPH_WIDTH_EM = 0.56;
+const AVERAGE_ITALIC_GLYPH_WIDTH_EM = 0.48;
 const FULL_WIDTH_GLYPHS = /[\u2E80-\uD7AF]/g;
 
-function estimateWidthEm(word: string): number {
+function estimateWidthEm(word: string, { fontFamily }: TextStyle): number {
   const fullWidthCount = word.match(FULL_WIDTH_GLYPHS)?.length ?? 0;
-  return fullWidthCount + (word.length - fullWidthCount) * AVERAGE_GLYPH_WIDTH_EM;
+  const glyphWidthEm =
+    fontFamily === fonts.assistant ? AVERAGE_ITALIC_GLYPH_WIDTH_EM : AVERAGE_GLYPH_WIDTH_EM;
+  return fullWidthCount + (word.length - fullWidthCount) * glyphWidthEm;
 }
 
 /** Returns Infinity if a word would have to be broken. */
-function estimateLineCount(words: readonly string[], lineWidthEm: number): number {
+function estimateLineCount(
+  words: readonly string[],
+  style: TextStyle,
+  lineWidthEm: number
+): number {
   let lineCount = 1;
   let usedWidthEm = 0;
   for (const word of words) {
-    const widthEm = estimateWidthEm(word);
+    const widthEm = estimateWidthEm(word, style);
     if (widthEm > lineWidthEm) {
       return Infinity;
     }
@@ -39,7 +47,8 @@ function estimateLineCount(words: readonly string[], lineWidthEm: number): numbe
 function selectTextStyle(title: string, rect: Rect, baseStyle: TextStyle): TextStyle {
   const words = title.match(/[\u2E80-\u9FFF]|[^\s\u2E80-\u9FFF]+/g) ?? [];
   const fontSize = FONT_SIZES.find(
-    size => estimateLineCount(words, rect.width / size) * size * LINE_HEIGHT_EM <= rect.height
+    size =>
+      estimateLineCount(words, baseStyle, rect.width / size) * size * LINE_HEIGHT_EM <= rect.height
   );
   return fontSize === undefined
     ? baseStyle

@@ -39,7 +39,7 @@ const MAX_NOTES_LINES = 3;
 const MAX_ITEM_LINES = 2;
 const MAX_VISIBLE_ITEMS = 10;
 const MIN_HEIGHT = 56;
-const MIN_STICKY_HEIGHT = 100;
+const MIN_STICKY_HEIGHT = 108;
 
 export const MAX_TEXT_CARD_HEIGHT =
   2 * CARD_PADDING +
