@@ -20,6 +20,7 @@ import { sendRequest } from './connectivity';
 import { submitOutbox } from './editQueue';
 import { applyEdit } from './edits';
 import { persistOutbox, persistSyncState, trackWrite } from './persistence';
+import { StorageError } from './storage/jsonStorage';
 import { getLoadedBoard, getTimestamp, type SyncHandle, type SyncSession } from './syncSession';
 import { recoveryChanged } from './syncSlice';
 
@@ -148,16 +149,16 @@ export function discardRecovery(recoveryId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Saves the kept version as a new board. Resolves to its id, or null when it is unreadable. */
-export function keepRecovery(recoveryId: string, title: string): AppThunk<Promise<string | null>> {
+/** Creates a board from the kept version and resolves to its id. `discardRecovery` comes next. */
+export function keepRecovery(recoveryId: string, title: string): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
     const { userId, generateId } = session;
     const snapshot = await getRecoveryCache(session, recoveryId).readSnapshot();
-    const records = snapshot && createBoardState(userId, snapshot, []).visible.records;
-    const boardId =
-      records && dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
-    await dispatch(discardRecovery(recoveryId));
-    return boardId;
+    if (!snapshot) {
+      throw new StorageError(`recovery ${recoveryId} is unreadable`);
+    }
+    const { records } = createBoardState(userId, snapshot, []).visible;
+    return dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
   };
 }

@@ -122,13 +122,13 @@ export class BoardCache {
     await this.removeChunks(mergedChunks);
   }
 
-  /** An unreadable chunk clears the cache, so that the board is fetched again. */
+  /** After an unreadable chunk the board counts as not cached, so that it is fetched again. */
   private async readChunks(descriptors: readonly ChunkDescriptor[]): Promise<RecordLists | null> {
     const keys = descriptors.map(chunk => this.getChunkKey(chunk));
     const values = await this.storage.readValues<Chunk>(keys).catch(() => null);
     const chunks = values?.filter(chunk => chunk !== null);
     if (chunks?.length !== descriptors.length) {
-      await this.clear();
+      this.manifest = null;
       return null;
     }
     return mergeChunks(chunks);
