@@ -11,6 +11,8 @@ import { usePhotoSync } from './photos/usePhotoSync';
 import { RootNavigator } from './screens/RootNavigator';
 import { useAppliedAppearance } from './settings/appearance';
 import { useAppDispatch, useAppSelector } from './state/hooks';
+import { stopSync } from './sync/lifecycle';
+import { SyncNotices } from './sync/SyncNotices';
 
 function LinkRouter() {
   useLinkRouting();
@@ -34,6 +36,7 @@ export function AppContent() {
   useAppliedAppearance();
   useEffect(() => {
     dispatch(restoreSession()).catch(showBoundary);
+    return () => void dispatch(stopSync());
   }, [dispatch, showBoundary]);
 
   if (status === 'restoring') {
@@ -48,6 +51,7 @@ export function AppContent() {
       <RootNavigator />
       {isNavigationReady && <LinkRouter />}
       {status !== 'signedOut' && <SessionTasks />}
+      {isNavigationReady && status === 'signedIn' && <SyncNotices />}
     </NavigationContainer>
   );
 }

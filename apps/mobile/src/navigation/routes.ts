@@ -39,6 +39,8 @@ export type RootStackParamList = {
   PerspectivePicker: CardParams;
   Suggestion: BoardParams & { suggestionId: string };
   RecentChanges: BoardParams;
+  Recovery: { recoveryId: string };
+  RestoreCards: BoardParams & { cardIds: string[]; title: string };
   Export: BoardParams;
   Report: BoardParams & { targetType: ReportTargetType; targetId: string };
 };

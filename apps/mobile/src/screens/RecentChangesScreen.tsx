@@ -29,7 +29,9 @@ export function RecentChangesScreen({ navigation, route }: ScreenProps<'RecentCh
   // Read once, so that the list does not shrink as its cards are marked seen.
   const [changes] = useState(() => {
     const records = selectBoardRecords(store.getState(), boardId);
-    return records ? listChangedCards(records, selectRecentCardChanges(store.getState(), boardId)) : [];
+    return records
+      ? listChangedCards(records, selectRecentCardChanges(store.getState(), boardId))
+      : [];
   });
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const selectedChange = changes[selectedIndex];
@@ -52,7 +54,9 @@ export function RecentChangesScreen({ navigation, route }: ScreenProps<'RecentCh
         index={selectedIndex}
         changeCount={changes.length}
         onSelectIndex={showChange}
-        onOpenCard={() => navigation.navigate('IdeaCard', { boardId, cardId: selectedChange.cardId })}
+        onOpenCard={() =>
+          navigation.navigate('IdeaCard', { boardId, cardId: selectedChange.cardId })
+        }
         onClose={navigation.goBack}
       />
     );

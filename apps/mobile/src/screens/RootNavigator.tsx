@@ -8,7 +8,10 @@ import type { RootStackParamList } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
 import { DisplayNameScreen } from './DisplayNameScreen';
 import { PhotoScreen } from './PhotoScreen';
+import { RecentChangesScreen } from './RecentChangesScreen';
+import { RecoveryScreen } from './RecoveryScreen';
 import { ReportScreen } from './ReportScreen';
+import { RestoreCardsScreen } from './RestoreCardsScreen';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SettingsScreen } from './SettingsScreen';
 import { SignInScreen } from './SignInScreen';
@@ -37,7 +40,10 @@ export function RootNavigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
+            <Stack.Screen name="Recovery" component={RecoveryScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="RestoreCards" component={RestoreCardsScreen} />
           </Stack.Group>
         </>
       )}

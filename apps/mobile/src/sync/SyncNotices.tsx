@@ -64,7 +64,10 @@ export function SyncNotices() {
       case 'suggestionAlreadyDecided':
         return showToast({ message: 'Someone else decided that suggestion first.' });
       case 'editRefused':
-        return showToast({ message: 'A change wasn’t allowed, so it was put back.', isError: true });
+        return showToast({
+          message: 'A change wasn’t allowed, so it was put back.',
+          isError: true,
+        });
     }
   }, [dispatch, navigation, notice]);
 

@@ -44,6 +44,7 @@ function findCompactionIndex({ chunks, compactedLength }: Manifest): number | nu
 export class BoardCache {
   /** Undefined until it has been read. */
   private manifest: Manifest | null | undefined;
+  private hasUnreadableChunk = false;
 
   constructor(
     private readonly storage: JsonStorage,
@@ -54,7 +55,7 @@ export class BoardCache {
     if (this.manifest === undefined) {
       this.manifest = await this.storage.readValue<Manifest>(`${this.keyPrefix}manifest`);
     }
-    return this.manifest;
+    return this.hasUnreadableChunk ? null : this.manifest;
   }
 
   /** Null when the board is not cached or a chunk is unreadable. */
@@ -69,7 +70,8 @@ export class BoardCache {
   }
 
   async writeSnapshot(snapshot: BoardSnapshot): Promise<void> {
-    const previousChunks = (await this.getManifest())?.chunks ?? [];
+    await this.getManifest();
+    const previousChunks = this.manifest?.chunks ?? [];
     const chunks = await this.writeChunks(snapshot, previousChunks);
     const { epoch, revision, board } = snapshot;
     const members = snapshot.members ?? [];
@@ -128,7 +130,7 @@ export class BoardCache {
     const values = await this.storage.readValues<Chunk>(keys).catch(() => null);
     const chunks = values?.filter(chunk => chunk !== null);
     if (chunks?.length !== descriptors.length) {
-      this.manifest = null;
+      this.hasUnreadableChunk = true;
       return null;
     }
     return mergeChunks(chunks);
@@ -151,6 +153,7 @@ export class BoardCache {
   private async writeManifest(manifest: Manifest): Promise<void> {
     await this.storage.writeValue(`${this.keyPrefix}manifest`, manifest);
     this.manifest = manifest;
+    this.hasUnreadableChunk = false;
   }
 
   private removeChunks(descriptors: readonly ChunkDescriptor[]): Promise<void> {
