@@ -39,7 +39,7 @@ export type RootStackParamList = {
   PerspectivePicker: CardParams;
   Suggestion: BoardParams & { suggestionId: string };
   RecentChanges: BoardParams;
-  Recovery: { recoveryId: string };
+  KeepVersion: { recoveryId: string };
   RestoreCards: BoardParams & { cardIds: string[]; title: string };
   Export: BoardParams;
   Report: BoardParams & { targetType: ReportTargetType; targetId: string };

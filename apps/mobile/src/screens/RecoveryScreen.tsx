@@ -60,11 +60,7 @@ export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>) {
         footer={
           <>
             <Button label="Discard" variant="danger" onPress={discardVersion} />
-            <Button
-              label="Cancel"
-              variant="secondary"
-              onPress={() => setIsConfirmingDiscard(false)}
-            />
+            <Button label="Cancel" variant="secondary" onPress={() => setIsConfirmingDiscard(false)} />
           </>
         }
       >

@@ -9,7 +9,7 @@ import { useAppSelector } from '../state/hooks';
 import { DisplayNameScreen } from './DisplayNameScreen';
 import { PhotoScreen } from './PhotoScreen';
 import { RecentChangesScreen } from './RecentChangesScreen';
-import { RecoveryScreen } from './RecoveryScreen';
+import { KeepVersionScreen } from './KeepVersionScreen';
 import { ReportScreen } from './ReportScreen';
 import { RestoreCardsScreen } from './RestoreCardsScreen';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -41,7 +41,7 @@ export function RootNavigator() {
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
-            <Stack.Screen name="Recovery" component={RecoveryScreen} />
+            <Stack.Screen name="KeepVersion" component={KeepVersionScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="RestoreCards" component={RestoreCardsScreen} />
           </Stack.Group>

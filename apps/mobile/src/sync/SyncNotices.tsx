@@ -39,7 +39,7 @@ export function SyncNotices() {
   // An offer that was closed without a choice returns with the app.
   useForegroundEffect(() => {
     if (recoveryId) {
-      navigation.navigate('Recovery', { recoveryId });
+      navigation.navigate('KeepVersion', { recoveryId });
     }
   }, recoveryId);
 
