@@ -25,19 +25,20 @@ function startSession(account: Account): AppThunk<Promise<void>> {
   };
 }
 
-/** A refused token keeps the account's cache and outbox for its next sign-in. */
-export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, credentials }) => {
-    const { userId } = getState().session;
-    const eraseData = reason !== 'refused';
+/** Keeps the account's cache and outbox for its next sign-in, unless `erasedUserId` names it. */
+export function endSession(
+  reason: SessionEndReason,
+  erasedUserId: string | null = null
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, credentials }) => {
     credentials.setToken(null);
     try {
       await dispatch(stopSync());
       await services.tokenStorage.deleteToken();
       await services.notifications.cancelNotifications();
       await deleteCachedAccount(services.keyValueStorage);
-      if (eraseData && userId !== null) {
-        await deleteAccountStorage(services, userId);
+      if (erasedUserId !== null) {
+        await deleteAccountStorage(services, erasedUserId);
       }
     } finally {
       dispatch(sessionEnded(reason));
@@ -106,10 +107,10 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 
 /** Works offline too; the token is then deleted from the device without being revoked. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { credentials, apiClient }) => {
+  return async (dispatch, getState, { credentials, apiClient }) => {
     const token = credentials.getToken();
     // Ending the session first keeps the revocation from being handled as a refused token.
-    await dispatch(endSession('signedOut'));
+    await dispatch(endSession('signedOut', getState().session.userId));
     if (token !== null) {
       const headers = buildAuthorizationHeader(token);
       await apiClient.post('/auth/sign-out', undefined, { headers }).catch(() => null);
@@ -118,8 +119,10 @@ export function signOut(): AppThunk<Promise<void>> {
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { apiClient }) => {
+  return async (dispatch, getState, { apiClient }) => {
+    // Read first: the server closes the socket before it replies, which can end the session early.
+    const { userId } = getState().session;
     await apiClient.delete('/account');
-    await dispatch(endSession('accountDeleted'));
+    await dispatch(endSession('accountDeleted', userId));
   };
 }

@@ -3,7 +3,13 @@ import { Appearance } from 'react-native';
 
 import { usePreference, type Preference } from '../state/preferences';
 
-export type AppearanceSetting = 'system' | 'light' | 'dark';
+export const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+type AppearanceSetting = (typeof APPEARANCE_OPTIONS)[number]['value'];
 
 export const APPEARANCE_PREFERENCE: Preference<AppearanceSetting> = {
   key: 'appearance',
