@@ -1,100 +1,26 @@
-import { useState } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 
-import { LIMITS } from '../api/generated/limits';
-import { useRequest } from '../api/useRequest';
-import { Banner } from '../design/Banner';
+import { getErrorCode, getErrorMessage } from '../api/errors';
 import { Button } from '../design/Button';
-import { RouteSheet } from '../design/RouteSheet';
-import { Text } from '../design/Text';
-import { ellipsizeText } from '../design/unicode';
-import type { ScreenProps } from '../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { discardRecovery, keepRecovery } from '../sync/boardCommands';
-import type { RecoveryReason } from '../sync/syncSlice';
+import { ErrorState } from '../design/ErrorState';
+import { Screen } from '../design/Screen';
 
-const COPY_SUFFIX = ' (my version)';
+interface RecoveryScreenProps extends FallbackProps {
+  onGoBack?: () => void;
+}
 
-const EXPLANATIONS: Record<RecoveryReason, string> = {
-  boardUnavailable:
-    'This board was deleted, or you no longer have access, before your latest changes reached it.',
-  forbidden: 'You can no longer edit this board, so your latest changes didn’t reach it.',
-  refused: 'This board couldn’t take some of your latest changes. It may be full.',
-  backupRestored:
-    'Holt’s server went back to a backup, so some of the work on this device is missing from it.',
-};
-
-export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>) {
-  const { recoveryId } = route.params;
-  const dispatch = useAppDispatch();
-  const recovery = useAppSelector(state => state.sync.recoveries[recoveryId]);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { runRequest, isLoading, error } = useRequest();
-
-  if (!recovery) {
-    return null;
-  }
-  const titleLength = LIMITS.maxBoardTitleLength - COPY_SUFFIX.length;
-  const copyTitle = ellipsizeText(recovery.title, titleLength) + COPY_SUFFIX;
-
-  // The route closes before the recovery is removed, which opens the next offer.
-  async function keepVersion() {
-    const boardId = await dispatch(keepRecovery(recoveryId, copyTitle.trim()));
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Boards' }, { name: 'Board', params: { boardId } }],
-    });
-    await dispatch(discardRecovery(recoveryId));
-  }
-
-  function discardVersion() {
-    navigation.goBack();
-    void dispatch(discardRecovery(recoveryId));
-  }
-
-  if (isConfirmingDiscard) {
-    return (
-      <RouteSheet
-        title="Discard your version?"
-        subtitle={recovery.title}
-        onClose={navigation.goBack}
-        footer={
-          <>
-            <Button label="Discard" variant="danger" onPress={discardVersion} />
-            <Button label="Cancel" variant="secondary" onPress={() => setIsConfirmingDiscard(false)} />
-          </>
-        }
-      >
-        <Text color="textMuted">It exists only on this device, and can’t be brought back.</Text>
-      </RouteSheet>
-    );
-  }
+export function RecoveryScreen({ error, resetErrorBoundary, onGoBack }: RecoveryScreenProps) {
+  const isOffline = getErrorCode(error) === 'network';
   return (
-    <RouteSheet
-      title="Your version is safe here"
-      subtitle={recovery.title}
-      onClose={navigation.goBack}
-      footer={
-        <>
-          <Button
-            label="Keep my version as a new board"
-            isLoading={isLoading}
-            onPress={() => runRequest(keepVersion)}
-          />
-          <Button
-            label="Discard my version"
-            variant="secondary"
-            disabled={isLoading}
-            onPress={() => setIsConfirmingDiscard(true)}
-          />
-        </>
-      }
-    >
-      <Text color="textMuted">{EXPLANATIONS[recovery.reason]}</Text>
-      <Text variant="small" color="textMuted">
-        A new board keeps the cards, connections and sketches, but not photos or other people’s
-        comments.
-      </Text>
-      {error && <Banner tone="danger" message="Your version couldn’t be read. Try again." />}
-    </RouteSheet>
+    <Screen header={null}>
+      <ErrorState
+        isOffline={isOffline}
+        title={isOffline ? undefined : 'This screen stopped working'}
+        message={isOffline ? getErrorMessage(error) : 'Your boards and your changes are safe.'}
+        onRetry={() => resetErrorBoundary()}
+      >
+        {onGoBack && <Button label="Go back" variant="ghost" onPress={onGoBack} />}
+      </ErrorState>
+    </Screen>
   );
 }
