@@ -60,7 +60,7 @@ export interface SharedState {
   viewport: SharedValue<Viewport>;
   frame: SharedValue<SceneFrame>;
   isRegionRequested: SharedValue<boolean>;
-  /** Runs from 0 to 1 for the frame's `move` and `appear` motions. */
+  /** Runs from 0 to 1 for every motion in the frame that is not a drag. */
   transitionProgress: SharedValue<number>;
   settings: SharedValue<InputSettings>;
   interaction: SharedValue<Interaction>;

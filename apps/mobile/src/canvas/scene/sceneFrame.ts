@@ -7,7 +7,7 @@ import type { DetailLevel } from '../render/detailLevel';
 export type Motion =
   | { kind: 'drag'; dragKey: string }
   | { kind: 'move'; startOffset: Point }
-  | { kind: 'appear' };
+  | { kind: 'appear' | 'fadeOut' };
 
 export interface MovingLayer {
   picture: SkPicture;

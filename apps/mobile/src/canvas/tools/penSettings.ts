@@ -1,0 +1,22 @@
+import { namedCategoryColors } from '../../design/tokens';
+import type { Preference } from '../../state/preferences';
+
+const { Red, Yellow, Green, Blue } = namedCategoryColors;
+
+/** The stroke colour `ink` follows the theme. */
+export const PEN_COLORS = { Ink: 'ink', Red, Yellow, Green, Blue };
+
+/** Board units. */
+export const PEN_WIDTHS = { Fine: 2.5, Medium: 5, Bold: 10 };
+
+export interface PenSettings {
+  color: string;
+  width: number;
+  /** Set by the first use of a stylus; fingers then only pan and zoom while the pen is active. */
+  isStylusOnly: boolean;
+}
+
+export const PEN_SETTINGS: Preference<PenSettings> = {
+  key: 'penSettings',
+  defaultValue: { color: PEN_COLORS.Ink, width: PEN_WIDTHS.Medium, isStylusOnly: false },
+};
