@@ -1,4 +1,4 @@
-import { PaintStyle, Skia, StrokeCap, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { PaintStyle, Skia, StrokeCap, type SkCanvas, type SkPaint, type SkPicture, type SkRect } from '@shopify/react-native-skia';
 
 const STROKE_STYLE = PaintStyle.Stroke;
 const ROUND_CAP = StrokeCap.Round;
@@ -30,9 +30,14 @@ export function withPaint(options: PaintOptions, draw: (paint: SkPaint) => void)
   paint.dispose();
 }
 
-export function drawWithOpacity(canvas: SkCanvas, opacity: number, draw: () => void): void {
+export function drawWithOpacity(
+  canvas: SkCanvas,
+  bounds: SkRect,
+  opacity: number,
+  picture: SkPicture
+): void {
   'worklet';
-  withPaint({ color: 'black', opacity }, paint => canvas.saveLayer(paint));
-  draw();
+  withPaint({ color: 'black', opacity }, paint => canvas.saveLayer(paint, bounds));
+  canvas.drawPicture(picture);
   canvas.restore();
 }

@@ -26,7 +26,7 @@ export class PictureCache {
   getPicture(
     key: string,
     dependencies: readonly unknown[],
-    bounds: Rect,
+    getBounds: () => Rect,
     draw: (canvas: SkCanvas) => void
   ): SkPicture {
     const entry = this.entries.get(key);
@@ -35,7 +35,7 @@ export class PictureCache {
       entry.dependencies.every((value, index) => value === dependencies[index]);
     if (isCurrent) return entry.picture;
 
-    const picture = recordPicture(bounds, draw);
+    const picture = recordPicture(getBounds(), draw);
     entry?.picture.dispose();
     this.entries.set(key, { dependencies, picture });
     return picture;

@@ -1,6 +1,6 @@
 import RBush, { type BBox } from 'rbush';
 
-import { getCardConnections, getCardSuggestions } from '../../records/lookups';
+import { getCardConnections, getCardSuggestions, getChecklistItems } from '../../records/lookups';
 import { getSuggestionPosition } from '../../records/operations/suggestionOperations';
 import { diffTables, EMPTY_TABLE, getRecord } from '../../records/recordTable';
 import type { BoardRecords, Card } from '../../records/types';
@@ -30,8 +30,9 @@ export function getItemRect({ minX, minY, maxX, maxY }: BBox): Rect {
   return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
 }
 
-export function getMaxCardRect(card: Card): Rect {
-  return { x: card.x, y: card.y, ...getMaxCardSize(card) };
+export function getMaxCardRect(records: BoardRecords, card: Card): Rect {
+  const hasChecklistItems = getChecklistItems(records, card.id).length > 0;
+  return { x: card.x, y: card.y, ...getMaxCardSize(card, hasChecklistItems || undefined) };
 }
 
 function toBox({ x, y, width, height }: Rect): BBox {
@@ -91,6 +92,10 @@ export class SceneIndex {
     };
 
     diffTables(previous?.cards ?? EMPTY_TABLE, records.cards).forEach(({ id }) => markCard(id));
+    for (const change of diffTables(previous?.checklistItems ?? EMPTY_TABLE, records.checklistItems)) {
+      const item = change.next ?? change.previous;
+      if (item) markCard(item.cardId);
+    }
     for (const change of diffTables(previous?.connections ?? EMPTY_TABLE, records.connections)) {
       const connection = change.next ?? change.previous;
       staleIds.connection.add(change.id);
@@ -125,7 +130,7 @@ export class SceneIndex {
   private listCardRects(cardIds: readonly string[]): Rect[] {
     return cardIds.flatMap(cardId => {
       const card = getRecord(this.records.cards, cardId);
-      return card ? [getMaxCardRect(card)] : [];
+      return card ? [getMaxCardRect(this.records, card)] : [];
     });
   }
 
@@ -134,7 +139,7 @@ export class SceneIndex {
     switch (kind) {
       case 'card': {
         const card = getRecord(records.cards, id);
-        return card && inflateRect(getMaxCardRect(card), CARD_OVERFLOW);
+        return card && inflateRect(getMaxCardRect(records, card), CARD_OVERFLOW);
       }
       case 'stroke': {
         const stroke = getRecord(records.strokes, id);
@@ -151,7 +156,7 @@ export class SceneIndex {
         const anchor = suggestion && getRecord(records.cards, suggestion.anchorCardId);
         if (!anchor || suggestion.state !== 'pending') return undefined;
         const rect = { ...getSuggestionPosition(suggestion, anchor), ...MAX_SUGGESTION_SIZE };
-        return uniteRects(rect, getMaxCardRect(anchor));
+        return uniteRects(rect, getMaxCardRect(records, anchor));
       }
       case 'cluster': {
         if (getRecord(records.cards, id)?.kind !== 'cluster') return undefined;

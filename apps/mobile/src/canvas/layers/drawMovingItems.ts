@@ -1,0 +1,71 @@
+import { Skia, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+
+import { getCenter, translateRect, type Point, type Rect } from '../geometry';
+import { getConnectionCurve } from '../render/connectionCurve';
+import { CONNECTION_WIDTHS } from '../render/drawConnection';
+import type { Motion, SceneFrame } from '../scene/sceneFrame';
+import { drawWithOpacity, withPaint } from './paints';
+
+const APPEAR_START_SCALE = 0.82;
+const LINK_DASH_LENGTH = 4;
+
+/** The values that change between two published frames. */
+export interface MotionState {
+  dragOffsets: Record<string, Point>;
+  transitionProgress: number;
+}
+
+function getMotionOffset(motion: Motion | null, state: MotionState): Point {
+  'worklet';
+  if (motion?.kind === 'move') {
+    const remainder = 1 - state.transitionProgress;
+    return { x: motion.startOffset.x * remainder, y: motion.startOffset.y * remainder };
+  }
+  return (motion?.kind === 'drag' && state.dragOffsets[motion.dragKey]) || { x: 0, y: 0 };
+}
+
+export function drawLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint): void {
+  'worklet';
+  const { start, control1, control2, end } = getConnectionCurve(from, to);
+  const builder = Skia.PathBuilder.Make();
+  builder.moveTo(start.x, start.y);
+  builder.cubicTo(control1.x, control1.y, control2.x, control2.y, end.x, end.y);
+  const path = builder.detach();
+  canvas.drawPath(path, paint);
+  path.dispose();
+  builder.dispose();
+}
+
+export function drawMovingLinks(canvas: SkCanvas, frame: SceneFrame, state: MotionState): void {
+  'worklet';
+  const strokeWidth = CONNECTION_WIDTHS[frame.detailLevel];
+  for (const { from, to, color, isDashed } of frame.movingLinks) {
+    const fromRect = translateRect(from.rect, getMotionOffset(from.motion, state));
+    const toRect = translateRect(to.rect, getMotionOffset(to.motion, state));
+    withPaint({ color, strokeWidth, dashLength: isDashed ? LINK_DASH_LENGTH : 0 }, paint =>
+      drawLink(canvas, fromRect, toRect, paint)
+    );
+  }
+}
+
+export function drawMovingLayers(canvas: SkCanvas, frame: SceneFrame, state: MotionState): void {
+  'worklet';
+  const progress = state.transitionProgress;
+  for (const { picture, bounds, motion } of frame.movingLayers) {
+    const offset = getMotionOffset(motion, state);
+    canvas.save();
+    canvas.translate(offset.x, offset.y);
+    if (motion.kind === 'appear') {
+      const center = getCenter(bounds);
+      const scale = APPEAR_START_SCALE + (1 - APPEAR_START_SCALE) * progress;
+      canvas.translate(center.x * (1 - scale), center.y * (1 - scale));
+      canvas.scale(scale, scale);
+    }
+    if (motion.kind === 'fadeOut') {
+      drawWithOpacity(canvas, bounds, 1 - progress, picture);
+    } else {
+      canvas.drawPicture(picture);
+    }
+    canvas.restore();
+  }
+}
