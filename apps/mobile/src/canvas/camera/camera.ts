@@ -92,7 +92,7 @@ export function followTouchFocus(
   return alignCamera(toBoardPoint(startCamera, startFocus), focus, startCamera.zoom * scale);
 }
 
-function getFittingZoom(bounds: Size, area: Size): number {
+export function getFittingZoom(bounds: Size, area: Size): number {
   return Math.min(area.width / bounds.width, area.height / bounds.height);
 }
 

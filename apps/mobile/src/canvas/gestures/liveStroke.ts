@@ -4,7 +4,7 @@ import type { LiveStroke, SharedState } from '../sharedState';
 
 /** Screen points. Closer samples add data and no visible detail. */
 const MIN_POINT_DISTANCE = 1;
-const MAX_POINT_COUNT = LIMITS.strokePointCount;
+const MAX_POINT_COUNT = LIMITS.maxPointsPerStroke;
 
 function roundToHundredths(value: number): number {
   'worklet';

@@ -17,6 +17,11 @@ export function getDragKey(sequenceNumber: number): string {
   return `local:${sequenceNumber}`;
 }
 
+export function setDragOffset(state: SharedState, dragKey: string, offset: Point): void {
+  'worklet';
+  state.dragOffsets.value = { ...state.dragOffsets.value, [dragKey]: offset };
+}
+
 function getResizedRect(rect: Rect, offset: Point): Rect {
   'worklet';
   return {
@@ -65,8 +70,7 @@ export function updatePointerInteraction(state: SharedState, interaction: Pointe
   const offset = subtractPoints(point, startPoint);
 
   if (mode === 'drag') {
-    const dragKey = getDragKey(interaction.sequenceNumber);
-    state.dragOffsets.value = { ...state.dragOffsets.value, [dragKey]: offset };
+    setDragOffset(state, getDragKey(interaction.sequenceNumber), offset);
   } else if (mode === 'draw') {
     appendStrokePoint(state, point, isStylus);
   } else if (mode === 'erase') {

@@ -31,7 +31,7 @@ export function listStrokes(layout: BoardLayout, strokeIds: readonly string[]): 
   return strokeIds.flatMap(id => getRecord(layout.records.strokes, id) ?? []);
 }
 
-function isContent({ kind }: SceneItem): boolean {
+export function isContent({ kind }: SceneItem): boolean {
   return kind === 'card' || kind === 'suggestion' || kind === 'stroke';
 }
 

@@ -1,0 +1,107 @@
+import { withTiming } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { timings } from '../../design/motion';
+import type { BoardRecords } from '../../records/types';
+import { getVisibleRect } from '../camera/camera';
+import type { CameraController } from '../camera/CameraController';
+import type { Rect } from '../geometry';
+import { getDetailLevel } from '../render/detailLevel';
+import type { SharedState } from '../sharedState';
+import type { BoardLayout } from './BoardLayout';
+import { buildFrame, type FrameOptions } from './buildFrame';
+import { MotionTracker } from './MotionTracker';
+import { PictureCache } from './PictureCache';
+import type { SceneFrame } from './sceneFrame';
+
+/** Screen points that a frame covers beyond each edge of the viewport. */
+const FRAME_MARGIN = 240;
+const TRANSITION_TIMING = timings.slow;
+
+export type SceneOptions = Pick<
+  FrameOptions,
+  'canEdit' | 'editor' | 'filter' | 'hasUnseenChange' | 'getPhoto'
+>;
+
+/** Swaps the frame and restarts the transition in one step, so that no item jumps in between. */
+function showFrame(state: SharedState, frame: SceneFrame, hasNewTransitions: boolean): void {
+  'worklet';
+  state.frame.value = frame;
+  state.isRegionRequested.value = false;
+  if (hasNewTransitions) {
+    state.transitionProgress.value = 0;
+    state.transitionProgress.value = withTiming(1, TRANSITION_TIMING);
+  }
+  const hasDrag = frame.movingLayers.some(({ motion }) => motion.kind === 'drag');
+  if (!hasDrag && state.interaction.value.mode !== 'drag') state.dragOffsets.value = {};
+}
+
+/** Records frames on the JS thread and hands them to the UI thread. */
+export class ScenePublisher {
+  readonly motions = new MotionTracker();
+  readonly cache = new PictureCache();
+  readonly hiddenStrokeIds = new Set<string>();
+  strokeSequenceNumber = 0;
+  private isScheduled = false;
+  private isStopped = false;
+  private hasNewTransitions = false;
+  private transitionTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly state: SharedState,
+    private readonly layout: BoardLayout,
+    private readonly cameraController: CameraController,
+    private readonly getOptions: () => SceneOptions
+  ) {}
+
+  setRecords(records: BoardRecords): void {
+    if (this.motions.startTransitions(this.layout.records, records, this.getRegion())) {
+      this.hasNewTransitions = true;
+    }
+    this.layout.index.update(records);
+    this.requestFrame();
+  }
+
+  /** All requests within one task produce one frame. */
+  requestFrame(): void {
+    if (this.isScheduled) return;
+    this.isScheduled = true;
+    void Promise.resolve().then(() => {
+      this.isScheduled = false;
+      if (!this.isStopped) this.publishFrame();
+    });
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.transitionTimer);
+    this.cache.clear();
+  }
+
+  private getRegion(): Rect {
+    const { camera, viewport } = this.cameraController;
+    return getVisibleRect(camera, viewport, FRAME_MARGIN);
+  }
+
+  private publishFrame(): void {
+    const { zoom } = this.cameraController.camera;
+    const frame = buildFrame(this.layout, this.cache, {
+      ...this.getOptions(),
+      zoom,
+      detailLevel: getDetailLevel(zoom),
+      region: this.getRegion(),
+      motions: this.motions.getMotions(),
+      hiddenStrokeIds: this.hiddenStrokeIds,
+      strokeSequenceNumber: this.strokeSequenceNumber,
+    });
+    scheduleOnUI(showFrame, this.state, frame, this.hasNewTransitions);
+
+    if (!this.hasNewTransitions) return;
+    this.hasNewTransitions = false;
+    clearTimeout(this.transitionTimer);
+    this.transitionTimer = setTimeout(() => {
+      this.motions.endTransitions();
+      this.requestFrame();
+    }, TRANSITION_TIMING.duration);
+  }
+}
