@@ -35,7 +35,7 @@ export function getMaxCardRect(records: BoardRecords, card: Card): Rect {
   return { x: card.x, y: card.y, ...getMaxCardSize(card, hasChecklistItems || undefined) };
 }
 
-function toBox({ x, y, width, height }: Rect): BBox {
+export function toBox({ x, y, width, height }: Rect): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
 }
 

@@ -21,14 +21,14 @@ import { resetEditorState, selectEditorState, setEditorState, type Selection } f
 const DUPLICATE_OFFSET: Point = { x: 32, y: 32 };
 
 /** Leaves out what someone else has deleted since it was selected. */
-export function resolveSelection(records: BoardRecords | undefined, selection: Selection) {
+function resolveSelection(records: BoardRecords | undefined, selection: Selection) {
   return {
     cards: selection.cardIds.flatMap(id => (records && getRecord(records.cards, id)) ?? []),
     strokes: selection.strokeIds.flatMap(id => (records && getRecord(records.strokes, id)) ?? []),
   };
 }
 
-function selectSelectedRecords(state: RootState, boardId: string) {
+export function selectSelectedRecords(state: RootState, boardId: string) {
   const { selection } = selectEditorState(state, boardId);
   return resolveSelection(selectBoardRecords(state, boardId), selection);
 }

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '../../design/Icon';
+import { Text } from '../../design/Text';
+import { radii, spacing, type ColorName } from '../../design/tokens';
+import { Touchable } from '../../design/Touchable';
+
+interface LabeledButtonProps {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  onPress: () => void;
+}
+
+/** An icon above its label, for a bar that replaces or accompanies the toolbar. */
+export function LabeledButton({ icon, label, color = 'text', onPress }: LabeledButtonProps) {
+  return (
+    <Touchable aria-label={label} feedback="highlight" style={styles.button} onPress={onPress}>
+      <Icon name={icon} color={color} />
+      <Text variant="captionMedium" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.large,
+  },
+});

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { ColorDot } from '../../design/ColorDot';
+import { MenuSheet } from '../../design/MenuSheet';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectBoard, selectCategories } from '../../records/selectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { resetEditorState } from '../tools/editorSlice';
+import {
+  deleteSelection,
+  duplicateSelection,
+  selectSelectedRecords,
+  updateSelectedCards,
+} from '../tools/selectionEdits';
+import { LabeledButton } from './LabeledButton';
+import { ScrollingPanel } from './ScrollingPanel';
+
+interface SelectionBarProps {
+  boardId: string;
+}
+
+export function SelectionBar({ boardId }: SelectionBarProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [isCategoryMenuOpen, setIsCategoryMenuOpen] = useState(false);
+  const cards = useAppSelector(state => selectSelectedRecords(state, boardId).cards, shallowEqual);
+  const categories = useAppSelector(state => selectCategories(state, boardId));
+  const isGravityOn = useAppSelector(state => selectBoard(state, boardId)?.gravityOn);
+  const onlyCard = cards.length === 1 ? cards[0] : undefined;
+
+  function openCard(cardId: string) {
+    dispatch(resetEditorState(boardId));
+    navigation.navigate('IdeaCard', { boardId, cardId });
+  }
+
+  function createCategoryItem(label: string, categoryId: string | null, color?: string) {
+    return {
+      label,
+      leading: color && <ColorDot color={color} size={16} />,
+      isSelected: cards.every(card => card.categoryId === categoryId),
+      onPress: () => dispatch(updateSelectedCards(boardId, { categoryId })),
+    };
+  }
+
+  return (
+    <>
+      <ScrollingPanel label="Selection">
+        {onlyCard && (
+          <LabeledButton
+            icon="pencil-outline"
+            label={onlyCard.kind === 'shape' ? 'Label' : 'Edit'}
+            onPress={() => openCard(onlyCard.id)}
+          />
+        )}
+        <LabeledButton
+          icon="content-copy"
+          label="Duplicate"
+          onPress={() => dispatch(duplicateSelection(boardId))}
+        />
+        {cards.length > 0 && (
+          <LabeledButton
+            icon="tag-outline"
+            label="Category"
+            onPress={() => setIsCategoryMenuOpen(true)}
+          />
+        )}
+        {isGravityOn && cards.some(card => card.isPinned) && (
+          <LabeledButton
+            icon="pin-off-outline"
+            label="Unpin"
+            onPress={() => dispatch(updateSelectedCards(boardId, { isPinned: false }))}
+          />
+        )}
+        <LabeledButton
+          icon="trash-can-outline"
+          label="Delete"
+          color="danger"
+          onPress={() => dispatch(deleteSelection(boardId))}
+        />
+        <LabeledButton
+          icon="check"
+          label="Done"
+          color="accent"
+          onPress={() => dispatch(resetEditorState(boardId))}
+        />
+      </ScrollingPanel>
+      <MenuSheet
+        isOpen={isCategoryMenuOpen}
+        title="Category"
+        items={[
+          ...categories.map(({ id, name, color }) => createCategoryItem(name, id, color)),
+          createCategoryItem('No category', null),
+          {
+            label: 'Edit categories',
+            icon: 'pencil-outline',
+            onPress: () => navigation.navigate('Categories', { boardId }),
+          },
+        ]}
+        onClose={() => setIsCategoryMenuOpen(false)}
+      />
+    </>
+  );
+}
