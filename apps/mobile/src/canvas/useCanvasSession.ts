@@ -16,7 +16,7 @@ export function useCanvasSession(
 ): CanvasSession | null {
   const store = useAppStore();
   const navigation = useAppNavigation();
-  const presence = usePresenceChannel(boardId);
+  const presence = usePresenceChannel();
   const context = useRenderContext();
   const [session, setSession] = useState<CanvasSession | null>(null);
   const hasContext = context !== null;

@@ -67,14 +67,13 @@ export class CameraController {
     this.reveal(inflateRect(rect, REVEAL_MARGIN), MIN_ZOOM);
   }
 
-  /** Shows the anchor too if both fit. Returns false if the suggestion does not exist. */
-  revealSuggestion(suggestionId: string): boolean {
+  /** Shows the anchor too if both fit. */
+  revealSuggestion(suggestionId: string): void {
     const item = this.layout.getSuggestion(suggestionId);
-    if (!item) return false;
+    if (!item) return;
     const pair = inflateRect(uniteRects(item.rect, item.anchor.rect), REVEAL_MARGIN);
     const isPairFitting = getFittingZoom(pair, this.viewport.contentArea) >= MIN_SUGGESTION_ZOOM;
     this.reveal(isPairFitting ? pair : inflateRect(item.rect, REVEAL_MARGIN), MIN_SUGGESTION_ZOOM);
-    return true;
   }
 
   private reveal(bounds: Rect, minZoom: number): void {

@@ -2,7 +2,7 @@ import { buildCardUpdate } from '../../records/operations/cardOperations';
 import { buildStrokeAppend, buildStrokeDelete } from '../../records/operations/strokeOperations';
 import type { OperationDraft } from '../../records/types';
 import { savePreference, selectPreference } from '../../state/preferences';
-import { applyEdit } from '../../sync/edits';
+import { applyEdit, generateRecordId } from '../../sync/edits';
 import type { Point } from '../geometry';
 import type { InputEvent, PointerMoveEvent, StrokePoint } from '../gestures/canvasEvents';
 import type { HitTarget } from '../gestures/hitTest';
@@ -72,9 +72,7 @@ export class InputHandler {
   }
 
   private getStrokeId(): string {
-    this.strokeId ??= this.context.store.dispatch((_dispatch, _getState, extra) =>
-      extra.generateId()
-    );
+    this.strokeId ??= this.context.store.dispatch(generateRecordId());
     return this.strokeId;
   }
 

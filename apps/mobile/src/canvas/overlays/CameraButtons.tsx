@@ -1,0 +1,33 @@
+import { Chip } from '../../design/Chip';
+import type { CanvasSession } from '../CanvasSession';
+import { useCanvasView } from '../useCanvasSession';
+
+interface CameraButtonProps {
+  session: CanvasSession;
+}
+
+export function ZoomButton({ session }: CameraButtonProps) {
+  const label = `${Math.round(useCanvasView(session, 'zoom') * 100)}%`;
+  return (
+    <Chip
+      variant="outlined"
+      icon="fit-to-screen-outline"
+      label={label}
+      aria-label={`Zoom ${label}, fit to content`}
+      onPress={() => session.cameraController.fitContent()}
+    />
+  );
+}
+
+/** Appears when all content is off screen. */
+export function BackToContentButton({ session }: CameraButtonProps) {
+  if (useCanvasView(session, 'hasVisibleContent')) return null;
+  return (
+    <Chip
+      variant="selected"
+      icon="crosshairs-gps"
+      label="Back to content"
+      onPress={() => session.cameraController.fitContent()}
+    />
+  );
+}

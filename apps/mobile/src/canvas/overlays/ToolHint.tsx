@@ -1,0 +1,47 @@
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { usePreference } from '../../state/preferences';
+import { countSelected, resetEditorState, selectEditorState } from '../tools/editorSlice';
+import { PEN_SETTINGS } from '../tools/penSettings';
+import { Hint } from './Hint';
+
+interface ToolHintProps {
+  boardId: string;
+  selectedCount: number;
+}
+
+/** Names the active tool, since the toolbar has icons only. */
+export function ToolHint({ boardId, selectedCount }: ToolHintProps) {
+  const dispatch = useAppDispatch();
+  const { tool, selection } = useAppSelector(state => selectEditorState(state, boardId));
+  const [pen, setPen] = usePreference(PEN_SETTINGS);
+
+  switch (tool) {
+    case 'select':
+      return <Hint message={`${selectedCount} selected`} />;
+    case 'shape':
+      return <Hint message="Choose a shape" />;
+    case 'connect':
+      return (
+        <Hint
+          message={
+            countSelected(selection) > 0
+              ? 'Now tap the card to connect it to'
+              : 'Tap two cards to connect them'
+          }
+          action={{ label: 'Cancel', onPress: () => dispatch(resetEditorState(boardId)) }}
+        />
+      );
+    case 'pen':
+    case 'eraser': {
+      const [verb, thirdPersonVerb] = tool === 'pen' ? ['Draw', 'draws'] : ['Erase', 'erases'];
+      return pen.isStylusOnly ? (
+        <Hint
+          message={`Stylus ${thirdPersonVerb} · fingers move`}
+          action={{ label: 'Use finger', onPress: () => setPen({ ...pen, isStylusOnly: false }) }}
+        />
+      ) : (
+        <Hint message={`${verb} with one finger · move with two`} />
+      );
+    }
+  }
+}

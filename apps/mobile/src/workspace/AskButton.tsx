@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+
+import { AssistantAvatar } from '../design/AssistantAvatar';
+import { Text } from '../design/Text';
+import { createThemedStyles } from '../design/theme';
+import { minTouchTarget, radii, spacing } from '../design/tokens';
+import { Touchable } from '../design/Touchable';
+import { useIsOnline } from '../sync/hooks';
+
+interface AskButtonProps {
+  onPress: () => void;
+}
+
+/** Offline it still opens the chat, where earlier answers can be read. */
+export function AskButton({ onPress }: AskButtonProps) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const label = isOnline ? 'Ask' : 'Needs a connection';
+  return (
+    <Touchable aria-label={label} style={styles.button} onPress={onPress}>
+      <AssistantAvatar expression={isOnline ? 'curious' : 'asleep'} size={38} />
+      <Text variant="smallStrong" color={isOnline ? 'text' : 'textMuted'} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) =>
+  StyleSheet.create({
+    button: {
+      minHeight: minTouchTarget,
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingLeft: spacing.sm,
+      paddingRight: spacing.lg,
+      borderRadius: radii.full,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
+    label: { flexShrink: 1 },
+  })
+);

@@ -1,0 +1,33 @@
+import { Text } from '../design/Text';
+import type { ColorName } from '../design/tokens';
+import { useSyncStatus } from '../sync/hooks';
+import type { SyncStatus } from '../sync/selectors';
+
+function describeStatus({ state, unsentCount }: SyncStatus): { text: string; color: ColorName } {
+  switch (state) {
+    case 'saved':
+      return { text: 'Saved', color: 'textMuted' };
+    case 'saving':
+      return { text: 'Saving', color: 'textMuted' };
+    case 'offline':
+      return {
+        text: unsentCount > 0 ? `Offline · ${unsentCount} unsent` : 'Offline',
+        color: 'warning',
+      };
+    case 'storageFailed':
+      return { text: `Not saved · ${unsentCount} at risk`, color: 'danger' };
+  }
+}
+
+interface SyncStatusTextProps {
+  boardId: string;
+}
+
+export function SyncStatusText({ boardId }: SyncStatusTextProps) {
+  const { text, color } = describeStatus(useSyncStatus(boardId));
+  return (
+    <Text variant="caption" color={color} numberOfLines={1}>
+      {text}
+    </Text>
+  );
+}
