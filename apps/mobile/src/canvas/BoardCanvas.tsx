@@ -10,16 +10,20 @@ import { useCanvasGesture } from './gestures/useCanvasGesture';
 import { GridLayer } from './layers/GridLayer';
 import { SceneLayers } from './layers/SceneLayers';
 import { AccessibilityLayer } from './overlays/AccessibilityLayer';
+import { RemoteCursors } from './presence/RemoteCursors';
+import { useRemoteStrokes } from './presence/useRemoteStrokes';
 
 interface BoardCanvasProps {
+  boardId: string;
   session: CanvasSession;
 }
 
 /** Memoised, because every render makes Skia record its scene graph again. */
-export const BoardCanvas = memo(function BoardCanvas({ session }: BoardCanvasProps) {
+export const BoardCanvas = memo(function BoardCanvas({ boardId, session }: BoardCanvasProps) {
   const { state } = session;
   const { colors } = useTheme();
   const gesture = useCanvasGesture(state);
+  const remoteStrokes = useRemoteStrokes(boardId);
   useCameraEvents(state);
 
   return (
@@ -27,8 +31,9 @@ export const BoardCanvas = memo(function BoardCanvas({ session }: BoardCanvasPro
       <View collapsable={false} style={styles.surface}>
         <Canvas style={StyleSheet.absoluteFill}>
           <GridLayer camera={state.camera} colors={colors} />
-          <SceneLayers state={state} colors={colors} />
+          <SceneLayers state={state} colors={colors} remoteStrokes={remoteStrokes} />
         </Canvas>
+        <RemoteCursors boardId={boardId} camera={state.camera} />
         <AccessibilityLayer session={session} />
       </View>
     </GestureDetector>

@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RenameBoardSheet } from '../boards/RenameBoardSheet';
+import type { Point } from '../canvas/geometry';
 import { FloatingPanel } from '../canvas/overlays/FloatingPanel';
+import { PresenceButton } from '../canvas/presence/PresenceButton';
 import type { IconName } from '../design/Icon';
 import { IconButton } from '../design/IconButton';
 import { MenuSheet } from '../design/MenuSheet';
@@ -26,8 +28,8 @@ interface Destination {
 interface BoardHeaderProps {
   boardId: string;
   isWide: boolean;
-  /** Shows who else is here. */
-  presence: ReactNode;
+  /** Moves the camera to another person's pointer. */
+  onJump: (point: Point) => void;
   onOpenDecisionLog: () => void;
 }
 
@@ -67,7 +69,7 @@ function HistoryButtons({ boardId, isWide }: Pick<BoardHeaderProps, 'boardId' | 
   );
 }
 
-export function BoardHeader({ boardId, isWide, presence, onOpenDecisionLog }: BoardHeaderProps) {
+export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: BoardHeaderProps) {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const title = useAppSelector(state => selectBoard(state, boardId)?.title ?? '');
@@ -99,7 +101,7 @@ export function BoardHeader({ boardId, isWide, presence, onOpenDecisionLog }: Bo
       ) : (
         <View style={styles.title}>{titleBlock}</View>
       )}
-      {presence}
+      <PresenceButton boardId={boardId} onJump={onJump} />
       {canEdit && <HistoryButtons boardId={boardId} isWide={isWide} />}
       {shortcuts.map(({ label, icon, onPress }) => (
         <IconButton key={label} icon={icon} label={label} onPress={onPress} />

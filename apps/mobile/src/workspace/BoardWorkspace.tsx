@@ -92,7 +92,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   return (
     <View style={styles.screen}>
       <View style={styles.canvasArea}>
-        <BoardCanvas session={session} />
+        <BoardCanvas boardId={boardId} session={session} />
         {isBlank && !hasTool && (
           <BlankSheet
             area={layout.viewport.contentArea}
@@ -104,7 +104,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
             <BoardHeader
               boardId={boardId}
               isWide={layout.isWide}
-              presence={null}
+              onJump={point => session.cameraController.centerOn(point)}
               onOpenDecisionLog={() => togglePanel('DecisionLog')}
             />
             <View style={styles.chips}>

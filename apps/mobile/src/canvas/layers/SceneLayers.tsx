@@ -1,8 +1,8 @@
 import { Group, Picture } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Colors } from '../../design/tokens';
+import type { StrokeContent } from '../render/drawStroke';
 import { recordPicture } from '../scene/sceneFrame';
 import type { SharedState } from '../sharedState';
 import { drawFeedback, drawLiveStroke } from './drawFeedback';
@@ -11,12 +11,11 @@ import { drawMovingLayers, drawMovingLinks } from './drawMovingItems';
 interface SceneLayersProps {
   state: SharedState;
   colors: Colors;
-  /** Drawn on top, in board coordinates. */
-  children?: ReactNode;
+  remoteStrokes: SharedValue<StrokeContent[]>;
 }
 
 /** Each derived value reads as few shared values as it can, so a pan changes only the transform. */
-export function SceneLayers({ state, colors, children }: SceneLayersProps) {
+export function SceneLayers({ state, colors, remoteStrokes }: SceneLayersProps) {
   const { camera, frame, dragOffsets, transitionProgress, feedback, liveStrokes } = state;
 
   const zoom = useDerivedValue(() => camera.value.zoom);
@@ -42,6 +41,7 @@ export function SceneLayers({ state, colors, children }: SceneLayersProps) {
 
   const inputPicture = useDerivedValue(() =>
     recordPicture(frame.value.region, canvas => {
+      remoteStrokes.value.forEach(stroke => drawLiveStroke(canvas, stroke));
       for (const stroke of liveStrokes.value) {
         if (stroke.sequenceNumber > frame.value.strokeSequenceNumber) drawLiveStroke(canvas, stroke);
       }
@@ -53,7 +53,6 @@ export function SceneLayers({ state, colors, children }: SceneLayersProps) {
     <Group transform={transform}>
       <Picture picture={scenePicture} />
       <Picture picture={inputPicture} />
-      {children}
     </Group>
   );
 }

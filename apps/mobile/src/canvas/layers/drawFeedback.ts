@@ -2,8 +2,8 @@ import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 
 import { radii, type Colors } from '../../design/tokens';
 import type { Point } from '../geometry';
-import { getStrokeRadius } from '../render/drawStroke';
-import type { Feedback, LiveStroke } from '../sharedState';
+import { getStrokeRadius, type StrokeContent } from '../render/drawStroke';
+import type { Feedback } from '../sharedState';
 import { drawLink } from './drawMovingItems';
 import { withPaint } from './paints';
 
@@ -71,7 +71,7 @@ export function drawFeedback(
 }
 
 /** Draws one round-capped segment per point, as wide as that point's pressure makes it. */
-export function drawLiveStroke(canvas: SkCanvas, { points, color, width }: LiveStroke): void {
+export function drawLiveStroke(canvas: SkCanvas, { points, color, width }: StrokeContent): void {
   'worklet';
   withPaint({ color, strokeWidth: width }, paint => {
     points.forEach((point, index) => {
