@@ -9,6 +9,8 @@ import type { AxiosInstance } from 'axios';
 import { baseApi } from '../api/baseApi';
 import type { Credentials } from '../api/credentials';
 import { sessionEnded, sessionSlice } from '../auth/sessionSlice';
+import { filterSlice } from '../canvas/filterSlice';
+import { editorSlice } from '../canvas/tools/editorSlice';
 import type { AppServices } from '../native/services';
 import { photoUploadsSlice } from '../photos/photoUploadsSlice';
 import { recordsSlice } from '../records/recordsSlice';
@@ -32,6 +34,8 @@ export interface ThunkExtra {
 
 const combinedReducer = combineSlices(
   baseApi,
+  editorSlice,
+  filterSlice,
   photoUploadsSlice,
   preferencesSlice,
   recordsSlice,

@@ -19,7 +19,12 @@ export function AskButton({ onPress }: AskButtonProps) {
   return (
     <Touchable aria-label={label} style={styles.button} onPress={onPress}>
       <AssistantAvatar expression={isOnline ? 'curious' : 'asleep'} size={38} />
-      <Text variant="smallStrong" color={isOnline ? 'text' : 'textMuted'} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={isOnline ? 'text' : 'textMuted'}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

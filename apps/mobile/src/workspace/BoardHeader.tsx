@@ -12,7 +12,13 @@ import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { selectBoard, selectCanEdit, selectCanRedo, selectCanUndo, selectRole } from '../records/selectors';
+import {
+  selectBoard,
+  selectCanEdit,
+  selectCanRedo,
+  selectCanUndo,
+  selectRole,
+} from '../records/selectors';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { redoEdit, undoEdit } from '../sync/edits';
 import { SyncStatusText } from './SyncStatusText';
@@ -37,15 +43,51 @@ function useDestinations(boardId: string, onOpenDecisionLog: () => void): Destin
   const navigation = useAppNavigation();
   const params = { boardId };
   return [
-    { label: 'Outline', icon: 'format-list-bulleted', hasShortcut: true, onPress: () => navigation.navigate('Outline', params) },
+    {
+      label: 'Outline',
+      icon: 'format-list-bulleted',
+      hasShortcut: true,
+      onPress: () => navigation.navigate('Outline', params),
+    },
     { label: 'Decision log', icon: 'history', hasShortcut: true, onPress: onOpenDecisionLog },
-    { label: 'Plan draft', icon: 'text-box-outline', hasShortcut: true, onPress: () => navigation.navigate('PlanDraft', params) },
-    { label: 'Blind spots', icon: 'eye-off-outline', onPress: () => navigation.navigate('PerspectiveCoverage', params) },
-    { label: 'Categories', icon: 'tag-outline', onPress: () => navigation.navigate('Categories', params) },
-    { label: 'Share', icon: 'account-plus-outline', hasShortcut: true, onPress: () => navigation.navigate('Share', params) },
-    { label: 'Export', icon: 'tray-arrow-up', onPress: () => navigation.navigate('Export', params) },
-    { label: 'Recent changes', icon: 'update', onPress: () => navigation.navigate('RecentChanges', params) },
-    { label: 'Report board', icon: 'flag-outline', onPress: () => navigation.navigate('Report', { boardId, targetType: 'board', targetId: boardId }) },
+    {
+      label: 'Plan draft',
+      icon: 'text-box-outline',
+      hasShortcut: true,
+      onPress: () => navigation.navigate('PlanDraft', params),
+    },
+    {
+      label: 'Blind spots',
+      icon: 'eye-off-outline',
+      onPress: () => navigation.navigate('PerspectiveCoverage', params),
+    },
+    {
+      label: 'Categories',
+      icon: 'tag-outline',
+      onPress: () => navigation.navigate('Categories', params),
+    },
+    {
+      label: 'Share',
+      icon: 'account-plus-outline',
+      hasShortcut: true,
+      onPress: () => navigation.navigate('Share', params),
+    },
+    {
+      label: 'Export',
+      icon: 'tray-arrow-up',
+      onPress: () => navigation.navigate('Export', params),
+    },
+    {
+      label: 'Recent changes',
+      icon: 'update',
+      onPress: () => navigation.navigate('RecentChanges', params),
+    },
+    {
+      label: 'Report board',
+      icon: 'flag-outline',
+      onPress: () =>
+        navigation.navigate('Report', { boardId, targetType: 'board', targetId: boardId }),
+    },
   ];
 }
 
@@ -54,10 +96,20 @@ function HistoryButtons({ boardId, isWide }: Pick<BoardHeaderProps, 'boardId' | 
   const canUndo = useAppSelector(state => selectCanUndo(state, boardId));
   const canRedo = useAppSelector(state => selectCanRedo(state, boardId));
   const undoButton = (
-    <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undoEdit(boardId))} />
+    <IconButton
+      icon="undo"
+      label="Undo"
+      disabled={!canUndo}
+      onPress={() => dispatch(undoEdit(boardId))}
+    />
   );
   const redoButton = (
-    <IconButton icon="redo" label="Redo" disabled={!canRedo} onPress={() => dispatch(redoEdit(boardId))} />
+    <IconButton
+      icon="redo"
+      label="Redo"
+      disabled={!canRedo}
+      onPress={() => dispatch(redoEdit(boardId))}
+    />
   );
   // On a phone, redo appears on the far side, so that undo stays under the finger that repeats it.
   return (
@@ -106,10 +158,19 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
       {shortcuts.map(({ label, icon, onPress }) => (
         <IconButton key={label} icon={icon} label={label} onPress={onPress} />
       ))}
-      <IconButton icon="magnify" label="Search" onPress={() => navigation.navigate('Search', { boardId })} />
+      <IconButton
+        icon="magnify"
+        label="Search"
+        onPress={() => navigation.navigate('Search', { boardId })}
+      />
       <IconButton icon="dots-horizontal" label="Board menu" onPress={() => setOpenSheet('menu')} />
 
-      <MenuSheet isOpen={openSheet === 'menu'} title={title} items={destinations} onClose={() => setOpenSheet(null)} />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        title={title}
+        items={destinations}
+        onClose={() => setOpenSheet(null)}
+      />
       {openSheet === 'rename' && (
         <RenameBoardSheet boardId={boardId} title={title} onClose={() => setOpenSheet(null)} />
       )}

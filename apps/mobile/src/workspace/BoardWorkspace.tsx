@@ -25,7 +25,12 @@ import { BoardHeader } from './BoardHeader';
 import { BoardSkeleton } from './BoardSkeleton';
 import { BottomControls } from './BottomControls';
 import { focusCard, useRouteFocus } from './useRouteFocus';
-import { MAX_TOOLBAR_WIDTH, SIDE_PANEL_WIDTH, useWorkspaceLayout, type WorkspaceLayout } from './useWorkspaceLayout';
+import {
+  MAX_TOOLBAR_WIDTH,
+  SIDE_PANEL_WIDTH,
+  useWorkspaceLayout,
+  type WorkspaceLayout,
+} from './useWorkspaceLayout';
 
 type SidePanelRoute = 'AskBoard' | 'DecisionLog';
 
@@ -128,7 +133,11 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
         </View>
       )}
       <ConnectionSheet boardId={boardId} />
-      <AddPhotoSheet boardId={boardId} isOpen={isAddingPhoto} onClose={() => setIsAddingPhoto(false)} />
+      <AddPhotoSheet
+        boardId={boardId}
+        isOpen={isAddingPhoto}
+        onClose={() => setIsAddingPhoto(false)}
+      />
     </View>
   );
 }

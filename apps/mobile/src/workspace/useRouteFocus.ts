@@ -14,7 +14,10 @@ export function focusCard(session: CanvasSession, cardId: string): void {
 }
 
 /** Acts once on the route's optional parameters, and clears them. */
-export function useRouteFocus(session: CanvasSession | null, params: RootStackParamList['Board']): void {
+export function useRouteFocus(
+  session: CanvasSession | null,
+  params: RootStackParamList['Board']
+): void {
   const { boardId, focusCardId, focusSuggestionId, connectFromCardId } = params;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

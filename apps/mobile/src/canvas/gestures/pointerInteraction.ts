@@ -63,7 +63,10 @@ function moveEraser(state: SharedState, point: Point, isStylus: boolean): void {
 }
 
 /** Applies the pointer's current position. Call it when either the pointer or the camera moves. */
-export function updatePointerInteraction(state: SharedState, interaction: PointerInteraction): void {
+export function updatePointerInteraction(
+  state: SharedState,
+  interaction: PointerInteraction
+): void {
   'worklet';
   const { mode, target, startPoint, isStylus } = interaction;
   const point = toBoardPoint(state.camera.value, interaction.screenPoint);
@@ -90,7 +93,10 @@ export function updatePointerInteraction(state: SharedState, interaction: Pointe
   reportPointer(state, point, mode === 'drag' ? offset : null);
 }
 
-export function commitPointerInteraction(state: SharedState, interaction: PointerInteraction): void {
+export function commitPointerInteraction(
+  state: SharedState,
+  interaction: PointerInteraction
+): void {
   'worklet';
   const { mode, target, startPoint } = interaction;
   const point = toBoardPoint(state.camera.value, interaction.screenPoint);

@@ -43,7 +43,8 @@ export function SceneLayers({ state, colors, remoteStrokes }: SceneLayersProps) 
     recordPicture(frame.value.region, canvas => {
       remoteStrokes.value.forEach(stroke => drawLiveStroke(canvas, stroke));
       for (const stroke of liveStrokes.value) {
-        if (stroke.sequenceNumber > frame.value.strokeSequenceNumber) drawLiveStroke(canvas, stroke);
+        if (stroke.sequenceNumber > frame.value.strokeSequenceNumber)
+          drawLiveStroke(canvas, stroke);
       }
       if (feedback.value) drawFeedback(canvas, feedback.value, colors, zoom.value);
     })

@@ -1,4 +1,12 @@
-import { PaintStyle, Skia, StrokeCap, type SkCanvas, type SkPaint, type SkPicture, type SkRect } from '@shopify/react-native-skia';
+import {
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  type SkCanvas,
+  type SkPaint,
+  type SkPicture,
+  type SkRect,
+} from '@shopify/react-native-skia';
 
 const STROKE_STYLE = PaintStyle.Stroke;
 const ROUND_CAP = StrokeCap.Round;

@@ -34,7 +34,11 @@ export function BlankSheet({ area, arrowTip }: BlankSheetProps) {
   const textBottom = area.y + area.height * TEXT_BOTTOM_RATIO;
   const tail = { x: area.x + area.width / 2 - spacing.xl, y: textBottom + spacing.xl };
   const arrow = arrowTip && getArrowPaths(tail, arrowTip);
-  const lineProps = { stroke: colors.textMuted, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const lineProps = {
+    stroke: colors.textMuted,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
 
   return (
     <View style={styles.layer}>

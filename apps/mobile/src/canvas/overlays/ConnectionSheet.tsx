@@ -18,7 +18,10 @@ interface ConnectionSheetProps {
   boardId: string;
 }
 
-function ConnectionForm({ boardId, connection }: ConnectionSheetProps & { connection: Connection }) {
+function ConnectionForm({
+  boardId,
+  connection,
+}: ConnectionSheetProps & { connection: Connection }) {
   const dispatch = useAppDispatch();
   const subtitle = useAppSelector(state =>
     [connection.fromCardId, connection.toCardId]

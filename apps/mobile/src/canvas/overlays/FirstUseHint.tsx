@@ -42,5 +42,7 @@ export function FirstUseHint({ session }: FirstUseHintProps) {
   }, [visibleHintId]);
 
   if (!hint || !visibleHintId) return null;
-  return <Hint message={hint.message} action={{ label: 'Got it', onPress: () => markSeen(hint.id) }} />;
+  return (
+    <Hint message={hint.message} action={{ label: 'Got it', onPress: () => markSeen(hint.id) }} />
+  );
 }

@@ -45,7 +45,9 @@ export function PenPalette({ boardId }: PenPaletteProps) {
             onPress={() => choosePen({ color })}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={[styles.swatch, { backgroundColor: resolveStrokeColor(colors, color) }]} />
+              <View
+                style={[styles.swatch, { backgroundColor: resolveStrokeColor(colors, color) }]}
+              />
             </View>
           </Touchable>
         );

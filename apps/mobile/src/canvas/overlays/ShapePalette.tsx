@@ -28,7 +28,8 @@ export function ShapePalette({ boardId }: ShapePaletteProps) {
   /** A shape needs no label, so it is selected for resizing instead of being opened. */
   function addShape({ fields }: ShapeOption) {
     const cardId = dispatch(addCard(boardId, { kind: 'shape', fields }));
-    if (cardId) dispatch(setEditorState({ boardId, selection: { cardIds: [cardId], strokeIds: [] } }));
+    if (cardId)
+      dispatch(setEditorState({ boardId, selection: { cardIds: [cardId], strokeIds: [] } }));
   }
 
   return (

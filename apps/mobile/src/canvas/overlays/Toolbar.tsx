@@ -8,7 +8,12 @@ import type { Card } from '../../records/types';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { applyEdit } from '../../sync/edits';
 import { addCard } from '../placement/addCard';
-import { resetEditorState, selectEditorState, setEditorState, type Tool } from '../tools/editorSlice';
+import {
+  resetEditorState,
+  selectEditorState,
+  setEditorState,
+  type Tool,
+} from '../tools/editorSlice';
 import { ScrollingPanel } from './ScrollingPanel';
 
 const CARD_BUTTONS: { kind: Card['kind']; label: string; icon: IconName }[] = [

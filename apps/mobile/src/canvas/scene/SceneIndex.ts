@@ -92,7 +92,10 @@ export class SceneIndex {
     };
 
     diffTables(previous?.cards ?? EMPTY_TABLE, records.cards).forEach(({ id }) => markCard(id));
-    for (const change of diffTables(previous?.checklistItems ?? EMPTY_TABLE, records.checklistItems)) {
+    for (const change of diffTables(
+      previous?.checklistItems ?? EMPTY_TABLE,
+      records.checklistItems
+    )) {
       const item = change.next ?? change.previous;
       if (item) markCard(item.cardId);
     }
@@ -109,7 +112,9 @@ export class SceneIndex {
     }
 
     const kinds = Object.keys(staleIds) as ItemKind[];
-    this.tree.load(kinds.flatMap(kind => [...staleIds[kind]].flatMap(id => this.reindex(kind, id))));
+    this.tree.load(
+      kinds.flatMap(kind => [...staleIds[kind]].flatMap(id => this.reindex(kind, id)))
+    );
   }
 
   /** Removes the item's entry and returns its replacement, if the item still exists. */

@@ -95,38 +95,32 @@ function listDrawables(
   { motions, editor, zoom, hiddenStrokeIds }: FrameOptions
 ): Drawable[] {
   const selectedIds = new Set([...editor.selection.cardIds, ...editor.selection.strokeIds]);
-  const cards = items.cards.map(
-    (item): Drawable => ({
-      motion: motions.cards.get(item.card.id),
-      getBounds: () => item.rect,
-      draw: canvas => {
-        painter.paintCard(canvas, item);
-        if (selectedIds.has(item.card.id)) drawSelectionOutline(canvas, context, item.rect, zoom);
-        if (hasResizeHandle(item.card, editor)) drawResizeHandle(canvas, context, item.rect, zoom);
-      },
-    })
-  );
-  const suggestions = items.suggestions.map(
-    (item): Drawable => ({
-      motion: getSuggestionMotion(motions, item),
-      getBounds: () => item.rect,
-      draw: canvas => painter.paintSuggestion(canvas, item),
-    })
-  );
+  const cards = items.cards.map((item): Drawable => ({
+    motion: motions.cards.get(item.card.id),
+    getBounds: () => item.rect,
+    draw: canvas => {
+      painter.paintCard(canvas, item);
+      if (selectedIds.has(item.card.id)) drawSelectionOutline(canvas, context, item.rect, zoom);
+      if (hasResizeHandle(item.card, editor)) drawResizeHandle(canvas, context, item.rect, zoom);
+    },
+  }));
+  const suggestions = items.suggestions.map((item): Drawable => ({
+    motion: getSuggestionMotion(motions, item),
+    getBounds: () => item.rect,
+    draw: canvas => painter.paintSuggestion(canvas, item),
+  }));
   const strokes = items.strokes
     .filter(stroke => !hiddenStrokeIds.has(stroke.id))
-    .map(
-      (stroke): Drawable => ({
-        motion: motions.strokes.get(stroke.id),
-        getBounds: () => getStrokeBounds(stroke),
-        draw: canvas => {
-          painter.paintStroke(canvas, stroke);
-          if (selectedIds.has(stroke.id)) {
-            drawSelectionOutline(canvas, context, getStrokeBounds(stroke), zoom);
-          }
-        },
-      })
-    );
+    .map((stroke): Drawable => ({
+      motion: motions.strokes.get(stroke.id),
+      getBounds: () => getStrokeBounds(stroke),
+      draw: canvas => {
+        painter.paintStroke(canvas, stroke);
+        if (selectedIds.has(stroke.id)) {
+          drawSelectionOutline(canvas, context, getStrokeBounds(stroke), zoom);
+        }
+      },
+    }));
   return [...cards, ...suggestions, ...strokes];
 }
 

@@ -36,7 +36,11 @@ function compareStrokes(first: Stroke, second: Stroke): number {
 }
 
 /** Lists the items in `region`, and the moving ones, whose stored position may lie outside it. */
-export function listVisibleItems(layout: BoardLayout, region: Rect, motions?: Motions): VisibleItems {
+export function listVisibleItems(
+  layout: BoardLayout,
+  region: Rect,
+  motions?: Motions
+): VisibleItems {
   const { records } = layout;
   const ids: Record<ItemKind, Set<string>> = {
     cluster: new Set(),
@@ -60,6 +64,8 @@ export function listVisibleItems(layout: BoardLayout, region: Rect, motions?: Mo
       .getCards([...ids.card])
       .sort((first, second) => compareCards(first.card, second.card)),
     suggestions: [...ids.suggestion].sort().flatMap(id => layout.getSuggestion(id) ?? []),
-    strokes: [...ids.stroke].flatMap(id => getRecord(records.strokes, id) ?? []).sort(compareStrokes),
+    strokes: [...ids.stroke]
+      .flatMap(id => getRecord(records.strokes, id) ?? [])
+      .sort(compareStrokes),
   };
 }

@@ -54,7 +54,9 @@ export class InputHandler {
         return this.commitStroke(event.points, event.sequenceNumber);
       case 'erase':
         this.recordPointerType(event.isStylus);
-        return this.hideStrokes(findStrokesAlong(context.layout, event.start, event.end, event.radius));
+        return this.hideStrokes(
+          findStrokesAlong(context.layout, event.start, event.end, event.radius)
+        );
       case 'eraseEnd':
         return this.commitErasure();
       case 'cancel':

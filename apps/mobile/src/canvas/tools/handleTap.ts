@@ -134,7 +134,11 @@ export function addToSelection(context: ToolContext, items: Selection): void {
   });
 }
 
-export function handleLongPress(context: ToolContext, target: HitTarget | null, point: Point): void {
+export function handleLongPress(
+  context: ToolContext,
+  target: HitTarget | null,
+  point: Point
+): void {
   const cardId = getTargetCardId(context, target);
   const strokeId = cardId ? undefined : findStrokeAt(context, point);
   addToSelection(context, {
