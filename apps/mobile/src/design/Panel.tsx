@@ -38,13 +38,14 @@ interface PanelItemProps {
   children: ReactNode;
   isFirst: boolean;
   isLast: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One row's part of a panel, for virtualized lists, whose rows have no common parent. */
-export function PanelItem({ children, isFirst, isLast }: PanelItemProps) {
+export function PanelItem({ children, isFirst, isLast, style }: PanelItemProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
+    <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem, style]}>
       {children}
     </View>
   );

@@ -13,6 +13,8 @@ interface TextFieldProps extends TextInputProps {
   isLabelVisible?: boolean;
   /** Always shows "46 / 500". Otherwise the counter appears close to `maxLength`. */
   hasCounter?: boolean;
+  /** Uses the paper's colour, to stand out on a sheet or panel. */
+  isRecessed?: boolean;
   error?: string | null;
   icon?: IconName;
   /** A control inside the frame, after the text. */
@@ -25,6 +27,7 @@ const counterThresholdRatio = 0.9;
 export function TextField({
   isLabelVisible,
   hasCounter,
+  isRecessed,
   error,
   icon,
   trailing,
@@ -53,7 +56,7 @@ export function TextField({
         style={[
           styles.frame,
           {
-            backgroundColor: colors.surface,
+            backgroundColor: isRecessed ? colors.background : colors.surface,
             borderColor: error ? colors.danger : validBorderColor,
           },
         ]}

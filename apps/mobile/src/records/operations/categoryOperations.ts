@@ -16,3 +16,7 @@ export function buildCategoryUpdate(
 export function buildCategoryDelete(categoryId: string): OperationDraft {
   return { type: 'category:delete', recordId: categoryId, fields: {} };
 }
+
+export function buildCategoryRestore(categoryId: string): OperationDraft {
+  return { type: 'category:restore', recordId: categoryId, fields: {} };
+}

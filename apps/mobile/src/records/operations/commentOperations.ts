@@ -21,3 +21,7 @@ export function buildReactionSet(
     fields: { cardId, emoji, isActive },
   };
 }
+
+export function buildCommentRestore(commentId: string): OperationDraft {
+  return { type: 'comment:restore', recordId: commentId, fields: {} };
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { LIMITS } from '../api/generated/limits';
+import { Button } from '../design/Button';
+import { Sheet } from '../design/Sheet';
+import { TextField } from '../design/TextField';
+import { useAppDispatch } from '../state/hooks';
+import { renameBoard } from '../sync/boardCommands';
+
+interface RenameBoardSheetProps {
+  boardId: string;
+  title: string;
+  onClose: () => void;
+}
+
+export function RenameBoardSheet({ boardId, title, onClose }: RenameBoardSheetProps) {
+  const dispatch = useAppDispatch();
+  const [text, setText] = useState(title);
+  const [error, setError] = useState<string | null>(null);
+  const nextTitle = text.trim();
+
+  async function saveTitle() {
+    if (!nextTitle) {
+      return;
+    }
+    if (await dispatch(renameBoard(boardId, nextTitle))) {
+      onClose();
+    } else {
+      setError('That wasn’t saved. Check your connection and try again.');
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Rename board"
+      footer={<Button label="Save" disabled={!nextTitle} onPress={saveTitle} />}
+      onClose={onClose}
+    >
+      <TextField
+        label="Board title"
+        placeholder="Board title"
+        isRecessed
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        value={text}
+        error={error}
+        maxLength={LIMITS.maxBoardTitleLength}
+        onChangeText={setText}
+        onSubmitEditing={saveTitle}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,118 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAddCard } from '../canvas/placement/useAddCard';
+import { AssistantAvatar } from '../design/AssistantAvatar';
+import { Button } from '../design/Button';
+import { Icon, type IconName } from '../design/Icon';
+import { Text } from '../design/Text';
+import { showToast } from '../design/toast';
+import { minTouchTarget, radii, spacing } from '../design/tokens';
+import { Touchable } from '../design/Touchable';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { isOpenQuestion } from '../records/lookups';
+import {
+  buildCardDelete,
+  buildCardRestore,
+  buildCardUpdate,
+} from '../records/operations/cardOperations';
+import type { Card, OperationDraft } from '../records/types';
+import { useApplyEdit } from '../sync/useApplyEdit';
+import { useIsOnline } from '../sync/hooks';
+
+interface ActionProps {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function Action({ label, icon, isDestructive, onPress }: ActionProps) {
+  const color = isDestructive ? 'danger' : 'textMuted';
+  return (
+    <Touchable aria-label={label} feedback="highlight" style={styles.action} onPress={onPress}>
+      <Icon name={icon} color={color} />
+      <Text variant="captionMedium" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface CardActionsProps {
+  boardId: string;
+  card: Card;
+}
+
+export function CardActions({ boardId, card }: CardActionsProps) {
+  const navigation = useAppNavigation();
+  const applyEdit = useApplyEdit(boardId);
+  const addCard = useAddCard(boardId);
+  const isOnline = useIsOnline();
+  const cardParams = { boardId, cardId: card.id };
+
+  function addConnectedIdea(extraOperations: OperationDraft[]) {
+    const cardId = addCard({
+      kind: 'idea',
+      parentCardId: card.id,
+      buildOperations: () => extraOperations,
+    });
+    if (cardId) {
+      navigation.replace('IdeaCard', { boardId, cardId, isNew: true });
+    }
+  }
+
+  function deleteCard() {
+    navigation.goBack();
+    applyEdit([buildCardDelete(card.id)]);
+    showToast({
+      message: 'Card deleted',
+      action: { label: 'Undo', onPress: () => applyEdit([buildCardRestore(card.id)]) },
+    });
+  }
+
+  return (
+    <>
+      {isOpenQuestion(card) && (
+        <Button
+          label="Answer"
+          icon="reply-outline"
+          onPress={() => addConnectedIdea([buildCardUpdate(card.id, { status: 'decided' })])}
+        />
+      )}
+      <Button
+        variant="tonal"
+        label={isOnline ? 'Get a perspective' : 'Needs a connection'}
+        leading={<AssistantAvatar expression={isOnline ? 'sceptical' : 'asleep'} />}
+        disabled={!isOnline}
+        onPress={() => navigation.replace('PerspectivePicker', cardParams)}
+      />
+      <View style={styles.actions}>
+        <Action label="Add idea" icon="plus-circle-outline" onPress={() => addConnectedIdea([])} />
+        <Action
+          label="Connect"
+          icon="vector-polyline"
+          onPress={() => navigation.popTo('Board', { boardId, connectFromCardId: card.id })}
+        />
+        <Action
+          label="History"
+          icon="history"
+          onPress={() => navigation.navigate('DecisionLog', cardParams)}
+        />
+        <Action label="Delete" icon="trash-can-outline" isDestructive onPress={deleteCard} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -spacing.xs },
+  action: {
+    flexGrow: 1,
+    minHeight: minTouchTarget,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.medium,
+  },
+});

@@ -1,0 +1,130 @@
+import { useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { LIMITS } from '../api/generated/limits';
+import { SegmentedControl } from '../design/SegmentedControl';
+import { Text } from '../design/Text';
+import { TextInput, type TextInputHandle } from '../design/TextInput';
+import { fonts, minTouchTarget, spacing } from '../design/tokens';
+import { countCodePoints } from '../design/unicode';
+import { getChecklistItems, getConflictingValues } from '../records/lookups';
+import { buildCardUpdate } from '../records/operations/cardOperations';
+import type { BoardRecords, Card, CardStatus } from '../records/types';
+import { useApplyEdit } from '../sync/useApplyEdit';
+import { useTextBuffer } from '../sync/useTextBuffer';
+import { CARD_KINDS, CARD_STATUSES } from './cardLabels';
+import { ChecklistEditor } from './ChecklistEditor';
+import { ConflictingValuePanel } from './ConflictingValuePanel';
+import { TagEditor } from './TagEditor';
+
+const STATUS_OPTIONS = (Object.keys(CARD_STATUSES) as CardStatus[]).map(value => ({
+  value,
+  label: CARD_STATUSES[value].label,
+}));
+
+/** The share of the space above the keyboard that one input may fill before it scrolls itself. */
+const MAX_INPUT_HEIGHT_RATIO = 0.5;
+/** Above this length a title is set smaller, so that it leaves room for the rest. */
+const LONG_TITLE_LENGTH = 60;
+
+/** Keeps a whole input, and so its caret, visible while the keyboard is open. */
+function useMaxInputHeight(): number | undefined {
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  return keyboardHeight > 0 ? (height - keyboardHeight) * MAX_INPUT_HEIGHT_RATIO : undefined;
+}
+
+function LengthLimitNotice({ text, maxLength }: { text: string; maxLength: number }) {
+  return countCodePoints(text) < maxLength ? null : (
+    <Text aria-live="polite" variant="caption" color="warning" style={styles.notice}>
+      That’s the limit of {maxLength.toLocaleString('en')} characters.
+    </Text>
+  );
+}
+
+interface CardEditorProps {
+  records: BoardRecords;
+  card: Card;
+  shouldFocusTitle: boolean;
+}
+
+export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps) {
+  const boardId = records.board.id;
+  const applyEdit = useApplyEdit(boardId);
+  const maxHeight = useMaxInputHeight();
+  const newItemRef = useRef<TextInputHandle>(null);
+  const checklistItems = getChecklistItems(records, card.id);
+
+  const titleProps = useTextBuffer({
+    boardId,
+    value: card.title,
+    maxLength: LIMITS.maxCardTitleLength,
+    buildOperation: title => buildCardUpdate(card.id, { title }),
+  });
+  const notesProps = useTextBuffer({
+    boardId,
+    value: card.notes,
+    maxLength: LIMITS.maxCardNotesLength,
+    buildOperation: notes => buildCardUpdate(card.id, { notes }),
+  });
+
+  return (
+    <>
+      <TextInput
+        label="Title"
+        placeholder={CARD_KINDS[card.kind].titlePlaceholder}
+        variant={titleProps.value.length > LONG_TITLE_LENGTH ? 'title' : 'heading'}
+        multiline
+        blurOnSubmit
+        autoFocus={shouldFocusTitle}
+        enterKeyHint={card.kind === 'checklist' ? 'next' : 'done'}
+        style={[styles.title, card.kind === 'sticky' && styles.question, { maxHeight }]}
+        onSubmitEditing={() =>
+          card.kind === 'checklist' ? newItemRef.current?.focus() : Keyboard.dismiss()
+        }
+        {...titleProps}
+      />
+      <LengthLimitNotice text={titleProps.value} maxLength={LIMITS.maxCardTitleLength} />
+      <TextInput
+        label="Notes"
+        placeholder="Add notes"
+        color="textMuted"
+        multiline
+        style={[styles.notes, { maxHeight }]}
+        {...notesProps}
+      />
+      <LengthLimitNotice text={notesProps.value} maxLength={LIMITS.maxCardNotesLength} />
+      {getConflictingValues(records, card.id).map(conflictingValue => (
+        <ConflictingValuePanel
+          key={conflictingValue.id}
+          records={records}
+          conflictingValue={conflictingValue}
+        />
+      ))}
+      {(card.kind === 'checklist' || checklistItems.length > 0) && (
+        <ChecklistEditor
+          boardId={boardId}
+          cardId={card.id}
+          items={checklistItems}
+          newItemRef={newItemRef}
+        />
+      )}
+      <SegmentedControl
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={card.status}
+        onChange={status => applyEdit([buildCardUpdate(card.id, { status })])}
+      />
+      <TagEditor boardId={boardId} card={card} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins take back the spacing that the 44 pt targets add.
+  title: { minHeight: minTouchTarget, paddingVertical: 6, marginBottom: -spacing.sm },
+  notes: { minHeight: minTouchTarget, paddingVertical: 6, marginVertical: -spacing.xs },
+  question: { fontFamily: fonts.assistant },
+  notice: { marginBottom: spacing.xs },
+});

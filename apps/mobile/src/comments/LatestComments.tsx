@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { getMemberName } from '../cards/cardLabels';
+import { Button } from '../design/Button';
+import { formatCount } from '../design/unicode';
+import { getCardComments } from '../records/lookups';
+import type { BoardRecords, Comment } from '../records/types';
+import { CommentMenu } from './CommentMenu';
+import { CommentRow } from './CommentRow';
+
+const LATEST_COMMENT_COUNT = 3;
+
+interface LatestCommentsProps {
+  records: BoardRecords;
+  cardId: string;
+  onShowAll: () => void;
+}
+
+export function LatestComments({ records, cardId, onShowAll }: LatestCommentsProps) {
+  const [menuComment, setMenuComment] = useState<Comment | null>(null);
+  const comments = getCardComments(records, cardId);
+  return (
+    <>
+      {comments.length > LATEST_COMMENT_COUNT && (
+        <Button
+          variant="link"
+          size="small"
+          label={`Show all ${formatCount(comments.length, 'comment')}`}
+          onPress={onShowAll}
+        />
+      )}
+      {comments.slice(-LATEST_COMMENT_COUNT).map(comment => (
+        <CommentRow
+          key={comment.id}
+          comment={comment}
+          authorName={getMemberName(records, comment.userId)}
+          onOpenMenu={setMenuComment}
+        />
+      ))}
+      {menuComment && (
+        <CommentMenu
+          boardId={records.board.id}
+          comment={menuComment}
+          onClose={() => setMenuComment(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../design/Chip';
+import { buildReactionSet } from '../records/operations/commentOperations';
+import { selectCardReactions, selectUserId } from '../records/selectors';
+import { useAppSelector } from '../state/hooks';
+import { useApplyEdit } from '../sync/useApplyEdit';
+import { countReactions } from './reactionCounts';
+
+const REACTION_EMOJIS = ['👍', '🔥', '💡', '🤔', '❤️', '👎'];
+
+interface ReactionBarProps {
+  boardId: string;
+  cardId: string;
+}
+
+export function ReactionBar({ boardId, cardId }: ReactionBarProps) {
+  const applyEdit = useApplyEdit(boardId);
+  const userId = useAppSelector(selectUserId);
+  const reactions = useAppSelector(state => selectCardReactions(state, boardId, cardId));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (userId === null) {
+    return null;
+  }
+  const counts = countReactions(reactions, userId);
+  const unusedEmojis = REACTION_EMOJIS.filter(emoji => !counts.some(item => item.emoji === emoji));
+
+  const setReaction = (emoji: string, isActive: boolean) => {
+    applyEdit([buildReactionSet(cardId, userId, emoji, isActive)]);
+    setIsPickerOpen(false);
+  };
+
+  return (
+    <View style={styles.bar}>
+      {counts.map(({ emoji, count, isOwn }) => (
+        <Chip
+          key={emoji}
+          role="checkbox"
+          aria-checked={isOwn}
+          label={`${emoji} ${count}`}
+          variant={isOwn ? 'accent' : 'muted'}
+          onPress={() => setReaction(emoji, !isOwn)}
+        />
+      ))}
+      {unusedEmojis.length > 0 && (
+        <Chip
+          aria-label="Add a reaction"
+          aria-expanded={isPickerOpen}
+          icon={isPickerOpen ? 'close' : 'emoticon-plus-outline'}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+        />
+      )}
+      {isPickerOpen &&
+        unusedEmojis.map(emoji => (
+          <Chip
+            key={emoji}
+            aria-label={`React with ${emoji}`}
+            label={emoji}
+            variant="outlined"
+            onPress={() => setReaction(emoji, true)}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+
+import { CardSheet } from '../cards/CardSheet';
+import { Button } from '../design/Button';
+import { RouteSheet } from '../design/RouteSheet';
+import { Text } from '../design/Text';
+import type { ScreenProps } from '../navigation/routes';
+import { buildCardRestore } from '../records/operations/cardOperations';
+import { selectBoardRecords, selectCanEdit, selectCard } from '../records/selectors';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { applyEdit, discardEmptyCard } from '../sync/edits';
+import { markCardSeen } from '../sync/openBoard';
+import { selectRecentCardChanges } from '../sync/selectors';
+
+export function IdeaCardScreen({ route, navigation }: ScreenProps<'IdeaCard'>) {
+  const { boardId, cardId, isNew = false } = route.params;
+  const dispatch = useAppDispatch();
+  const records = useAppSelector(state => selectBoardRecords(state, boardId));
+  const card = useAppSelector(state => selectCard(state, boardId, cardId));
+  const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
+  const isUnseen = useAppSelector(state => cardId in selectRecentCardChanges(state, boardId));
+
+  useEffect(() => {
+    if (isUnseen) {
+      dispatch(markCardSeen(boardId, cardId));
+    }
+  }, [dispatch, boardId, cardId, isUnseen]);
+
+  useEffect(() => {
+    if (!isNew) {
+      return;
+    }
+    // Deferred, because React runs this cleanup before the inputs commit their text in theirs.
+    return () => void Promise.resolve().then(() => dispatch(discardEmptyCard(boardId, cardId)));
+  }, [dispatch, boardId, cardId, isNew]);
+
+  const closeSheet = () => navigation.goBack();
+
+  if (records && card) {
+    return (
+      <CardSheet key={cardId} records={records} card={card} isNew={isNew} onClose={closeSheet} />
+    );
+  }
+
+  return (
+    <RouteSheet
+      title="This card is gone"
+      placement="center"
+      footer={
+        canEdit && (
+          <Button
+            label="Restore card"
+            icon="restore"
+            onPress={() => dispatch(applyEdit(boardId, [buildCardRestore(cardId)]))}
+          />
+        )
+      }
+      onClose={closeSheet}
+    >
+      <Text color="textMuted">
+        {records ? 'Someone deleted it from the board.' : 'Its board is no longer available.'}
+      </Text>
+    </RouteSheet>
+  );
+}
