@@ -6,7 +6,11 @@ import {
 import { selectSessionStatus } from '../auth/sessionSlice';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
+import { BoardsScreen } from './BoardsScreen';
+import { CategoriesScreen } from './CategoriesScreen';
+import { DecisionLogScreen } from './DecisionLogScreen';
 import { DisplayNameScreen } from './DisplayNameScreen';
+import { IdeaCardScreen } from './IdeaCardScreen';
 import { PhotoScreen } from './PhotoScreen';
 import { RecentChangesScreen } from './RecentChangesScreen';
 import { KeepVersionScreen } from './KeepVersionScreen';
@@ -37,9 +41,13 @@ export function RootNavigator() {
       )}
       {status === 'signedIn' && (
         <>
+          <Stack.Screen name="Boards" component={BoardsScreen} />
+          <Stack.Screen name="Categories" component={CategoriesScreen} />
+          <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="IdeaCard" component={IdeaCardScreen} />
             <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
             <Stack.Screen name="KeepVersion" component={KeepVersionScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
