@@ -10,8 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.databases import create_temporary_database
 from dev.inbox import Inbox
 from dev.push_gateway import RecordingPushGateway
+from dev.sandbox_receipts import SandboxReceiptVerifier
 from dev.settings import DevSettings
 from holt.app import create_app
+from holt.assistant.interface import Assistant
 from holt.context import AppContext
 from holt.database import migrate_database
 from holt.models.metadata import load_metadata
@@ -20,6 +22,7 @@ from holt.photos.disk_store import DiskPhotoStore
 from holt.services import Services
 from holt.settings import Settings
 from tests.support.clock import FakeClock
+from tests.support.fake_assistant import FakeAssistant
 
 pytest_plugins = ["tests.support.board_fixtures"]
 
@@ -52,17 +55,25 @@ def push_gateway() -> RecordingPushGateway:
 
 
 @pytest.fixture
+def assistant() -> FakeAssistant:
+    return FakeAssistant()
+
+
+@pytest.fixture
 def services(
+    assistant: Assistant,
     clock: FakeClock,
     inbox: Inbox,
     push_gateway: RecordingPushGateway,
     tmp_path: Path,
 ) -> Services:
     return Services(
+        assistant=assistant,
         clock=clock,
         mailer=inbox,
         photo_store=DiskPhotoStore(tmp_path / "photos"),
         push_gateway=push_gateway,
+        receipt_verifier=SandboxReceiptVerifier(clock),
     )
 
 

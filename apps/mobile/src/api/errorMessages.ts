@@ -15,6 +15,12 @@ export const ERROR_MESSAGES = {
   payload_too_large: 'That’s too large to send.',
   internal_error: 'Something went wrong on our side. Nothing was lost, so try again.',
   unavailable: 'Holt can’t be reached just now. Nothing was lost, so try again soon.',
+  invalid_receipt: 'The store couldn’t confirm that purchase. Try Restore in a moment.',
+  receipt_in_use: 'That subscription belongs to another Holt account.',
+  no_content: 'Write something first. Quibble can only read words.',
+  assistant_refused: 'Quibble won’t take that one. It didn’t count, so reword it and try again.',
+  assistant_failed: 'Quibble couldn’t answer. It didn’t count, so try again.',
+  assistant_timeout: 'Quibble took too long. It didn’t count, so try again.',
   paywall: 'You’ve used what the free plan includes.',
 };
 

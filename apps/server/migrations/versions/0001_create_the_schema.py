@@ -56,6 +56,49 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "assistant_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "interview",
+                "draft",
+                "suggestion",
+                "chat",
+                "plan",
+                name="requestkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "reserved", "completed", "failed", name="attemptstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("uses_free_quota", sa.Boolean(), nullable=False),
+        sa.Column("questions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_assistant_attempts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_attempts")),
+    )
+    op.create_index(
+        op.f("ix_assistant_attempts_user_id_created_at"),
+        "assistant_attempts",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "boards",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -105,15 +148,26 @@ def upgrade() -> None:
     op.create_table(
         "perspectives",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("instruction", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_perspectives_owner_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_perspectives")),
     )
     op.create_index(op.f("ix_perspectives_owner_id"), "perspectives", ["owner_id"], unique=False)
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -252,6 +306,7 @@ def upgrade() -> None:
     op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("board_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -261,6 +316,10 @@ def upgrade() -> None:
         ),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("cited_card_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("gaps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("read_card_count", sa.Integer(), nullable=False),
+        sa.Column("unread_card_count", sa.Integer(), nullable=False),
+        sa.Column("has_images", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["board_id"], ["boards.id"], name=op.f("fk_chat_messages_board_id"), ondelete="CASCADE"
@@ -270,7 +329,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
     )
-    op.create_index(op.f("ix_chat_messages_board_id"), "chat_messages", ["board_id"], unique=False)
+    op.create_index(
+        op.f("ix_chat_messages_board_id_user_id_sequence_number"),
+        "chat_messages",
+        ["board_id", "user_id", "sequence_number"],
+        unique=False,
+    )
     op.create_index(op.f("ix_chat_messages_user_id"), "chat_messages", ["user_id"], unique=False)
     op.create_table(
         "decisions",
@@ -402,7 +466,13 @@ def upgrade() -> None:
         "plan_drafts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("board_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("sections", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("gaps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("read_card_count", sa.Integer(), nullable=False),
+        sa.Column("unread_card_count", sa.Integer(), nullable=False),
+        sa.Column("has_images", sa.Boolean(), nullable=False),
+        sa.Column("board_revision", sa.BigInteger(), nullable=False),
         sa.Column("generated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["board_id"], ["boards.id"], name=op.f("fk_plan_drafts_board_id"), ondelete="CASCADE"
@@ -706,7 +776,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_decisions_board_id_revision"), table_name="decisions")
     op.drop_table("decisions")
     op.drop_index(op.f("ix_chat_messages_user_id"), table_name="chat_messages")
-    op.drop_index(op.f("ix_chat_messages_board_id"), table_name="chat_messages")
+    op.drop_index(
+        op.f("ix_chat_messages_board_id_user_id_sequence_number"), table_name="chat_messages"
+    )
     op.drop_table("chat_messages")
     op.drop_index(op.f("ix_categories_updated_by"), table_name="categories")
     op.drop_index(op.f("ix_categories_board_id_revision"), table_name="categories")
@@ -720,6 +792,8 @@ def downgrade() -> None:
     op.drop_table("applied_operations")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_perspectives_owner_id"), table_name="perspectives")
     op.drop_table("perspectives")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
@@ -727,6 +801,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_boards_updated_by"), table_name="boards")
     op.drop_index(op.f("ix_boards_owner_id"), table_name="boards")
     op.drop_table("boards")
+    op.drop_index(op.f("ix_assistant_attempts_user_id_created_at"), table_name="assistant_attempts")
+    op.drop_table("assistant_attempts")
     op.drop_table("users")
     op.drop_table("sync_epoch")
     op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")

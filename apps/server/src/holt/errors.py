@@ -21,6 +21,12 @@ class ErrorCode(StrEnum):
     LIMIT_EXCEEDED = "limit_exceeded"
     ALREADY_DECIDED = "already_decided"
     PAYLOAD_TOO_LARGE = "payload_too_large"
+    INVALID_RECEIPT = "invalid_receipt"
+    RECEIPT_IN_USE = "receipt_in_use"
+    NO_CONTENT = "no_content"
+    ASSISTANT_REFUSED = "assistant_refused"
+    ASSISTANT_FAILED = "assistant_failed"
+    ASSISTANT_TIMEOUT = "assistant_timeout"
     RATE_LIMITED = "rate_limited"
     INTERNAL_ERROR = "internal_error"
     UNAVAILABLE = "unavailable"
@@ -39,6 +45,12 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.LIMIT_EXCEEDED: 409,
     ErrorCode.ALREADY_DECIDED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
+    ErrorCode.INVALID_RECEIPT: 422,
+    ErrorCode.RECEIPT_IN_USE: 409,
+    ErrorCode.NO_CONTENT: 422,
+    ErrorCode.ASSISTANT_REFUSED: 422,
+    ErrorCode.ASSISTANT_FAILED: 502,
+    ErrorCode.ASSISTANT_TIMEOUT: 504,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.UNAVAILABLE: 503,

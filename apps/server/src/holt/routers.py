@@ -3,10 +3,13 @@ from fastapi.routing import APIRoute
 
 from holt import health
 from holt.accounts.router import router as accounts_router
+from holt.assistant.router import router as assistant_router
 from holt.auth.router import router as auth_router
+from holt.billing.router import router as billing_router
 from holt.boards.router import router as boards_router
 from holt.errors import ErrorResponse
 from holt.pages import associations, legal, links
+from holt.perspectives.router import router as perspectives_router
 from holt.reminders.router import router as reminders_router
 from holt.reports.router import router as reports_router
 
@@ -14,6 +17,9 @@ API_ROUTERS: list[APIRouter] = [
     auth_router,
     accounts_router,
     boards_router,
+    assistant_router,
+    billing_router,
+    perspectives_router,
     reminders_router,
     reports_router,
 ]

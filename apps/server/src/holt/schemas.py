@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 WIRE_CONFIG = ConfigDict(
@@ -13,6 +13,15 @@ WIRE_CONFIG = ConfigDict(
 # PostgreSQL stores neither NUL nor lone surrogates. Pydantic refuses the latter in any
 # constrained string.
 Text = Annotated[str, Field(strict=True, pattern=r"^[^\x00]*$")]
+
+
+def check_not_blank(text: str) -> str:
+    if not text.strip():
+        raise ValueError("text must not be blank")
+    return text
+
+
+NonBlankText = Annotated[Text, AfterValidator(check_not_blank)]
 
 
 class ApiModel(BaseModel):

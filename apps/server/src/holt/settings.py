@@ -3,6 +3,8 @@ from typing import Literal
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from holt.limits import ASSISTANT_TIMEOUT_SECONDS
+
 
 class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
@@ -17,6 +19,7 @@ class Settings(BaseSettings):
     server_host: str = "127.0.0.1"
     server_port: int = 8000
     log_level: Literal["debug", "info", "warning", "error"] = "info"
+    assistant_timeout_seconds: float = ASSISTANT_TIMEOUT_SECONDS
     # Receives reports of boards, comments, answers and suggestions.
     operator_email: str
     # Addresses or networks of the proxies whose X-Forwarded-For header is believed.

@@ -1,0 +1,22 @@
+import re
+
+
+def shorten_text(text: str, max_length: int) -> str:
+    """Collapse white space and cut at a word boundary, where the text has one."""
+    collapsed = " ".join(text.split())
+    if len(collapsed) <= max_length:
+        return collapsed
+    prefix = collapsed[: max_length - 1]
+    return (prefix.rpartition(" ")[0] or prefix).rstrip(",;:") + "…"
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def split_sentences(text: str) -> list[str]:
+    return [part for part in re.split(r"(?<=[.!?。])\s+|\s*\n\s*", text.strip()) if part]
+
+
+def end_sentence(text: str) -> str:
+    return text if text.endswith((".", "!", "?", "…", "。")) else f"{text}."

@@ -1,0 +1,77 @@
+"""Finds free space for a suggestion at the edge of its card."""
+
+import asyncio
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holt.errors import ApiError, ErrorCode
+from holt.layout.card_size import SUGGESTION_SIZE, estimate_card_size
+from holt.layout.free_space import find_free_position
+from holt.layout.geometry import Point, Rectangle
+from holt.models.card import Card, CardKind, CardStatus, ChecklistItem
+from holt.models.suggestion import Suggestion, SuggestionState
+
+# Wider than the area that `find_free_position` searches.
+_OBSTACLE_RANGE = 1200
+
+
+async def load_anchor(session: AsyncSession, board_id: UUID, card_id: UUID) -> Card:
+    anchor = await session.get(Card, card_id, populate_existing=True)
+    if anchor is None or anchor.board_id != board_id or anchor.deleted_at is not None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"card {card_id} was not found")
+    return anchor
+
+
+async def find_suggestion_offset(session: AsyncSession, board_id: UUID, card_id: UUID) -> Point:
+    """Return the suggestion's top-left corner relative to its anchor's."""
+    anchor = await load_anchor(session, board_id, card_id)
+    is_live = (Card.board_id == board_id) & Card.deleted_at.is_(None)
+    item_count = (
+        select(func.count())
+        .where(ChecklistItem.card_id == Card.id, ChecklistItem.deleted_at.is_(None))
+        .scalar_subquery()
+    )
+    card_rows = await session.execute(
+        select(Card, item_count).where(
+            is_live,
+            Card.x < anchor.x + anchor.width + _OBSTACLE_RANGE,
+            Card.x + Card.width > anchor.x - _OBSTACLE_RANGE,
+            Card.y + Card.height > anchor.y - _OBSTACLE_RANGE,
+        )
+    )
+    suggestion_rows = await session.execute(
+        select(Card.x + Suggestion.offset_x, Card.y + Suggestion.offset_y)
+        .join_from(Suggestion, Card, Card.id == Suggestion.anchor_card_id)
+        .where(
+            is_live, Suggestion.board_id == board_id, Suggestion.state == SuggestionState.PENDING
+        )
+    )
+    suggestions = [Rectangle(x, y, *SUGGESTION_SIZE) for x, y in suggestion_rows]
+    cards = [(card, count) for card, count in card_rows]
+    position = await asyncio.to_thread(_find_position, card_id, cards, suggestions)
+    return Point(position.x - anchor.x, position.y - anchor.y)
+
+
+def _find_position(
+    anchor_id: UUID, cards: Sequence[tuple[Card, int]], suggestions: Sequence[Rectangle]
+) -> Point:
+    bounds = {card.id: _estimate_bounds(card, item_count) for card, item_count in cards}
+    return find_free_position(bounds[anchor_id], SUGGESTION_SIZE, [*bounds.values(), *suggestions])
+
+
+def _estimate_bounds(card: Card, checklist_item_count: int) -> Rectangle:
+    if card.kind in (CardKind.PHOTO, CardKind.SHAPE):
+        return Rectangle(card.x, card.y, card.width, card.height)
+    size = estimate_card_size(
+        card.kind,
+        card.title,
+        card.notes,
+        width=card.width,
+        has_category=card.category_id is not None,
+        has_chips=bool(card.tags) or card.status is not CardStatus.OPEN,
+        checklist_item_count=checklist_item_count,
+    )
+    return Rectangle(card.x, card.y, *size)
