@@ -127,3 +127,22 @@ export function rasterize(draw: (canvas: SkCanvas) => void, size = 350): Pixels 
     },
   };
 }
+
+export function createConnection(fromCardId: string, toCardId: string): Connection {
+  const id = `${fromCardId}>${toCardId}`;
+  return { ...RECORD_FIELDS, id, fromCardId, toCardId, label: null, updatedBy: null };
+}
+
+export function createRecords(lists: Partial<RecordLists>): BoardRecords {
+  const snapshot: BoardSnapshot = {
+    ...listAllRecords(EMPTY_TABLES),
+    ...lists,
+    boardId: 'board',
+    epoch: 'epoch',
+    fromRevision: 0,
+    revision: 1,
+    board: BOARD,
+    members: [],
+  };
+  return createBoardState('owner', snapshot, []).visible.records;
+}
