@@ -95,7 +95,9 @@ async function drawBoard(
   );
   await drawItems(items.cards, async ({ card, content, rect }) => {
     const image = card.photoKey ? await loadPhoto(card.photoKey) : null;
-    drawAt(canvas, rect, () => drawCard(canvas, context, content, { detailLevel, photo: { image } }));
+    drawAt(canvas, rect, () =>
+      drawCard(canvas, context, content, { detailLevel, photo: { image } })
+    );
     image?.dispose();
   });
   await drawItems(items.suggestions, ({ suggestion, rect }) =>

@@ -16,13 +16,17 @@ function getRect({ x, y, w, h }: Card): Rect {
   return { x, y, width: w, height: h };
 }
 
-function runLayout({ cards, connections }: TestBoard, cardIds = cards.map(card => card.id)): Card[] {
+function runLayout(
+  { cards, connections }: TestBoard,
+  cardIds = cards.map(card => card.id)
+): Card[] {
   const rects = new Map(cards.map(card => [card.id, getRect(card)]));
   const steps = computeLayout(
     createRecords({ cards, connections }),
     {
       getCardRect: id => rects.get(id),
-      findCardIds: area => [...rects].flatMap(([id, rect]) => (intersectsRect(rect, area) ? id : [])),
+      findCardIds: area =>
+        [...rects].flatMap(([id, rect]) => (intersectsRect(rect, area) ? id : [])),
     },
     cardIds
   );
@@ -100,12 +104,18 @@ it('leaves clusters, pinned cards and unconnected cards in place', () => {
 
 it('gathers distant cards around their cluster', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 0, max: 50_000 }), (count, radius) => {
-      const cards = runLayout(createStar(count, radius));
-      const [center, ...childCenters] = cards.map(card => getCenter(getRect(card)));
-      expect(Math.max(...childCenters.map(point => getDistance(point, center!)))).toBeLessThan(600);
-      expect(cards.flatMap(card => listOverlappingIds(cards, card))).toEqual([]);
-    }),
+    fc.property(
+      fc.integer({ min: 1, max: 12 }),
+      fc.integer({ min: 0, max: 50_000 }),
+      (count, radius) => {
+        const cards = runLayout(createStar(count, radius));
+        const [center, ...childCenters] = cards.map(card => getCenter(getRect(card)));
+        expect(Math.max(...childCenters.map(point => getDistance(point, center!)))).toBeLessThan(
+          600
+        );
+        expect(cards.flatMap(card => listOverlappingIds(cards, card))).toEqual([]);
+      }
+    ),
     PROPERTY_OPTIONS
   );
 });

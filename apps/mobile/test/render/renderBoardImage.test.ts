@@ -33,7 +33,10 @@ it.each([
   ['wide', { x: 9_000_000, y: 0 }],
   ['large', { x: 50_000, y: 50_000 }],
 ])('scales a %s board down to the limits', async (_name, position) => {
-  const { width, height } = await renderCards([createCard(), createCard({ id: 'far', ...position })]);
+  const { width, height } = await renderCards([
+    createCard(),
+    createCard({ id: 'far', ...position }),
+  ]);
 
   expect(width).toBeLessThanOrEqual(8192);
   expect(width * height).toBeLessThanOrEqual(12_000_000);

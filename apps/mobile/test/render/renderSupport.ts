@@ -8,7 +8,17 @@ import { createFontStore } from '../../src/canvas/render/canvasFonts';
 import { createRenderContext, type RenderContext } from '../../src/canvas/render/renderContext';
 import { lightColors } from '../../src/design/tokens';
 import type { FallbackFont } from '../../src/native/fallbackFonts';
-import type { Card, Category, ChecklistItem } from '../../src/records/types';
+import { createBoardState } from '../../src/records/boardState';
+import { EMPTY_TABLES, listAllRecords } from '../../src/records/tables';
+import type {
+  BoardRecords,
+  BoardSnapshot,
+  Card,
+  Category,
+  ChecklistItem,
+  Connection,
+  RecordLists,
+} from '../../src/records/types';
 
 const RECORD_FIELDS = { revision: 1, deletedAt: null };
 
@@ -141,7 +151,13 @@ export function createRecords(lists: Partial<RecordLists>): BoardRecords {
     epoch: 'epoch',
     fromRevision: 0,
     revision: 1,
-    board: BOARD,
+    board: {
+      id: 'board',
+      ownerId: 'owner',
+      title: 'Coffee bike',
+      gravityOn: false,
+      createdAt: '2027-01-10T09:00:00Z',
+    },
     members: [],
   };
   return createBoardState('owner', snapshot, []).visible.records;
