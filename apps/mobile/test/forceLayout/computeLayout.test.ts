@@ -10,7 +10,7 @@ interface TestBoard {
   connections: Connection[];
 }
 
-const PROPERTY_OPTIONS = { seed: 7, numRuns: 60 };
+const PROPERTY_OPTIONS = { seed: 7, numRuns: 60, endOnFailure: true };
 
 function getRect({ x, y, w, h }: Card): Rect {
   return { x, y, width: w, height: h };

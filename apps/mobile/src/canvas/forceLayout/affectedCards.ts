@@ -1,7 +1,7 @@
 import { getRecord, listRecords } from '../../records/recordTable';
 import type { BoardRecords, Operation } from '../../records/types';
 import { intersectsRect } from '../geometry';
-import type { CardGeometry } from './computeLayout';
+import type { CardGeometry } from './PendingLayout';
 
 /** The card fields that can change a card's rectangle or its role in the layout. */
 const LAYOUT_FIELDS = ['x', 'y', 'w', 'h', 'kind', 'isPinned', 'title', 'notes'];

@@ -1,76 +1,84 @@
-import RBush, { type BBox } from 'rbush';
-
 import type { BoardRecords } from '../../records/types';
-import {
-  createCenteredRect,
-  getCenter,
-  getDistance,
-  inflateRect,
-  intersectsRect,
-  type Point,
-  type Rect,
-} from '../geometry';
+import { createCenteredRect, getCenter, inflateRect, type Point, type Rect } from '../geometry';
 import { findFreeRect } from '../placement/findFreeRect';
-import { getItemRect, toBox } from '../scene/SceneIndex';
-import { listMovableGroups } from './layoutGroups';
-import { type LayoutSpace, simulateMembers } from './simulation';
-
-export interface CardGeometry {
-  getCardRect(cardId: string): Rect | undefined;
-  /** May include cards that only lie near `area`. */
-  findCardIds(area: Rect): string[];
-}
+import { type LayoutMember, listMovableGroups } from './layoutGroups';
+import { type CardGeometry, PendingLayout } from './PendingLayout';
+import { getLinkGap, simulateMembers } from './simulation';
 
 /** A tick costs the square of this, so larger groups are simulated in parts. */
 const MAX_BATCH_SIZE = 60;
-/** Board units. A card that would move less than this stays where it is. */
-const MIN_MOVE_DISTANCE = 24;
+/** A move can free space for an earlier card, so passes repeat until nothing moves. */
+const MAX_PASS_COUNT = 8;
+/** Board units. A card with room around it moves only to get this much closer to its parent. */
+const MIN_IMPROVEMENT = 48;
 const MIN_CARD_GAP = 12;
 
-/** The board as it will be once the cards placed so far have moved. */
-class PendingLayout {
-  readonly placedRects = new Map<string, Rect>();
-  private readonly tree = new RBush<BBox>();
-  private readonly initialRects = new Map<string, Rect>();
+/** The distance between the edges, on the axis where it is larger. */
+function getGap(first: Rect, second: Rect): number {
+  const [firstCenter, secondCenter] = [getCenter(first), getCenter(second)];
+  return Math.max(
+    Math.abs(firstCenter.x - secondCenter.x) - (first.width + second.width) / 2,
+    Math.abs(firstCenter.y - secondCenter.y) - (first.height + second.height) / 2
+  );
+}
 
-  constructor(private readonly geometry: CardGeometry) {}
+function isFree(layout: PendingLayout, cardId: string, area: Rect): boolean {
+  return layout.findRects(area, new Set([cardId])).length === 0;
+}
 
-  /** A card that is deleted while the layout runs has no size. */
-  getInitialRect(cardId: string): Rect {
-    const rect = this.initialRects.get(cardId) ??
-      this.geometry.getCardRect(cardId) ?? { x: 0, y: 0, width: 0, height: 0 };
-    this.initialRects.set(cardId, rect);
-    return rect;
-  }
+function hasRoom(layout: PendingLayout, cardId: string, rect: Rect): boolean {
+  return isFree(layout, cardId, inflateRect(rect, MIN_CARD_GAP));
+}
 
-  getRect(cardId: string): Rect {
-    return this.placedRects.get(cardId) ?? this.getInitialRect(cardId);
-  }
-
-  findRects(area: Rect, excludedIds: ReadonlySet<string>): Rect[] {
-    const unplacedRects = this.geometry
-      .findCardIds(area)
-      .filter(id => !excludedIds.has(id) && !this.placedRects.has(id))
-      .map(id => this.getInitialRect(id));
-    return [...unplacedRects, ...this.tree.search(toBox(area)).map(getItemRect)];
-  }
-
-  /** Places the card at `center`, or as near as possible without touching another card. */
-  placeCard(id: string, center: Point, ignoredIds: ReadonlySet<string>): void {
-    const isOccupied = (area: Rect) =>
-      this.findRects(area, ignoredIds).some(other => intersectsRect(other, area));
-    const initialRect = this.getInitialRect(id);
-    const { x, y, ...size } = createCenteredRect(center, initialRect);
-    const candidates = [{ x: Math.round(x), y: Math.round(y), ...size }];
-    if (getDistance(getCenter(initialRect), center) < MIN_MOVE_DISTANCE) {
-      candidates.unshift(initialRect);
+/** The members that touch another card or are far from their parent, with their descendants. */
+function listUnsettledMembers(layout: PendingLayout, members: LayoutMember[]): LayoutMember[] {
+  const unsettledIds = new Set<string>();
+  return members.filter(({ id, parentId, siblingCount }) => {
+    const rect = layout.getRect(id);
+    const isSettled =
+      !unsettledIds.has(parentId) &&
+      getGap(rect, layout.getRect(parentId)) < getLinkGap(siblingCount) + MIN_IMPROVEMENT &&
+      hasRoom(layout, id, rect);
+    if (!isSettled) {
+      unsettledIds.add(id);
     }
-    const rect =
-      candidates.find(candidate => !isOccupied(inflateRect(candidate, MIN_CARD_GAP))) ??
-      findFreeRect({ size, center, preferredArea: null, isOccupied });
-    this.placedRects.set(id, rect);
-    this.tree.insert(toBox(rect));
+    return !isSettled;
+  });
+}
+
+/** Moves the card to the free space nearest to `center`, unless that gains too little. */
+function moveMember(layout: PendingLayout, { id, parentId }: LayoutMember, center: Point): boolean {
+  const currentRect = layout.getRect(id);
+  const { x, y, ...size } = createCenteredRect(center, currentRect);
+  const targetRect = { x: Math.round(x), y: Math.round(y), ...size };
+  const isOccupied = (area: Rect) => !isFree(layout, id, area);
+  const rect = hasRoom(layout, id, targetRect)
+    ? targetRect
+    : findFreeRect({ size, center, preferredArea: null, isOccupied });
+
+  const parentRect = layout.getRect(parentId);
+  const improvement = getGap(currentRect, parentRect) - getGap(rect, parentRect);
+  if (improvement < MIN_IMPROVEMENT && hasRoom(layout, id, currentRect)) {
+    return false;
   }
+  layout.moveCard(id, rect);
+  return true;
+}
+
+/** Returns whether a card moved. */
+function* layoutGroup(layout: PendingLayout, group: LayoutMember[]): Generator<void, boolean> {
+  const members = listUnsettledMembers(layout, group);
+  let hasMoved = false;
+  for (let start = 0; start < members.length; start += MAX_BATCH_SIZE) {
+    const batch = members.slice(start, start + MAX_BATCH_SIZE);
+    const centers = yield* simulateMembers(batch, layout);
+    for (const member of batch) {
+      const center = centers.get(member.id);
+      hasMoved = (center !== undefined && moveMember(layout, member, center)) || hasMoved;
+      yield;
+    }
+  }
+  return hasMoved;
 }
 
 /**
@@ -81,33 +89,16 @@ class PendingLayout {
 export function* computeLayout(
   records: BoardRecords,
   geometry: CardGeometry,
-  cardIds: Iterable<string>
+  cardIds: readonly string[]
 ): Generator<void, Map<string, Point>> {
   const layout = new PendingLayout(geometry);
-  const getInitialCenter = (cardId: string) => getCenter(layout.getInitialRect(cardId));
-  for (const members of listMovableGroups(records, cardIds)) {
-    // Members that are still to be placed will make way, so they are not obstacles.
-    const memberIds = new Set(members.map(({ id }) => id));
-    const space: LayoutSpace = {
-      getRect: cardId => layout.getRect(cardId),
-      findObstacles: area => layout.findRects(area, memberIds),
-    };
-    for (let start = 0; start < members.length; start += MAX_BATCH_SIZE) {
-      const batch = members.slice(start, start + MAX_BATCH_SIZE);
-      const centers = yield* simulateMembers(batch, space, getInitialCenter);
-      for (const [id, center] of centers) {
-        layout.placeCard(id, center, memberIds);
-        yield;
-      }
-    }
-    yield;
-  }
-
-  const positions = new Map<string, Point>();
-  for (const [id, { x, y }] of layout.placedRects) {
-    if (getDistance(layout.getInitialRect(id), { x, y }) > 0) {
-      positions.set(id, { x, y });
+  let hasMoved = true;
+  for (let passIndex = 0; hasMoved && passIndex < MAX_PASS_COUNT; passIndex++) {
+    hasMoved = false;
+    for (const group of listMovableGroups(records, cardIds)) {
+      hasMoved = (yield* layoutGroup(layout, group)) || hasMoved;
+      yield;
     }
   }
-  return positions;
+  return layout.getPositions();
 }

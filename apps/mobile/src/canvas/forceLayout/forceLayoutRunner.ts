@@ -7,7 +7,8 @@ import type { AppStore } from '../../state/store';
 import { applyEdit } from '../../sync/edits';
 import type { Point } from '../geometry';
 import { listAffectedCardIds } from './affectedCards';
-import { type CardGeometry, computeLayout } from './computeLayout';
+import { computeLayout } from './computeLayout';
+import type { CardGeometry } from './PendingLayout';
 
 /** Half a frame at 60 Hz. */
 const TIME_SLICE_MS = 8;

@@ -11,6 +11,7 @@ import {
   subtractPoints,
 } from '../geometry';
 import type { LayoutMember } from './layoutGroups';
+import type { PendingLayout } from './PendingLayout';
 
 /** `x` and `y` are the card's centre. d3-force holds a node at `fx` and `fy` if they are set. */
 interface CardNode extends Point, Size {
@@ -20,18 +21,14 @@ interface CardNode extends Point, Size {
   fy?: number;
 }
 
-export interface LayoutSpace {
-  getRect(cardId: string): Rect;
-  /** The rectangles near `area` of the cards that the simulation cannot move. */
-  findObstacles(area: Rect): Rect[];
-}
-
 /** Board units between the edges of two cards. */
 const COLLISION_GAP = 32;
 const LINK_GAP = 56;
 /** A parent with more children than fit around it needs longer links. */
 const SIBLINGS_PER_RING = 4;
 const LINK_GAP_PER_EXTRA_SIBLING = 14;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const FAR_DISTANCE = 10_000;
 const TICK_COUNT = 90;
 const LINK_STRENGTH = 0.3;
 const COLLISION_STRENGTH = 0.7;
@@ -47,10 +44,21 @@ function createFixedNode(rect: Rect): CardNode {
   return { ...node, fx: node.x, fy: node.y };
 }
 
+/** Cards that lie on their parent have no direction, so each is given its own. */
+function getOffset(center: Point, parentCenter: Point, index: number): Point {
+  const angle = index * GOLDEN_ANGLE;
+  return getDistance(center, parentCenter) < LINK_GAP
+    ? { x: Math.cos(angle) * FAR_DISTANCE, y: Math.sin(angle) * FAR_DISTANCE }
+    : subtractPoints(center, parentCenter);
+}
+
+export function getLinkGap(siblingCount: number): number {
+  return LINK_GAP + Math.max(0, siblingCount - SIBLINGS_PER_RING) * LINK_GAP_PER_EXTRA_SIBLING;
+}
+
 /** The share of `offset` at which the child's edge is the link gap away from the parent's. */
 function getLinkRatio(offset: Point, parent: Size, child: Size, siblingCount: number): number {
-  const extraSiblingCount = Math.max(0, siblingCount - SIBLINGS_PER_RING);
-  const gap = LINK_GAP + extraSiblingCount * LINK_GAP_PER_EXTRA_SIBLING;
+  const gap = getLinkGap(siblingCount);
   return Math.min(
     1,
     ((parent.width + child.width) / 2 + gap) / Math.abs(offset.x),
@@ -74,7 +82,9 @@ function applyCollision(node: CardNode, other: Point & Size, share: number, tieS
 }
 
 /** d3-force's own collision force treats nodes as circles, which leaves wide cards far apart. */
-function createCollisionForce(nodes: readonly CardNode[], space: LayoutSpace) {
+function createCollisionForce(nodesById: ReadonlyMap<string, CardNode>, layout: PendingLayout) {
+  const nodes = [...nodesById.values()];
+  const nodeIds = new Set(nodesById.keys());
   return () =>
     nodes.forEach((node, index) => {
       nodes.forEach((other, otherIndex) => {
@@ -83,27 +93,23 @@ function createCollisionForce(nodes: readonly CardNode[], space: LayoutSpace) {
         }
       });
       const area = inflateRect(createCenteredRect(node, node), COLLISION_GAP);
-      for (const rect of space.findObstacles(area)) {
+      for (const rect of layout.findRects(area, nodeIds)) {
         applyCollision(node, createNode(rect), 1, 1);
       }
     });
 }
 
-/**
- * Pulls `members` towards their parents and returns their centres. Yields after each tick.
- * A link is never longer than its card's present distance, so a settled layout stays still.
- */
+/** Pulls `members` towards their parents and returns their centres. Yields after each tick. */
 export function* simulateMembers(
   members: readonly LayoutMember[],
-  space: LayoutSpace,
-  getInitialCenter: (cardId: string) => Point
+  layout: PendingLayout
 ): Generator<void, Map<string, Point>> {
   const nodesById = new Map<string, CardNode>();
-  const links = members.map(({ id, parentId, siblingCount }) => {
-    const source = nodesById.get(parentId) ?? createFixedNode(space.getRect(parentId));
-    const target = createNode(space.getRect(id));
+  const links = members.map(({ id, parentId, siblingCount }, index) => {
+    const source = nodesById.get(parentId) ?? createFixedNode(layout.getRect(parentId));
+    const target = createNode(layout.getRect(id));
     // Starting next to the parent keeps a distant card from getting stuck behind other cards.
-    const offset = subtractPoints(getInitialCenter(id), getInitialCenter(parentId));
+    const offset = getOffset(target, getCenter(layout.getRect(parentId)), index);
     const ratio = getLinkRatio(offset, source, target, siblingCount);
     target.x = source.x + offset.x * ratio;
     target.y = source.y + offset.y * ratio;
@@ -119,7 +125,7 @@ export function* simulateMembers(
   simulation
     .alphaDecay(1 - simulation.alphaMin() ** (1 / TICK_COUNT))
     .force('link', linkForce)
-    .force('collision', createCollisionForce([...nodesById.values()], space));
+    .force('collision', createCollisionForce(nodesById, layout));
   while (simulation.alpha() > simulation.alphaMin()) {
     simulation.tick();
     yield;

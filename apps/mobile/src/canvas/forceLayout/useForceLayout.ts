@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { useAppStore } from '../../state/hooks';
-import type { CardGeometry } from './computeLayout';
 import { startForceLayout } from './forceLayoutRunner';
+import type { CardGeometry } from './PendingLayout';
 
 /** `geometry` must keep its identity between renders; it is null until cards can be measured. */
 export function useForceLayout(boardId: string, geometry: CardGeometry | null): void {
