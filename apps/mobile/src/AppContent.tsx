@@ -8,6 +8,7 @@ import { useLinkRouting } from './auth/useLinkRouting';
 import { useSessionRefresh } from './auth/useSessionRefresh';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { usePhotoSync } from './photos/usePhotoSync';
+import { useReminderSchedule } from './reminders/useReminderSchedule';
 import { RootNavigator } from './screens/RootNavigator';
 import { useAppliedAppearance } from './settings/appearance';
 import { useAppDispatch, useAppSelector } from './state/hooks';
@@ -22,6 +23,7 @@ function LinkRouter() {
 /** Background work and notices that last as long as a session. */
 function SessionTasks() {
   useSessionRefresh();
+  useReminderSchedule();
   usePhotoSync();
   return null;
 }
