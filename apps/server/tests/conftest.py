@@ -24,7 +24,7 @@ from holt.settings import Settings
 from tests.support.clock import FakeClock
 from tests.support.fake_assistant import FakeAssistant
 
-pytest_plugins = ["tests.support.board_fixtures"]
+pytest_plugins = ["tests.support.board_fixtures", "tests.support.socket_fixtures"]
 
 
 @pytest.fixture(scope="session")

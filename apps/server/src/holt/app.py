@@ -10,7 +10,8 @@ from holt.context import AppContext
 from holt.database import create_database_engine, create_session_factory
 from holt.error_handlers import add_error_handlers
 from holt.rate_limiter import RateLimiter
-from holt.realtime.server import RealtimeServer
+from holt.realtime.app import create_socket_app
+from holt.realtime.broadcaster import SocketBroadcaster
 from holt.routers import create_router
 from holt.services import Services
 from holt.settings import Settings
@@ -18,23 +19,26 @@ from holt.settings import Settings
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     engine = create_database_engine(settings)
-    realtime = RealtimeServer(settings)
+    session_factory = create_session_factory(engine)
+    broadcaster = SocketBroadcaster(settings, session_factory, services.clock)
     context = AppContext(
         settings=settings,
         services=services,
-        session_factory=create_session_factory(engine),
-        broadcaster=realtime,
+        session_factory=session_factory,
+        broadcaster=broadcaster,
         rate_limiter=RateLimiter(settings.redis_url),
     )
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with broadcaster.run_background_tasks():
+            yield
         await engine.dispose()
 
     app = FastAPI(lifespan=run_lifespan, openapi_url=None)
     app.state.context = context
     app.include_router(create_router())
+    app.mount("/socket.io", create_socket_app(context, broadcaster))
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     # The default level, 9, takes a second on a large board.

@@ -50,11 +50,9 @@ SUMMARIES_SQL = f"""
     FROM members AS membership JOIN boards AS board ON board.id = membership.board_id
     WHERE membership.user_id = :user_id
 """
+BOARDS_SQL = build_json_array_sql(f"{SUMMARIES_SQL} ORDER BY board.updated_at DESC, board.id")
 SELECT_BOARD_LIST = text(f"""
-    SELECT CAST(json_build_object(
-        'epoch', epoch,
-        'boards', {build_json_array_sql(f"{SUMMARIES_SQL} ORDER BY board.updated_at DESC, board.id")}
-    ) AS text)
+    SELECT CAST(json_build_object('epoch', epoch, 'boards', {BOARDS_SQL}) AS text)
     FROM sync_epoch
 """)
 SELECT_BOARD_SUMMARY = text(f"""

@@ -91,7 +91,7 @@ async def apply_operations(
     for operation in unapplied_operations:
         if operation.id in new_outcomes:
             continue
-        edit = Edit(batch.user_id, role, get_edit_time(operation, batch))
+        edit = Edit(operation.id, batch.user_id, role, get_edit_time(operation, batch))
         try:
             apply_operation(working_set, operation, edit)
             new_outcomes[operation.id] = None

@@ -22,6 +22,7 @@ def create_row_index() -> RowsByModel:
 class Edit:
     """Who made one operation, and when by the server's clock."""
 
+    operation_id: UUID
     user_id: UUID
     role: Role
     edited_at: datetime

@@ -1,4 +1,4 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from holt.models.suggestion import Decision, DecisionAction
 from holt.sync.working_set import Edit, Row, WorkingSet
@@ -21,4 +21,5 @@ def insert_decision(
         "by_user_id": edit.user_id,
         "created_at": edit.edited_at,
     }
-    working_set.insert_row(Decision, uuid4(), values)
+    # The app shows a provisional decision under the same id until this one arrives.
+    working_set.insert_row(Decision, edit.operation_id, values)

@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StrictBool
@@ -145,6 +145,12 @@ ClientOperation = Annotated[
     | DeleteOperation
     | RestoreOperation,
     Field(discriminator="type"),
+]
+
+CLIENT_OPERATION_TYPES: list[str] = [
+    operation_type
+    for model in get_args(get_args(ClientOperation)[0])
+    for operation_type in get_args(model.model_fields["type"].annotation)
 ]
 
 Operation = ClientOperation | SuggestionNewOperation
