@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { TestAccount } from '../../scripts/testAccount';
 import { InputDevice, interpolatePoints, type Point } from './input';
 
 const KIND_PATTERN = '(Idea|Sticky note|Checklist|Photo|Shape|Cluster)';
@@ -87,4 +88,10 @@ export async function pinch(page: Page, center: Point, scale: number) {
   const startDistance = scale > 1 ? 240 / scale : 240;
   await (await InputDevice.connect(page)).pinch(center, startDistance, startDistance * scale);
   await waitForCameraRest(page);
+}
+
+/** The records of one table that the server holds and has not deleted. */
+export async function listSavedRecords(account: TestAccount, boardId: string, table: string) {
+  const board = await account.getBoard(boardId);
+  return board[table].filter((record: { deletedAt: string | null }) => !record.deletedAt);
 }
