@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildCard, TestAccount, type TestOperation } from '../../../../scripts/testAccount';
+import {
+  handleGestureEnd,
+  handleTouchesDown,
+  handleTouchesMove,
+} from '../../src/canvas/gestures/touchHandlers';
+import { openCanvases, type OpenCanvas } from '../../src/canvas/openCanvases';
+import { activateCanvasElement } from '../support/canvas';
+import { pressButton, renderApp, typeText } from '../support/renderApp';
+
+async function openBoard(operations: TestOperation[]) {
+  const account = await TestAccount.create();
+  const boardId = await account.createBoard('Coffee bike', operations);
+  await renderApp({ account });
+  await pressButton(/^Coffee bike/);
+  await screen.findByRole('button', { name: 'Add idea' });
+  return { boardId, getSavedBoard: () => account.getBoard(boardId) };
+}
+
+function pinchBy(boardId: string, scale: number) {
+  const { state } = openCanvases.get(boardId) as OpenCanvas;
+  const getTouches = (span: number) => [-1, 1].map(id => ({ id, x: 160 + (id * span) / 2, y: 290 }));
+  handleTouchesDown(state, getTouches(100), false);
+  handleTouchesMove(state, getTouches(100 * scale));
+  handleGestureEnd(state);
+}
+
+it('shows the title alone at 0.4× and the details at 1.5×', async () => {
+  const fields = { title: 'Station exit', notes: 'Busy at eight', status: 'exploring', tags: ['mornings'] };
+  const { boardId } = await openBoard([buildCard(fields)]);
+
+  pinchBy(boardId, 0.4);
+  expect(await screen.findByLabelText('Idea: Station exit')).toBeOnTheScreen();
+  pinchBy(boardId, 1.5 / 0.4);
+
+  expect(await screen.findByText('150%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Idea: Station exit. Busy at eight. Exploring. #mornings')).toBeOnTheScreen();
+});
+
+it('adds a connected idea from a card’s handle', async () => {
+  const parentId = randomUUID();
+  const { getSavedBoard } = await openBoard([buildCard({ title: 'Station exit' }, parentId)]);
+
+  await activateCanvasElement('Add idea connected to Station exit');
+  await typeText('Title', 'Early start');
+  await pressButton('Close');
+
+  await waitFor(async () => {
+    const { cards, connections } = await getSavedBoard();
+    expect(cards).toContainEqual(expect.objectContaining({ title: 'Early start' }));
+    expect(connections).toMatchObject([{ fromCardId: parentId }]);
+  });
+});
+
+it('connects two cards with the connect tool', async () => {
+  const cards = [buildCard({ title: 'Station exit' }), buildCard({ title: 'Market', y: 200 })];
+  const { getSavedBoard } = await openBoard(cards);
+
+  await pressButton('Connect');
+  await activateCanvasElement('Idea: Station exit');
+  await activateCanvasElement('Idea: Market');
+
+  await waitFor(async () =>
+    expect((await getSavedBoard()).connections).toMatchObject([
+      { fromCardId: cards[0]?.recordId, toCardId: cards[1]?.recordId },
+    ])
+  );
+});
+
+it('deletes a selected card and brings it back with undo', async () => {
+  await openBoard([buildCard({ title: 'Station exit' })]);
+
+  await activateCanvasElement('Idea: Station exit', { actionName: 'longpress' });
+  await pressButton('Delete');
+  expect(await screen.findByText('A blank sheet')).toBeOnTheScreen();
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Idea: Station exit')).toBeOnTheScreen();
+});
