@@ -16,28 +16,49 @@ import {
 import { expect, test } from './support/fixtures';
 import { interpolatePoints } from './support/input';
 
-test('zooming in shows notes, tags and status', { tag: '@acceptance-09' }, async ({ page, account, openApp }) => {
-  const fields = { title: 'Station exit', notes: 'Busy at eight', status: 'exploring', tags: ['mornings'] };
-  await account.createBoard('Coffee bike', [buildCard(fields)]);
-  await openApp();
-  await openBoard(page, 'Coffee bike');
-  const card = getCard(page, 'Station exit');
-  const center = await getCenter(card);
-  const { width, height } = await card.boundingBox();
+test(
+  'zooming in shows notes, tags and status',
+  { tag: '@acceptance-09' },
+  async ({ page, account, openApp }) => {
+    const fields = {
+      title: 'Station exit',
+      notes: 'Busy at eight',
+      status: 'exploring',
+      tags: ['mornings'],
+    };
+    await account.createBoard('Coffee bike', [buildCard(fields)]);
+    await openApp();
+    await openBoard(page, 'Coffee bike');
+    const card = getCard(page, 'Station exit');
+    const center = await getCenter(card);
+    const { width, height } = await card.boundingBox();
 
-  await pinch(page, center, 0.4);
-  await expect(getZoomButton(page)).toContainText('40%');
-  await expect(card).toHaveAccessibleName('Idea: Station exit');
+    await pinch(page, center, 0.4);
+    await expect(getZoomButton(page)).toContainText('40%');
+    await expect(card).toHaveAccessibleName('Idea: Station exit');
 
-  await pinch(page, center, 1.5 / 0.4);
-  await expect(getZoomButton(page)).toContainText('150%');
-  await expect(card).toHaveAccessibleName('Idea: Station exit. Busy at eight. Exploring. #mornings');
-  const box = await card.boundingBox();
-  expect([box.width, box.height]).toEqual([expect.closeTo(width * 1.5, 0), expect.closeTo(height * 1.5, 0)]);
-  expect(await getCenter(card)).toEqual({ x: expect.closeTo(center.x, 0), y: expect.closeTo(center.y, 0) });
-});
+    await pinch(page, center, 1.5 / 0.4);
+    await expect(getZoomButton(page)).toContainText('150%');
+    await expect(card).toHaveAccessibleName(
+      'Idea: Station exit. Busy at eight. Exploring. #mornings'
+    );
+    const box = await card.boundingBox();
+    expect([box.width, box.height]).toEqual([
+      expect.closeTo(width * 1.5, 0),
+      expect.closeTo(height * 1.5, 0),
+    ]);
+    expect(await getCenter(card)).toEqual({
+      x: expect.closeTo(center.x, 0),
+      y: expect.closeTo(center.y, 0),
+    });
+  }
+);
 
-test('the camera returns to content, and is restored after a restart', async ({ page, account, openApp }) => {
+test('the camera returns to content, and is restored after a restart', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await account.createBoard('Coffee bike', [buildCard({ title: 'Station exit' })]);
   await openApp();
   await openBoard(page, 'Coffee bike');
@@ -77,7 +98,8 @@ test('dragging to the edge pans the board', async ({ page, account, openApp }) =
 
   const input = await startSwipe(page, interpolatePoints(start, { x: 389, y: start.y }, 3));
   await page.evaluate(async () => {
-    for (let frameIndex = 0; frameIndex < 12; frameIndex++) await new Promise(requestAnimationFrame);
+    for (let frameIndex = 0; frameIndex < 12; frameIndex++)
+      await new Promise(requestAnimationFrame);
   });
   await input.sendTouch('touchEnd');
 

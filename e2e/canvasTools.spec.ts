@@ -36,11 +36,18 @@ async function holdFinger(page: Page, point: Point) {
   const input = await InputDevice.connect(page);
   await input.sendTouch('touchStart', [point]);
   // The page runs timers in order, so its long-press timer has fired once this one has.
-  await page.evaluate(delay => new Promise(resolve => setTimeout(resolve, delay)), LONG_PRESS_TIMEOUT_MS);
+  await page.evaluate(
+    delay => new Promise(resolve => setTimeout(resolve, delay)),
+    LONG_PRESS_TIMEOUT_MS
+  );
   return input;
 }
 
-test('new cards land in free space, and an empty one disappears', async ({ page, account, openApp }) => {
+test('new cards land in free space, and an empty one disappears', async ({
+  page,
+  account,
+  openApp,
+}) => {
   const boardId = await account.createBoard('Coffee bike');
   await openApp();
   await openBoard(page, 'Coffee bike');
@@ -55,7 +62,9 @@ test('new cards land in free space, and an empty one disappears', async ({ page,
   await saveNewCard(page, '');
 
   await expect
-    .poll(async () => (await listSavedRecords(account, boardId, 'cards')).map(card => card.title).sort())
+    .poll(async () =>
+      (await listSavedRecords(account, boardId, 'cards')).map(card => card.title).sort()
+    )
     .toEqual(['First checklist', 'First idea', 'First sticky note']);
 });
 
@@ -103,7 +112,9 @@ test('a connection is made, labelled and deleted', async ({ page, account, openA
   await expect(page.getByText('Tap two cards to connect them')).toBeVisible();
   await getCard(page, 'Station exit').tap();
   await getCard(page, 'Market').tap();
-  await expect.poll(listConnections).toMatchObject([{ fromCardId: first.recordId, toCardId: second.recordId }]);
+  await expect
+    .poll(listConnections)
+    .toMatchObject([{ fromCardId: first.recordId, toCardId: second.recordId }]);
 
   await page.touchscreen.tap(midpoint.x, midpoint.y);
   await page.getByRole('textbox', { name: 'Label' }).fill('on Saturdays');
@@ -129,7 +140,11 @@ test('dragging a "+" handle onto a card connects the two', async ({ page, accoun
     .toMatchObject([{ fromCardId: second.recordId, toCardId: first.recordId }]);
 });
 
-test('a lasso selects cards and ink, which are then edited together', async ({ page, account, openApp }) => {
+test('a lasso selects cards and ink, which are then edited together', async ({
+  page,
+  account,
+  openApp,
+}) => {
   const [first, second] = buildCardPair();
   const categoryId = randomUUID();
   const points = [40, 120].map(x => ({ x, y: 150, pressure: 0.5 }));
@@ -138,7 +153,11 @@ test('a lasso selects cards and ink, which are then edited together', async ({ p
     second,
     buildConnection(first.recordId, second.recordId),
     { type: 'stroke:append', fields: { points, color: 'ink', width: 5 } },
-    { type: 'category:upsert', recordId: categoryId, fields: { name: 'Location', color: '#3E8FB8', order: 0 } },
+    {
+      type: 'category:upsert',
+      recordId: categoryId,
+      fields: { name: 'Location', color: '#3E8FB8', order: 0 },
+    },
   ]);
   const listCards = () => listSavedRecords(account, boardId, 'cards');
   const listStrokes = () => listSavedRecords(account, boardId, 'strokes');
@@ -146,15 +165,30 @@ test('a lasso selects cards and ink, which are then edited together', async ({ p
   await openBoard(page, 'Coffee bike');
 
   const input = await holdFinger(page, { x: 30, y: 170 });
-  for (const [x, y] of [[360, 170], [360, 600], [30, 600]]) await input.sendTouch('touchMove', [{ x, y }]);
+  for (const [x, y] of [
+    [360, 170],
+    [360, 600],
+    [30, 600],
+  ])
+    await input.sendTouch('touchMove', [{ x, y }]);
   await input.sendTouch('touchEnd');
   await expect(page.getByText('3 selected')).toBeVisible();
 
   await dragCard(page, 'Station exit', { x: 20, y: 30 });
   await getButton(page, 'Category').tap();
   await page.getByRole('radio', { name: 'Location' }).tap();
-  await expect.poll(listCards).toMatchObject([{ x: 20, categoryId }, { x: 20, categoryId }]);
-  await expect.poll(listStrokes).toMatchObject([{ points: [{ x: 60, y: 180 }, { x: 140, y: 180 }] }]);
+  await expect.poll(listCards).toMatchObject([
+    { x: 20, categoryId },
+    { x: 20, categoryId },
+  ]);
+  await expect.poll(listStrokes).toMatchObject([
+    {
+      points: [
+        { x: 60, y: 180 },
+        { x: 140, y: 180 },
+      ],
+    },
+  ]);
 
   await getButton(page, 'Duplicate').tap();
   await expect.poll(listCards).toHaveLength(4);
@@ -164,7 +198,11 @@ test('a lasso selects cards and ink, which are then edited together', async ({ p
   await expect.poll(listStrokes).toHaveLength(1);
 });
 
-test('with gravity on, a dragged card is pinned and can be unpinned', async ({ page, account, openApp }) => {
+test('with gravity on, a dragged card is pinned and can be unpinned', async ({
+  page,
+  account,
+  openApp,
+}) => {
   const boardId = await account.createBoard('Coffee bike', [buildCard({ title: 'Station exit' })]);
   const listCards = () => listSavedRecords(account, boardId, 'cards');
   await openApp();

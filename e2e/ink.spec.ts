@@ -30,7 +30,10 @@ const test = base.extend<{ listStrokes: () => ReturnType<typeof listSavedRecords
   ],
 });
 
-test('a finger draws in the chosen colour and width, dots included', async ({ page, listStrokes }) => {
+test('a finger draws in the chosen colour and width, dots included', async ({
+  page,
+  listStrokes,
+}) => {
   await page.getByRole('radio', { name: 'Red' }).tap();
   await getButton(page, 'Pen width: Medium').tap();
 
@@ -38,8 +41,13 @@ test('a finger draws in the chosen colour and width, dots included', async ({ pa
   await page.touchscreen.tap(200, 260);
 
   await expect
-    .poll(async () => (await listStrokes()).map(({ color, width, points }) => [color, width, points.length]).sort())
-    .toEqual([['#C8553D', 10, 1], ['#C8553D', 10, 9]]);
+    .poll(async () =>
+      (await listStrokes()).map(({ color, width, points }) => [color, width, points.length]).sort()
+    )
+    .toEqual([
+      ['#C8553D', 10, 1],
+      ['#C8553D', 10, 9],
+    ]);
 });
 
 test('two fingers navigate without leaving or removing a stroke', async ({ page, listStrokes }) => {
@@ -54,7 +62,10 @@ test('two fingers navigate without leaving or removing a stroke', async ({ page,
   expect(await listStrokes()).toHaveLength(1);
 });
 
-test('the eraser removes the strokes it crosses as one undo step', async ({ page, listStrokes }) => {
+test('the eraser removes the strokes it crosses as one undo step', async ({
+  page,
+  listStrokes,
+}) => {
   for (const y of [160, 200, 560]) await drawStroke(page, { x: 60, y }, { x: 300, y });
   await expect.poll(listStrokes).toHaveLength(3);
 
@@ -83,7 +94,10 @@ test('a stylus records pressure, and fingers then only pan', async ({ page, list
     .toMatchObject([{ points: [{ pressure: 0.25 }, { pressure: 0.5 }, { pressure: 0.75 }] }]);
 });
 
-test('a palm during a pen stroke neither draws nor moves the view', async ({ page, listStrokes }) => {
+test('a palm during a pen stroke neither draws nor moves the view', async ({
+  page,
+  listStrokes,
+}) => {
   const input = await InputDevice.connect(page);
   const cardCenter = await getCenter(getCard(page, 'Marker'));
   const [start, ...path] = interpolatePoints(LINE_START, LINE_END, 4);

@@ -6,6 +6,7 @@ import {
 import { selectSessionStatus } from '../auth/sessionSlice';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
+import { BoardScreen } from './BoardScreen';
 import { BoardsScreen } from './BoardsScreen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { DecisionLogScreen } from './DecisionLogScreen';
@@ -42,6 +43,8 @@ export function RootNavigator() {
       {status === 'signedIn' && (
         <>
           <Stack.Screen name="Boards" component={BoardsScreen} />
+          {/* The swipe-back gesture would compete with panning the canvas. */}
+          <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

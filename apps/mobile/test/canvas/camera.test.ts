@@ -21,7 +21,12 @@ const coordinate = number(-100_000, 100_000);
 const cameras = fc.record({ x: coordinate, y: coordinate, zoom: number(MIN_ZOOM, MAX_ZOOM) });
 const focuses = fc.record({ x: number(0, 1200), y: number(0, 1200), span: number(1, 900) });
 const createRects = (maxSize: number) =>
-  fc.record({ x: coordinate, y: coordinate, width: number(1, maxSize), height: number(1, maxSize) });
+  fc.record({
+    x: coordinate,
+    y: coordinate,
+    width: number(1, maxSize),
+    height: number(1, maxSize),
+  });
 
 it('converts a screen point to the board and back', () => {
   const property = fc.property(cameras, focuses, (camera, point) => {
@@ -73,5 +78,7 @@ it('reveals bounds from any camera', () => {
 it('does not move to reveal bounds that are already visible', () => {
   const camera = { x: 0, y: 0, zoom: 1 };
 
-  expect(revealBounds(camera, { x: 20, y: 200, width: 200, height: 90 }, AREA, 0.75)).toEqual(camera);
+  expect(revealBounds(camera, { x: 20, y: 200, width: 200, height: 90 }, AREA, 0.75)).toEqual(
+    camera
+  );
 });

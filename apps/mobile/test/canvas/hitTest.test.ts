@@ -36,7 +36,9 @@ it('gives a button 44 screen points at every zoom', () => {
 });
 
 it('chooses the nearer of two overlapping buttons', () => {
-  const targets = [0, 26].map(y => buildTarget('checkbox', `${y}`, { x: 0, y, width: 44, height: 26 }));
+  const targets = [0, 26].map(y =>
+    buildTarget('checkbox', `${y}`, { x: 0, y, width: 44, height: 26 })
+  );
 
   expect(findHitTarget(targets, { x: 22, y: 24 }, 1)?.id).toBe('0');
 });
@@ -53,7 +55,12 @@ it('ignores a button that another card covers', () => {
 it('treats a rectangular lasso like its rectangle', () => {
   const property = fc.property(rects, points, (rect, corner) => {
     const [right, bottom] = [rect.x + rect.width, rect.y + rect.height];
-    const polygon = [rect, { x: right, y: rect.y }, { x: right, y: bottom }, { x: rect.x, y: bottom }];
+    const polygon = [
+      rect,
+      { x: right, y: rect.y },
+      { x: right, y: bottom },
+      { x: rect.x, y: bottom },
+    ];
     const point = { x: corner.x + 0.5, y: corner.y + 0.5 };
     expect(isInsidePolygon(point, polygon)).toBe(containsPoint(rect, point));
   });

@@ -100,7 +100,12 @@ it('splits a stroke at 2,000 points without a gap', () => {
   handleTouchesUp(state, []);
 
   const ranges = events.map(
-    event => event.type === 'strokeEnd' && [event.points.length, event.points[0]?.x, event.points.at(-1)?.x]
+    event =>
+      event.type === 'strokeEnd' && [
+        event.points.length,
+        event.points[0]?.x,
+        event.points.at(-1)?.x,
+      ]
   );
   expect(ranges).toEqual([
     [2000, 0, 3998],

@@ -12,5 +12,8 @@ it('reports captured class instances and plain functions, but not scheduleOnRN t
     return options.cache.size + getLimit();
   };
 
-  expect(findUnsafeCaptures(worklet, 'worklet')).toEqual(['worklet.options.cache', 'worklet.getLimit']);
+  expect(findUnsafeCaptures(worklet, 'worklet')).toEqual([
+    'worklet.options.cache',
+    'worklet.getLimit',
+  ]);
 });

@@ -22,14 +22,20 @@ async function openBoard(operations: TestOperation[]) {
 
 function pinchBy(boardId: string, scale: number) {
   const { state } = openCanvases.get(boardId) as OpenCanvas;
-  const getTouches = (span: number) => [-1, 1].map(id => ({ id, x: 160 + (id * span) / 2, y: 290 }));
+  const getTouches = (span: number) =>
+    [-1, 1].map(id => ({ id, x: 160 + (id * span) / 2, y: 290 }));
   handleTouchesDown(state, getTouches(100), false);
   handleTouchesMove(state, getTouches(100 * scale));
   handleGestureEnd(state);
 }
 
 it('shows the title alone at 0.4× and the details at 1.5×', async () => {
-  const fields = { title: 'Station exit', notes: 'Busy at eight', status: 'exploring', tags: ['mornings'] };
+  const fields = {
+    title: 'Station exit',
+    notes: 'Busy at eight',
+    status: 'exploring',
+    tags: ['mornings'],
+  };
   const { boardId } = await openBoard([buildCard(fields)]);
 
   pinchBy(boardId, 0.4);
@@ -37,7 +43,9 @@ it('shows the title alone at 0.4× and the details at 1.5×', async () => {
   pinchBy(boardId, 1.5 / 0.4);
 
   expect(await screen.findByText('150%')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Idea: Station exit. Busy at eight. Exploring. #mornings')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Idea: Station exit. Busy at eight. Exploring. #mornings')
+  ).toBeOnTheScreen();
 });
 
 it('adds a connected idea from a card’s handle', async () => {

@@ -39,9 +39,15 @@ function mockRecordCalls(moduleName: string, functionNames: string[]) {
 }
 
 jest.mock('react-native-reanimated', () =>
-  mockRecordCalls('react-native-reanimated', ['useDerivedValue', 'useAnimatedReaction', 'useAnimatedStyle'])
+  mockRecordCalls('react-native-reanimated', [
+    'useDerivedValue',
+    'useAnimatedReaction',
+    'useAnimatedStyle',
+  ])
 );
-jest.mock('react-native-worklets', () => mockRecordCalls('react-native-worklets', ['scheduleOnUI']));
+jest.mock('react-native-worklets', () =>
+  mockRecordCalls('react-native-worklets', ['scheduleOnUI'])
+);
 jest.mock('react-native-gesture-handler', () =>
   mockRecordCalls('react-native-gesture-handler', ['usePanGesture', 'useLongPressGesture'])
 );
@@ -80,7 +86,12 @@ it('hands the UI thread only what a phone can run there', async () => {
 
   expect(layout.records.cards.size).toBe(2);
   expect(mockUiArguments.map(([name]) => name)).toEqual(
-    expect.arrayContaining(['useDerivedValue', 'useAnimatedReaction', 'scheduleOnUI', 'usePanGesture'])
+    expect.arrayContaining([
+      'useDerivedValue',
+      'useAnimatedReaction',
+      'scheduleOnUI',
+      'usePanGesture',
+    ])
   );
   expect(mockUiArguments.flatMap(([name, values]) => findUnsafeCaptures(values, name))).toEqual([]);
 });
@@ -107,9 +118,14 @@ it('renders nothing per frame while panning, pinching, dragging and drawing', as
     { id: 0, x: 100 - index, y: 300 },
     { id: 1, x: 150 + index, y: 300 },
   ]);
-  const pan = await countRenders(index => [0, 1].map(id => ({ id, x: id * 50 + index * 12, y: 300 })));
+  const pan = await countRenders(index =>
+    [0, 1].map(id => ({ id, x: id * 50 + index * 12, y: 300 }))
+  );
   const card = state.frame.value.hitTargets.find(({ kind }) => kind === 'card');
-  const start = toScreenPoint(state.camera.value, getCenter(card?.rect ?? state.frame.value.region));
+  const start = toScreenPoint(
+    state.camera.value,
+    getCenter(card?.rect ?? state.frame.value.region)
+  );
   const drag = await countRenders(index => [{ id: 0, x: start.x + index * 2, y: start.y }]);
   await pressButton('Pen');
   await screen.findByLabelText('Pen palette');

@@ -38,6 +38,7 @@ export function findUnsafeCaptures(value: unknown, path: string, visited = new S
   if (isSharedValue(value)) return visit([['value', value.value]]);
   const object = value as object;
   if ('__typename__' in object || ArrayBuffer.isView(object)) return [];
-  const isPlain = Array.isArray(object) || Object.getPrototypeOf(object)?.constructor.name === 'Object';
+  const isPlain =
+    Array.isArray(object) || Object.getPrototypeOf(object)?.constructor.name === 'Object';
   return isPlain ? visit(Object.entries(object)) : [path];
 }
