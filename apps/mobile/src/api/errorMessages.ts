@@ -9,6 +9,7 @@ export const ERROR_MESSAGES = {
   rate_limited: 'That’s a lot of tries. Wait a few minutes and try again.',
   invalid_request: 'Something in that can’t be saved. Check it and try again.',
   method_not_allowed: 'This version of Holt can’t do that. Update the app and try again.',
+  import_refused: 'That can’t be imported.',
   conflict: 'That changed in the meantime. Take another look and try again.',
   limit_exceeded: 'This board has no room for more of those.',
   already_decided: 'Someone has already decided that suggestion.',

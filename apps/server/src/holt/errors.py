@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
     INVALID_CREDENTIALS = "invalid_credentials"
     INVALID_IMAGE = "invalid_image"
+    IMPORT_REFUSED = "import_refused"
     UNAUTHORIZED = "unauthorized"
     PAYWALL = "paywall"
     FORBIDDEN = "forbidden"
@@ -36,6 +37,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_REQUEST: 422,
     ErrorCode.INVALID_CREDENTIALS: 400,
     ErrorCode.INVALID_IMAGE: 422,
+    ErrorCode.IMPORT_REFUSED: 422,
     ErrorCode.UNAUTHORIZED: 401,
     ErrorCode.PAYWALL: 402,
     ErrorCode.FORBIDDEN: 403,

@@ -8,6 +8,8 @@ from holt.auth.router import router as auth_router
 from holt.billing.router import router as billing_router
 from holt.boards.router import router as boards_router
 from holt.errors import ErrorResponse
+from holt.exports.router import router as exports_router
+from holt.imports.router import router as imports_router
 from holt.pages import associations, legal, links
 from holt.perspectives.router import router as perspectives_router
 from holt.reminders.router import router as reminders_router
@@ -16,6 +18,8 @@ from holt.reports.router import router as reports_router
 API_ROUTERS: list[APIRouter] = [
     auth_router,
     accounts_router,
+    imports_router,
+    exports_router,
     boards_router,
     assistant_router,
     billing_router,

@@ -1,0 +1,89 @@
+import json
+import random
+from itertools import combinations
+
+import pytest
+
+from holt.layout.geometry import Rectangle
+from tests.imports.support import build_node, build_opml, get_board, import_content
+
+OUTLINE = "# Café\n## Menu\n- Tea\n  - Green\n- Cake\n## Rent\n- Deposit\n  Three months"
+CANVAS = json.dumps(
+    {
+        "nodes": [build_node("a", text="Tea", color="2"), build_node("b", type="group", width=900)],
+        "edges": [{"id": "e", "fromNode": "a", "toNode": "b", "label": "in"}],
+    }
+)
+OPML = build_opml("<outline text='Menu' _note='Short'><outline text='&lt;b&gt;Tea'/></outline>")
+FUZZ_FRAGMENTS = [
+    *(b"", b"\x00", b"\xff", b"\n", b"\t", b'"', b"<", b"&#0;", b"&amp;#xD800;", b"&amp;#0;"),
+    *(
+        b"\\ud800",
+        b"9" * 400,
+        b"e999",
+        b"-",
+        b"null",
+        b"[" * 300,
+        b"x" * 6_000,
+        b"```",
+        b"[a](%00)",
+    ),
+]
+
+
+async def test_outline_becomes_connected_cards(owner):
+    result = (await import_content(owner, OUTLINE, "cafe.md")).json()
+
+    board = await get_board(owner, result["boardId"])
+    assert (board["board"]["title"], len(board["cards"]), len(board["connections"])) == (
+        "Café",
+        7,
+        6,
+    )
+
+
+async def test_outline_cards_do_not_overlap(owner):
+    result = (await import_content(owner, OUTLINE, "cafe.md")).json()
+
+    cards = (await get_board(owner, result["boardId"]))["cards"]
+    bounds = [Rectangle(card["x"], card["y"], card["w"], card["h"]) for card in cards]
+    assert not any(first.intersects(second) for first, second in combinations(bounds, 2))
+
+
+async def test_percent_encoded_nul_in_a_link_stays_encoded(owner):
+    result = (await import_content(owner, "- [Menu](a%00b)", "cafe.md")).json()
+
+    assert (await get_board(owner, result["boardId"]))["cards"][0]["title"] == "Menu (a%00b)"
+
+
+async def test_file_over_5_mb_is_refused(owner):
+    response = await import_content(owner, b"a" * 5_000_001, "large.md")
+
+    assert response.json() == {
+        "code": "import_refused",
+        "message": "This is larger than the 5 MB that Holt can import.",
+    }
+
+
+async def test_refused_import_creates_no_board(owner):
+    await import_content(owner, OPML[:-10], "cut.opml")
+
+    assert (await owner.client.get("/boards")).json()["boards"] == []
+
+
+@pytest.mark.parametrize(
+    ("file_name", "text"),
+    [("a.md", OUTLINE), ("a.canvas", CANVAS), ("a.opml", OPML)],
+    ids=["markdown", "canvas", "opml"],
+)
+async def test_mutated_file_is_imported_or_refused(owner, file_name, text):
+    generator = random.Random(7)
+    error_codes = set()
+    for _ in range(80):
+        content = bytearray(text.encode())
+        for _ in range(generator.randint(1, 2)):
+            start = generator.randrange(len(content))
+            content[start : start + generator.randint(0, 2)] = generator.choice(FUZZ_FRAGMENTS)
+        error_codes.add((await import_content(owner, bytes(content), file_name)).json().get("code"))
+
+    assert error_codes == {None, "import_refused"}
