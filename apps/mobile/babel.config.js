@@ -2,8 +2,11 @@ const buildVariables = require('./buildVariables');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    ['transform-inline-environment-variables', { include: buildVariables }],
-    'react-native-worklets/plugin',
+  plugins: ['react-native-worklets/plugin'],
+  overrides: [
+    {
+      test: ['./index.js', './dev/index.js'],
+      plugins: [['transform-inline-environment-variables', { include: buildVariables }]],
+    },
   ],
 };

@@ -4,7 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
 import { deleteCachedAccount } from '../../src/auth/accountCache';
-import { IconButton } from '../../src/design/IconButton';
+import { Chip } from '../../src/design/Chip';
 import { SectionHeader } from '../../src/design/SectionHeader';
 import { Sheet } from '../../src/design/Sheet';
 import { spacing } from '../../src/design/tokens';
@@ -40,10 +40,11 @@ export function DevApp({ services, registerShortcut }: DevAppProps) {
       <App key={launchCount} services={observedServices} />
       {!hasToken && (
         <SafeAreaView edges={['top', 'right']} style={styles.corner}>
-          <IconButton
+          <Chip
             icon="wrench-outline"
-            label="Developer tools"
-            color="textMuted"
+            label="Dev"
+            aria-label="Developer tools"
+            variant="dashed"
             onPress={() => setIsOpen(true)}
           />
         </SafeAreaView>
@@ -69,5 +70,5 @@ export function DevApp({ services, registerShortcut }: DevAppProps) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  corner: { position: 'absolute', top: spacing.sm, right: spacing.md },
 });

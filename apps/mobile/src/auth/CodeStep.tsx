@@ -64,7 +64,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     >
       <TextField
         label="Six-digit code"
-        placeholder="000000"
+        placeholder="······"
         value={code}
         error={error && describeCodeError(error)}
         inputMode="numeric"

@@ -38,7 +38,7 @@ export function EmailStep({ initialEmail, notice, onSent }: EmailStepProps) {
   return (
     <SignInLayout
       title="Holt"
-      titleVariant="display"
+      isWordmark
       message={'A board for your ideas,\nand an otter who argues back.'}
     >
       {notice !== null && <Banner icon="information-outline" message={notice} />}

@@ -11,7 +11,8 @@ import { useIsTablet } from '../design/useIsTablet';
 
 interface SignInLayoutProps {
   title: string;
-  titleVariant?: TextVariant;
+  /** Sets `title` at the size of the app's wordmark. */
+  isWordmark?: boolean;
   message: string;
   messageVariant?: TextVariant;
   expression?: AssistantExpression;
@@ -21,7 +22,7 @@ interface SignInLayoutProps {
 
 export function SignInLayout({
   title,
-  titleVariant = 'heading',
+  isWordmark,
   message,
   messageVariant = 'assistant',
   expression,
@@ -33,7 +34,7 @@ export function SignInLayout({
     <Screen header={null} hasGrid contentStyle={styles.content}>
       <View style={[styles.hero, !isTablet && styles.phoneHero]}>
         <AssistantFigure expression={expression} size={Math.min(190, height * 0.22)} />
-        <Text role="heading" variant={titleVariant} align="center">
+        <Text role="heading" variant="heading" align="center" style={isWordmark && styles.wordmark}>
           {title}
         </Text>
         <Text variant={messageVariant} color="textMuted" align="center" style={styles.message}>
@@ -46,7 +47,7 @@ export function SignInLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: 440, justifyContent: 'center', paddingBottom: spacing.md },
+  content: { maxWidth: 440, justifyContent: 'center', paddingBottom: spacing.lg },
   hero: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   phoneHero: { flexGrow: 1 },
+  wordmark: { fontSize: 44, lineHeight: 52 },
   message: { maxWidth: '100%' },
 });
