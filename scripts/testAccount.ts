@@ -62,6 +62,13 @@ export class TestAccount {
     }
   }
 
+  /** Lets `member` join the board through its link. */
+  async addMember(boardId: string, member: TestAccount, role: 'editor' | 'viewer'): Promise<void> {
+    const linkAccess = role === 'editor' ? 'edit' : 'view';
+    const { data } = await this.api.put(`/boards/${boardId}/sharing/link`, { linkAccess });
+    await member.api.post('/join', { token: data.linkUrl.split('/').at(-1) });
+  }
+
   /** Returns the whole board as a change set. */
   async getBoard(boardId: string) {
     return (await this.api.get(`/boards/${boardId}/changes`, { params: { sinceRevision: 0 } }))
