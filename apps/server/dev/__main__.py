@@ -1,6 +1,5 @@
 """The development entry point: creates the database if missing, migrates and serves."""
 
-import signal
 from contextlib import AsyncExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -12,9 +11,10 @@ from sqlalchemy import make_url
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
+from dev.logs import configure_console_logging
 from dev.settings import DevSettings
 from holt.database import migrate_database
-from holt.http_server import create_http_server
+from holt.http_server import run_http_server
 
 DATA_DIRECTORY = Path(__file__).parents[3] / ".cache" / "server"
 
@@ -38,11 +38,8 @@ async def run_server(is_temporary: bool) -> None:
         settings = DevSettings(database_url=database_url)
         if "public_url" not in settings.model_fields_set:
             settings.public_url = f"http://127.0.0.1:{settings.server_port}"
-        server = create_http_server(create_dev_app(settings, data_directory), settings)
-        # Uvicorn raises the signal again once it has stopped, which would skip the clean-up.
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(signal_number, server.handle_exit)
-        await server.serve()
+        configure_console_logging()
+        await run_http_server(create_dev_app(settings, data_directory), settings)
 
 
 @click.command()

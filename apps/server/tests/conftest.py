@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
 from dev.inbox import Inbox
+from dev.logs import configure_console_logging
 from dev.push_gateway import RecordingPushGateway
 from dev.sandbox_receipts import SandboxReceiptVerifier
 from dev.settings import DevSettings
@@ -24,7 +25,15 @@ from holt.settings import Settings
 from tests.support.clock import FakeClock
 from tests.support.fake_assistant import FakeAssistant
 
-pytest_plugins = ["tests.support.board_fixtures", "tests.support.socket_fixtures"]
+pytest_plugins = [
+    "tests.support.board_fixtures",
+    "tests.support.identity_provider",
+    "tests.support.socket_fixtures",
+]
+
+
+def pytest_configure() -> None:
+    configure_console_logging()
 
 
 @pytest.fixture(scope="session")

@@ -3,7 +3,7 @@ from importlib.resources import files
 import orjson
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Connection, NullPool, make_url
+from sqlalchemy import URL, Connection, NullPool, func, make_url, select
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,6 +17,8 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# An arbitrary key in PostgreSQL's namespace of advisory locks.
+MIGRATION_LOCK_KEY = 4_658_000
 
 
 def build_asyncpg_url(database_url: str) -> URL:
@@ -59,4 +61,6 @@ async def migrate_database(database_url: str) -> None:
 
     engine = create_async_engine(build_asyncpg_url(database_url), poolclass=NullPool)
     async with engine.begin() as connection:
+        # Processes that start together migrate one at a time.
+        await connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
         await connection.run_sync(upgrade_schema)

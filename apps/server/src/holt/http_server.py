@@ -1,6 +1,9 @@
+import signal
+
 import uvicorn
 from fastapi import FastAPI
 
+from holt.jobs import run_scheduler
 from holt.limits import MAX_SOCKET_MESSAGE_BYTES
 from holt.settings import Settings
 
@@ -13,6 +16,10 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         host=settings.server_host,
         port=settings.server_port,
         log_level=settings.log_level,
+        # The entry point configures logging.
+        log_config=None,
+        forwarded_allow_ips=settings.trusted_proxies,
+        server_header=False,
         # Paths hold sign-in and invitation tokens.
         access_log=False,
         # This implementation applies back pressure, which is how a slow client is detected.
@@ -22,3 +29,13 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     return uvicorn.Server(config)
+
+
+async def run_http_server(app: FastAPI, settings: Settings) -> None:
+    """Serves and runs the scheduled jobs until SIGINT or SIGTERM, then returns."""
+    server = create_http_server(app, settings)
+    # Uvicorn raises the signal again once it has stopped, which would skip the caller's clean-up.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, server.handle_exit)
+    with run_scheduler(app.state.context):
+        await server.serve()

@@ -12,8 +12,11 @@ from holt.exports.router import router as exports_router
 from holt.imports.router import router as imports_router
 from holt.pages import associations, legal, links
 from holt.perspectives.router import router as perspectives_router
+from holt.photos.router import router as photos_router
+from holt.reminders import unsubscribe
 from holt.reminders.router import router as reminders_router
 from holt.reports.router import router as reports_router
+from holt.sharing.router import router as sharing_router
 
 API_ROUTERS: list[APIRouter] = [
     auth_router,
@@ -26,6 +29,8 @@ API_ROUTERS: list[APIRouter] = [
     perspectives_router,
     reminders_router,
     reports_router,
+    photos_router,
+    sharing_router,
 ]
 
 ROOT_ROUTERS: list[APIRouter] = [
@@ -33,6 +38,7 @@ ROOT_ROUTERS: list[APIRouter] = [
     associations.router,
     legal.router,
     links.router,
+    unsubscribe.router,
 ]
 
 

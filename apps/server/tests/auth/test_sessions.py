@@ -17,7 +17,9 @@ async def test_missing_or_malformed_token_is_refused(client, headers):
     assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("x" * 32), "HS256"), (None, "none")]
+)
 async def test_token_with_another_signature_is_refused(owner, key, algorithm):
     claims = jwt.decode(owner.token, options={"verify_signature": False})
 

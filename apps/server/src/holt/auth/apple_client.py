@@ -26,8 +26,7 @@ async def _post_form(
     }
     client_secret = jwt.encode(
         claims,
-        settings.apple_private_key.get_secret_value(),
-        algorithm="ES256",
+        jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256"),
         headers={"kid": settings.apple_key_id},
     )
     try:

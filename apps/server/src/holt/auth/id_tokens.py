@@ -48,7 +48,7 @@ async def _decode_id_token(
         key = await asyncio.to_thread(_get_key_client(keys_url).get_signing_key_from_jwt, id_token)
         claims = jwt.decode(
             id_token,
-            key.key,
+            key,
             algorithms=["RS256"],
             audience=audience,
             issuer=issuers,

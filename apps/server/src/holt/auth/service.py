@@ -11,6 +11,7 @@ from holt.context import AppContext
 from holt.limits import MAX_DISPLAY_NAME_LENGTH
 from holt.models.auth import Identity
 from holt.models.user import User
+from holt.sharing.joining import activate_invitations
 
 
 async def get_or_create_user(session: AsyncSession, now: datetime, email: str | None) -> User:
@@ -51,4 +52,5 @@ async def complete_sign_in(context: AppContext, session: AsyncSession, user: Use
     user.last_active_at = now
     token = create_session(session, context.settings, now, user.id)
     await session.commit()
+    await activate_invitations(context, session, user)
     return SignInResult(token=token, account=build_account(user, now))

@@ -11,7 +11,6 @@ from holt.models.user import User
 from holt.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=30)
-TOKEN_ALGORITHM = "HS256"
 
 
 @dataclass(frozen=True)
@@ -20,9 +19,13 @@ class Principal:
     session_id: UUID
 
 
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), "HS256")
+
+
 def _encode_token(settings: Settings, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sid": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_key(settings))
 
 
 def create_session(session: AsyncSession, settings: Settings, now: datetime, user_id: UUID) -> str:
@@ -56,8 +59,7 @@ async def authenticate_token(
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
-            algorithms=[TOKEN_ALGORITHM],
+            _load_key(settings),
             # PyJWT would compare `exp` with the system time instead of `now`.
             options={"require": ["sid", "exp"], "verify_exp": False},
         )

@@ -13,6 +13,7 @@ from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
 from holt.models.board import Board, DeletedBoard
 from holt.models.member import Member, Role
+from holt.photos.storage import copy_board_photos, delete_board_photos
 from holt.sync.schemas.operations import Operation
 from holt.sync.submit import Submission, submit_operations
 
@@ -92,6 +93,7 @@ async def duplicate_board(
     if copy is not None:
         copy.gravity_on = source.gravity_on
         await copy_records(session, source, copy)
+        await copy_board_photos(context.services.photo_store, session, source.id, copy.id)
     await session.commit()
 
 
@@ -103,3 +105,4 @@ async def delete_board(
     session.add(DeletedBoard(id_hash=hash_board_id(board_id)))
     await session.commit()
     await context.broadcaster.recheck_board(board_id)
+    await delete_board_photos(context.services.photo_store, [board_id])

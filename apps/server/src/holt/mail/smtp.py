@@ -9,9 +9,9 @@ import aiosmtplib
 from holt.mail.mailer import MailDeliveryError, MailMessage
 
 SMTP_TIMEOUT_SECONDS = 15
-# RFC 5322's hard limit. The default of 78 would encode a long List-Unsubscribe URL as
+# 998 is RFC 5322's hard limit. The default of 78 would encode a long List-Unsubscribe URL as
 # encoded-words, which mail clients do not recognise as a URL.
-MAX_HEADER_LINE_LENGTH = 998
+WIRE_POLICY = SMTP.clone(max_line_length=998)
 
 
 @dataclass(frozen=True)
@@ -26,7 +26,8 @@ class SmtpMailer:
     async def send_message(self, message: MailMessage) -> None:
         try:
             await aiosmtplib.send(
-                self._build_mime_message(message),
+                self._build_mime_message(message).as_bytes(policy=WIRE_POLICY),
+                sender=parseaddr(self.sender)[1],
                 recipients=[message.recipient],
                 hostname=self.host,
                 port=self.port,
@@ -40,7 +41,7 @@ class SmtpMailer:
             raise MailDeliveryError(f"delivery through {self.host}:{self.port} failed") from error
 
     def _build_mime_message(self, message: MailMessage) -> EmailMessage:
-        mime_message = EmailMessage(policy=SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH))
+        mime_message = EmailMessage(policy=SMTP.clone(cte_type="7bit"))
         mime_message["From"] = self.sender
         mime_message["To"] = message.recipient
         # The subject can hold user text: a line break would start a new header, and "=?" an

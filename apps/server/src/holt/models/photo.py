@@ -15,7 +15,7 @@ class Photo(Base):
     board_id: Mapped[UUID] = mapped_column(
         ForeignKey("boards.id", ondelete="CASCADE"), primary_key=True
     )
-    key: Mapped[UUID] = mapped_column(primary_key=True)
+    key: Mapped[str] = mapped_column(primary_key=True)
     width: Mapped[int]
     height: Mapped[int]
     created_at: Mapped[datetime]

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
@@ -24,10 +25,10 @@ class ProcessedImage:
     height: int
 
 
-def process_image(content: bytes) -> ProcessedImage:
+def process_image(file: BinaryIO) -> ProcessedImage:
     """Returns upright, scaled copies that hold no metadata except the colour profile."""
     try:
-        image = _decode_image(content)
+        image = _decode_image(file)
     # Pillow's and libheif's decoders report corrupt input with all of these types.
     except (
         OSError,
@@ -45,8 +46,8 @@ def process_image(content: bytes) -> ProcessedImage:
     return ProcessedImage(_encode_image(image), _encode_image(thumbnail), *image.size)
 
 
-def _decode_image(content: bytes) -> Image.Image:
-    source = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+def _decode_image(file: BinaryIO) -> Image.Image:
+    source = Image.open(file, formats=ACCEPTED_FORMATS)
     pixel_count = source.width * source.height
     if pixel_count > MAX_PHOTO_PIXEL_COUNT:
         raise ApiError(

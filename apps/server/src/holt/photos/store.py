@@ -13,7 +13,7 @@ class StoredObject:
 class PhotoStore(Protocol):
     """Blocking object storage: call from a worker thread. A backend failure raises OSError.
 
-    A path is `<directory>/<file name>`, and the server builds both parts from UUIDs.
+    A path is `<directory>/<file name>`, built by the server from validated ids.
     """
 
     def write_object(self, path: str, content: bytes) -> None: ...

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import and_, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.accounts.plans import lock_user
 from holt.models.board import Board
 from holt.models.card import Card, CardKind, CardStatus
 from holt.models.member import Member
@@ -67,7 +68,7 @@ async def record_visit(
     session: AsyncSession, now: datetime, user: User, session_id: UUID, can_notify: bool
 ) -> list[Reminder]:
     """Restarts the schedule, and returns the reminders that the device now has to show."""
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user.id)
     user.last_active_at = now
     await release_device_reminders(session, now, session_id)
     is_local = user.reminders_on and can_notify

@@ -1,0 +1,62 @@
+"""Where a board's photos are kept in the PhotoStore, and their copying and deletion."""
+
+import asyncio
+from collections.abc import Iterable
+from uuid import UUID
+
+import structlog
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from holt.models.card import Card
+from holt.models.photo import Photo
+from holt.photos.schemas import PhotoVariant
+from holt.photos.store import PhotoStore
+
+logger = structlog.get_logger()
+
+
+def build_object_path(board_id: UUID, key: str, variant: PhotoVariant) -> str:
+    return f"{board_id}/{key}.{variant}.webp"
+
+
+async def delete_photo_objects(store: PhotoStore, board_id: UUID, key: str) -> None:
+    for variant in PhotoVariant:
+        await asyncio.to_thread(store.delete_object, build_object_path(board_id, key, variant))
+
+
+async def delete_board_photos(store: PhotoStore, board_ids: Iterable[UUID]) -> None:
+    """Call after the boards' deletion has committed. The clean-up job covers a failure."""
+    try:
+        for board_id in board_ids:
+            await asyncio.to_thread(store.delete_directory, str(board_id))
+    except OSError as error:
+        logger.warning("photo_deletion_deferred", exc_info=error)
+
+
+async def copy_board_photos(
+    store: PhotoStore, session: AsyncSession, source_id: UUID, target_id: UUID
+) -> None:
+    """Copies the photos that the target's cards refer to. The caller commits."""
+    keys = select(Card.photo_key).where(Card.board_id == target_id)
+    photos = await session.scalars(
+        select(Photo).where(Photo.board_id == source_id, Photo.key.in_(keys))
+    )
+    for photo in photos:
+        await asyncio.to_thread(_copy_objects, store, source_id, target_id, photo.key)
+        session.add(
+            Photo(
+                board_id=target_id,
+                key=photo.key,
+                width=photo.width,
+                height=photo.height,
+                created_at=photo.created_at,
+            )
+        )
+
+
+def _copy_objects(store: PhotoStore, source_id: UUID, target_id: UUID, key: str) -> None:
+    for variant in PhotoVariant:
+        content = store.read_object(build_object_path(source_id, key, variant))
+        if content is not None:
+            store.write_object(build_object_path(target_id, key, variant), content)
