@@ -21,7 +21,10 @@ export class InputDevice {
   }
 
   /** `points` lists every finger that is down; its index identifies the finger. */
-  async sendTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[] = []) {
+  async sendTouch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    points: Point[] = []
+  ) {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
