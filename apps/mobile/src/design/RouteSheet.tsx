@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,7 +53,8 @@ export function RouteSheet({
   isScrollable = true,
   onClose,
   children,
-}: RouteSheetProps) {
+  isInModal,
+}: RouteSheetProps & { isInModal?: boolean }) {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
@@ -77,6 +78,10 @@ export function RouteSheet({
     setIsClosing(true);
   }
 
+  // A `Modal` is already the dialog.
+  const dialogProps: ViewProps = isInModal
+    ? {}
+    : { role: 'dialog', 'aria-modal': true, 'aria-label': title };
   const layerStyle = {
     justifyContent: isCentered ? 'center' : 'flex-end',
     paddingTop: insets.top + spacing.md,
@@ -103,19 +108,12 @@ export function RouteSheet({
       onAnimate={(_fromIndex, toIndex) => toIndex === -1 && setIsClosing(true)}
     >
       <View style={[styles.layer, layerStyle]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={startClosing}
-        />
         <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={startClosing}
-          style={styles.panel}
-        >
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={startClosing}
+        />
+        <View {...dialogProps} onAccessibilityEscape={startClosing} style={styles.panel}>
           <View style={styles.header}>
             {leading}
             <View style={styles.headerContent}>

@@ -17,6 +17,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   }
   return (
     <Modal
+      aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -24,7 +25,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
       onRequestClose={props.onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <RouteSheet {...props} />
+        <RouteSheet isInModal {...props} />
       </GestureHandlerRootView>
     </Modal>
   );
