@@ -18,6 +18,10 @@ import { KeepVersionScreen } from './KeepVersionScreen';
 import { ReportScreen } from './ReportScreen';
 import { RestoreCardsScreen } from './RestoreCardsScreen';
 import { ScreenBoundary } from './ScreenBoundary';
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
+import { OutlineScreen } from './OutlineScreen';
+import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -47,12 +51,16 @@ export function RootNavigator() {
           <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Outline" component={OutlineScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="IdeaCard" component={IdeaCardScreen} />
             <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
             <Stack.Screen name="KeepVersion" component={KeepVersionScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="RestoreCards" component={RestoreCardsScreen} />
           </Stack.Group>

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { getErrorMessage } from '../api/errors';
+import { useRequest } from '../api/useRequest';
+import { UnavailableBoardState } from '../boards/UnavailableBoardState';
+import { Banner } from '../design/Banner';
+import { IconTile } from '../design/IconTile';
+import { Panel } from '../design/Panel';
+import { RouteSheet } from '../design/RouteSheet';
+import { Row } from '../design/Row';
+import { useTheme } from '../design/theme';
+import { shareBoardImage, shareBoardText, type TextFormat } from '../exports/shareBoard';
+import type { ScreenProps } from '../navigation/routes';
+import { selectBoardRecords } from '../records/selectors';
+import type { BoardRecords } from '../records/types';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { useIsOnline } from '../sync/hooks';
+
+type ExportFormat = TextFormat | 'image';
+
+const EXPORT_OPTIONS = [
+  {
+    format: 'image',
+    icon: 'image-outline',
+    title: 'Picture (PNG)',
+    omissions: 'No comments, and long notes are cut short',
+  },
+  {
+    format: 'markdown',
+    icon: 'format-list-bulleted',
+    title: 'Markdown',
+    omissions: 'No layout, ink, photos or comments',
+  },
+  {
+    format: 'canvas',
+    icon: 'vector-polyline',
+    title: 'JSON Canvas',
+    omissions: 'Can be imported again. No ink, photos or comments',
+  },
+] as const;
+
+function ExportOptions({ records }: { records: BoardRecords }) {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const { runRequest, isLoading, error } = useRequest();
+  const [selectedFormat, setSelectedFormat] = useState<ExportFormat | null>(null);
+
+  function exportBoard(format: ExportFormat) {
+    setSelectedFormat(format);
+    void runRequest(() =>
+      dispatch(
+        format === 'image' ? shareBoardImage(records, colors) : shareBoardText(records, format)
+      )
+    );
+  }
+
+  return (
+    <>
+      <Panel>
+        {EXPORT_OPTIONS.map(({ format, icon, title, omissions }) => {
+          const isAvailable = isOnline || format === 'image';
+          const isExporting = isLoading && format === selectedFormat;
+          return (
+            <Row
+              key={format}
+              leading={<IconTile icon={icon} tone="accent" />}
+              title={title}
+              subtitle={isAvailable ? omissions : 'Needs a connection'}
+              trailing={
+                isExporting && <ActivityIndicator aria-label="Exporting" color={colors.accent} />
+              }
+              hasChevron={!isExporting}
+              disabled={!isAvailable || isLoading}
+              onPress={() => exportBoard(format)}
+            />
+          );
+        })}
+      </Panel>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+    </>
+  );
+}
+
+export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
+  const records = useAppSelector(state => selectBoardRecords(state, route.params.boardId));
+  return (
+    <RouteSheet
+      title="Export"
+      subtitle="Suggestions and the decision log stay in Holt."
+      onClose={() => navigation.goBack()}
+    >
+      {records ? <ExportOptions records={records} /> : <UnavailableBoardState />}
+    </RouteSheet>
+  );
+}
