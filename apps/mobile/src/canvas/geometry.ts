@@ -74,6 +74,18 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
   );
 }
 
+/** The rectangles must intersect. */
+export function clipRect(rect: Rect, bounds: Rect): Rect {
+  const x = Math.max(rect.x, bounds.x);
+  const y = Math.max(rect.y, bounds.y);
+  return {
+    x,
+    y,
+    width: Math.min(rect.x + rect.width, bounds.x + bounds.width) - x,
+    height: Math.min(rect.y + rect.height, bounds.y + bounds.height) - y,
+  };
+}
+
 export function uniteRects(first: Rect, second: Rect): Rect {
   const x = Math.min(first.x, second.x);
   const y = Math.min(first.y, second.y);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RenameBoardSheet } from '../boards/RenameBoardSheet';
 import type { Point } from '../canvas/geometry';
@@ -22,6 +22,9 @@ import {
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { redoEdit, undoEdit } from '../sync/edits';
 import { SyncStatusText } from './SyncStatusText';
+
+/** On a narrower phone, Search moves into the menu to leave room for the title and status. */
+const MIN_SEARCH_BUTTON_WIDTH = 360;
 
 interface Destination {
   label: string;
@@ -128,6 +131,12 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const isOwner = useAppSelector(state => selectRole(state, boardId) === 'owner');
   const destinations = useDestinations(boardId, onOpenDecisionLog);
+  const isNarrow = useWindowDimensions().width < MIN_SEARCH_BUTTON_WIDTH;
+  const search: Destination = {
+    label: 'Search',
+    icon: 'magnify',
+    onPress: () => navigation.navigate('Search', { boardId }),
+  };
   const shortcuts = isWide ? destinations.filter(({ hasShortcut }) => hasShortcut) : [];
 
   const titleBlock = (
@@ -155,20 +164,16 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
       )}
       <PresenceButton boardId={boardId} onJump={onJump} />
       {canEdit && <HistoryButtons boardId={boardId} isWide={isWide} />}
-      {shortcuts.map(({ label, icon, onPress }) => (
+      {[...shortcuts, ...(isNarrow ? [] : [search])].map(({ label, icon, onPress }) => (
         <IconButton key={label} icon={icon} label={label} onPress={onPress} />
       ))}
-      <IconButton
-        icon="magnify"
-        label="Search"
-        onPress={() => navigation.navigate('Search', { boardId })}
-      />
+
       <IconButton icon="dots-horizontal" label="Board menu" onPress={() => setOpenSheet('menu')} />
 
       <MenuSheet
         isOpen={openSheet === 'menu'}
         title={title}
-        items={destinations}
+        items={isNarrow ? [search, ...destinations] : destinations}
         onClose={() => setOpenSheet(null)}
       />
       {openSheet === 'rename' && (

@@ -10,13 +10,14 @@ import { ShapePalette } from '../canvas/overlays/ShapePalette';
 import { Toolbar } from '../canvas/overlays/Toolbar';
 import { ToolHint } from '../canvas/overlays/ToolHint';
 import { selectEditorState } from '../canvas/tools/editorSlice';
-import { selectSelectedRecords } from '../canvas/tools/selectionEdits';
+import { selectSelectedCount } from '../canvas/tools/selectionEdits';
 import { Icon } from '../design/Icon';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import { AskButton } from './AskButton';
+import { useToolExitOnBack } from './useToolExitOnBack';
 import { MAX_TOOLBAR_WIDTH } from './useWorkspaceLayout';
 
 interface BottomControlsProps {
@@ -44,12 +45,10 @@ export function BottomControls(props: BottomControlsProps) {
   const { boardId, session, isWide, isBlank, onAddPhoto, onAsk } = props;
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const tool = useAppSelector(state => selectEditorState(state, boardId).tool);
-  const selectedCount = useAppSelector(state => {
-    const { cards, strokes } = selectSelectedRecords(state, boardId);
-    return cards.length + strokes.length;
-  });
+  const selectedCount = useAppSelector(state => selectSelectedCount(state, boardId));
   const isSelecting = tool === 'select' && selectedCount > 0;
-  const isToolActive = canEdit && (tool !== 'select' || isSelecting);
+  const isToolActive = tool !== 'select' || isSelecting;
+  useToolExitOnBack(boardId, isToolActive);
   const hasCornerButtons = isWide || (!isToolActive && !isBlank);
 
   const cornerButtons = hasCornerButtons && (
@@ -65,9 +64,9 @@ export function BottomControls(props: BottomControlsProps) {
       {canEdit && !isToolActive && <FirstUseHint session={session} />}
       {cornerButtons}
       <View style={styles.bars}>
-        {canEdit && (tool === 'pen' || tool === 'eraser') && <PenPalette boardId={boardId} />}
-        {canEdit && tool === 'shape' && <ShapePalette boardId={boardId} />}
-        {canEdit && isSelecting && <SelectionBar boardId={boardId} />}
+        {(tool === 'pen' || tool === 'eraser') && <PenPalette boardId={boardId} />}
+        {tool === 'shape' && <ShapePalette boardId={boardId} />}
+        {isSelecting && <SelectionBar boardId={boardId} />}
         {canEdit && !isSelecting && <Toolbar boardId={boardId} onAddPhoto={onAddPhoto} />}
         {!canEdit && <ViewerBar />}
       </View>

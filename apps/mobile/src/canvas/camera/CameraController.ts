@@ -16,8 +16,8 @@ import {
 } from './camera';
 import { startCameraFlight } from './cameraAnimation';
 
-/** A board opens no smaller than this, even if it then does not fit. */
-const MIN_OPENING_ZOOM = 0.35;
+/** A board that is too large to fit at any zoom opens at this one, where titles are readable. */
+const LARGE_BOARD_ZOOM = 0.45;
 /** A revealed suggestion is large enough to show its notes and buttons. */
 const MIN_SUGGESTION_ZOOM = 0.75;
 /** Board units left around a revealed item; they include its "+" handle. */
@@ -36,7 +36,7 @@ export class CameraController {
     savedCamera: Camera | null,
     private readonly onFlightStart: () => void
   ) {
-    this.camera = savedCamera ?? this.getContentCamera(MIN_OPENING_ZOOM);
+    this.camera = savedCamera ?? this.getContentCamera(LARGE_BOARD_ZOOM);
     state.viewport.value = viewport;
     state.camera.value = this.camera;
   }
@@ -87,14 +87,15 @@ export class CameraController {
     scheduleOnUI(startCameraFlight, this.state, target);
   }
 
-  private getContentCamera(minZoom: number): Camera {
+  /** `fallbackZoom` applies when the content does not fit at MIN_ZOOM. */
+  private getContentCamera(fallbackZoom: number): Camera {
     const area = this.viewport.contentArea;
     const screenCenter = getCenter(area);
     const bounds = getContentBounds(this.layout);
     if (!bounds) return alignCamera(ORIGIN, screenCenter, 1);
 
     const fittingZoom = getFittingZoom(inflateRect(bounds, REVEAL_MARGIN), area);
-    const zoom = Math.max(minZoom, Math.min(1, fittingZoom));
+    const zoom = fittingZoom < MIN_ZOOM ? fallbackZoom : Math.min(1, fittingZoom);
     const camera = alignCamera(getCenter(bounds), screenCenter, zoom);
     if (hasContentIn(this.layout, toBoardRect(camera, area))) return camera;
     // The content is too far apart to fit, and its centre is empty.

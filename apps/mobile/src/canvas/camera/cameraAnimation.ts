@@ -34,7 +34,12 @@ export function stopCameraAnimation(state: SharedState): void {
 /** A touch in progress keeps control of the camera. */
 export function startCameraFlight(state: SharedState, target: Camera): void {
   'worklet';
-  if (state.interaction.value.mode === 'idle') animateCamera(state, target, FLIGHT_DURATION_MS);
+  if (state.interaction.value.mode === 'idle') {
+    animateCamera(state, target, FLIGHT_DURATION_MS);
+  } else {
+    // The JS thread waits for the flight's end; a new value makes the camera report its rest.
+    state.camera.value = { ...state.camera.value };
+  }
 }
 
 /** Continues a pan at the finger's `velocity`, in screen points per second, and slows to rest. */

@@ -28,7 +28,9 @@ export function FirstUseHint({ session }: FirstUseHintProps) {
     ({ id, targetKind }) =>
       !seenIds.includes(id) && elements.some(({ target }) => target.kind === targetKind)
   );
-  const visibleHintId = useIsFocused() ? hint?.id : undefined;
+  // A hint could cover a suggestion's buttons.
+  const hasSuggestionButtons = elements.some(({ target }) => target.kind === 'acceptButton');
+  const visibleHintId = useIsFocused() && !hasSuggestionButtons ? hint?.id : undefined;
 
   function markSeen(hintId: string) {
     setSeenIds([...seenIds, hintId]);

@@ -1,12 +1,26 @@
+import { useEffect, useState } from 'react';
+
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { usePreference } from '../../state/preferences';
 import { countSelected, resetEditorState, selectEditorState } from '../tools/editorSlice';
 import { PEN_SETTINGS } from '../tools/penSettings';
-import { Hint } from './Hint';
+import { Hint, type HintProps } from './Hint';
+
+const BRIEF_HINT_DURATION_MS = 4000;
 
 interface ToolHintProps {
   boardId: string;
   selectedCount: number;
+}
+
+/** Gives its space back to the drawing after a moment. */
+function BriefHint(props: HintProps) {
+  const [isExpired, setIsExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsExpired(true), BRIEF_HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isExpired ? null : <Hint {...props} />;
 }
 
 /** Names the active tool, since the toolbar has icons only. */
@@ -40,7 +54,7 @@ export function ToolHint({ boardId, selectedCount }: ToolHintProps) {
           action={{ label: 'Use finger', onPress: () => setPen({ ...pen, isStylusOnly: false }) }}
         />
       ) : (
-        <Hint message={`${verb} with one finger · move with two`} />
+        <BriefHint key={tool} message={`${verb} with one finger · move with two`} />
       );
     }
   }

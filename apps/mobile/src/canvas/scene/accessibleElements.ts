@@ -1,7 +1,7 @@
 import { truncateText } from '../../design/unicode';
 import type { Card } from '../../records/types';
 import { toScreenRect, type Camera } from '../camera/camera';
-import { intersectsRect, type Rect } from '../geometry';
+import { clipRect, intersectsRect, type Rect } from '../geometry';
 import type { HitTarget } from '../gestures/hitTest';
 import { getDetailLevel, type DetailLevel } from '../render/detailLevel';
 import type { BoardLayout, CardLayout, SuggestionLayout } from './BoardLayout';
@@ -100,5 +100,8 @@ export function listAccessibleElements(
     ...suggestions.flatMap(suggestion => listSuggestionElements(suggestion, options)),
   ]
     .filter(({ target }) => intersectsRect(target.rect, visibleRect))
-    .map(element => ({ ...element, screenRect: toScreenRect(camera, element.target.rect) }));
+    .map(element => ({
+      ...element,
+      screenRect: toScreenRect(camera, clipRect(element.target.rect, visibleRect)),
+    }));
 }

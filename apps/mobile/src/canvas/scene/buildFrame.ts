@@ -99,8 +99,8 @@ function listDrawables(
     motion: motions.cards.get(item.card.id),
     getBounds: () => item.rect,
     draw: canvas => {
-      painter.paintCard(canvas, item);
       if (selectedIds.has(item.card.id)) drawSelectionOutline(canvas, context, item.rect, zoom);
+      painter.paintCard(canvas, item);
       if (hasResizeHandle(item.card, editor)) drawResizeHandle(canvas, context, item.rect, zoom);
     },
   }));

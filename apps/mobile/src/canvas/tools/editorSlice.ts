@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { selectCanEdit } from '../../records/selectors';
 import type { RootState } from '../../state/store';
 
 export type Tool = 'select' | 'shape' | 'pen' | 'eraser' | 'connect';
@@ -44,8 +45,9 @@ export const editorSlice = createSlice({
 
 export const { setEditorState, resetEditorState } = editorSlice.actions;
 
+/** Someone who becomes a viewer loses their tool and selection. */
 export function selectEditorState(state: RootState, boardId: string): EditorState {
-  return state.editors[boardId] ?? DEFAULT_EDITOR;
+  return (selectCanEdit(state, boardId) && state.editors[boardId]) || DEFAULT_EDITOR;
 }
 
 export function countSelected({ cardIds, strokeIds }: Selection): number {

@@ -12,13 +12,8 @@ import type { HitTarget } from '../gestures/hitTest';
 import { addCard } from '../placement/addCard';
 import { findConnectionAt, findStrokesAlong } from '../scene/sceneQueries';
 import { chooseConnectionCard } from './connectCards';
-import {
-  countSelected,
-  resetEditorState,
-  selectEditorState,
-  setEditorState,
-  type Selection,
-} from './editorSlice';
+import { resetEditorState, selectEditorState, setEditorState, type Selection } from './editorSlice';
+import { selectSelectedCount } from './selectionEdits';
 import type { ToolContext } from './toolContext';
 
 /** Screen points within which a tap reaches a connection or a stroke. */
@@ -112,7 +107,11 @@ export function handleTap(context: ToolContext, target: HitTarget | null, point:
 
   if (tool === 'connect' && cardId) {
     store.dispatch(chooseConnectionCard(boardId, cardId));
-  } else if (tool === 'select' && countSelected(selection) > 0 && isItemTarget) {
+  } else if (
+    tool === 'select' &&
+    selectSelectedCount(store.getState(), boardId) > 0 &&
+    isItemTarget
+  ) {
     tapWhileSelecting(context, selection, cardId, point);
   } else if (target) {
     activateTarget(context, target);

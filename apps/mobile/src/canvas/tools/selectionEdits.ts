@@ -33,6 +33,11 @@ export function selectSelectedRecords(state: RootState, boardId: string) {
   return resolveSelection(selectBoardRecords(state, boardId), selection);
 }
 
+export function selectSelectedCount(state: RootState, boardId: string): number {
+  const { cards, strokes } = selectSelectedRecords(state, boardId);
+  return cards.length + strokes.length;
+}
+
 export function getMovedPosition({ x, y }: Card, offset: Point): Point {
   return { x: Math.round(x + offset.x), y: Math.round(y + offset.y) };
 }
