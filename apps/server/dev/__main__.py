@@ -1,5 +1,6 @@
 """The development entry point: creates the database if missing, migrates and serves."""
 
+import os
 from contextlib import AsyncExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -16,13 +17,13 @@ from dev.settings import DevSettings
 from holt.database import migrate_database
 from holt.http_server import run_http_server
 
-DATA_DIRECTORY = Path(__file__).parents[3] / ".cache" / "server"
+DEFAULT_DATA_DIRECTORY = Path(__file__).parents[3] / ".cache" / "server"
 
 
 async def run_server(is_temporary: bool) -> None:
     async with AsyncExitStack() as stack:
         database_url = get_database_url()
-        data_directory = DATA_DIRECTORY
+        data_directory = Path(os.environ.get("DATA_DIRECTORY") or DEFAULT_DATA_DIRECTORY)
         try:
             if is_temporary:
                 database_url = await stack.enter_async_context(create_temporary_database())

@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 from dev.samples.content import SampleContent, build_ellipse
 from holt.models.card import CardKind, CardStatus, ShapeType
+from holt.perspectives.built_ins import BuiltInPerspectiveId
 from holt.sync.builders import build_card_upsert, build_suggestion_new
 from holt.sync.record_ids import get_reaction_id
 from holt.sync.schemas.operations import CommentAddOperation, ReactionSetOperation
@@ -58,7 +59,7 @@ def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -
             uuid4(),
             {
                 "anchor_card_id": card_id,
-                "perspective_id": UUID("00000000-0000-4000-8000-000000000004"),
+                "perspective_id": UUID(BuiltInPerspectiveId.SCEPTIC),
                 "perspective_name": "Sceptic",
                 "title": "Who buys when it rains?",
                 "notes": "Your whole week rests on five dry mornings.",

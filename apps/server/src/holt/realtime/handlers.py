@@ -12,7 +12,7 @@ from holt.models.member import Role
 from holt.realtime.access import lock_board_for_join
 from holt.realtime.broadcaster import SocketBroadcaster
 from holt.realtime.client import Client, Membership
-from holt.realtime.schemas import CursorRequest, JoinRequest, SocketOperationsRequest
+from holt.realtime.schemas import CursorRequest, RoomRequest, SocketOperationsRequest
 from holt.sync.schemas.operations import CLIENT_OPERATION_TYPES
 from holt.sync.submit import submit_operations
 
@@ -82,7 +82,7 @@ class SocketHandlers:
             return convert_exception(error).build_payload()
 
     async def _join_board(self, client: Client, payload: object) -> Acknowledgement:
-        board_id = JoinRequest.model_validate(payload).board_id
+        board_id = RoomRequest.model_validate(payload).board_id
         async with self._context.session_factory() as session:
             response = await lock_board_for_join(session, board_id, client.user_id)
             # The session may have been revoked while the lock was awaited.
@@ -92,7 +92,7 @@ class SocketHandlers:
         return response.model_dump(mode="json")
 
     async def _leave_board(self, client: Client, payload: object) -> Acknowledgement:
-        board_id = JoinRequest.model_validate(payload).board_id
+        board_id = RoomRequest.model_validate(payload).board_id
         if client.membership and client.membership.board_id == board_id:
             await self._broadcaster.leave_room(client)
         return {}

@@ -15,7 +15,7 @@ class SocketAuth(ApiModel):
     token: Text
 
 
-class JoinRequest(ApiModel):
+class RoomRequest(ApiModel):
     """The payload of `join` and `leave`. A socket is in one room, so a join replaces the last."""
 
     board_id: UUID
@@ -77,7 +77,7 @@ class AccessChangedEvent(ApiModel):
 
 SOCKET_MODELS: list[type[BaseModel]] = [
     SocketAuth,
-    JoinRequest,
+    RoomRequest,
     JoinResponse,
     SocketOperationsRequest,
     CursorRequest,
