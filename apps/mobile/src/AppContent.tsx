@@ -6,6 +6,7 @@ import { restoreSession } from './auth/session';
 import { selectSessionStatus } from './auth/sessionSlice';
 import { useLinkRouting } from './auth/useLinkRouting';
 import { useSessionRefresh } from './auth/useSessionRefresh';
+import { useReceiptSync } from './billing/useReceiptSync';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { usePhotoSync } from './photos/usePhotoSync';
 import { useReminderSchedule } from './reminders/useReminderSchedule';
@@ -25,6 +26,7 @@ function SessionTasks() {
   useSessionRefresh();
   useReminderSchedule();
   usePhotoSync();
+  useReceiptSync();
   return null;
 }
 

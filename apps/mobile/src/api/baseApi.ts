@@ -16,6 +16,6 @@ const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (r
 /** Each resource adds its endpoints with `injectEndpoints`; a `query` returns an axios request. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['Account', 'Chat', 'Perspectives', 'Plan', 'Sharing'],
+  tagTypes: ['Account', 'Chat', 'Perspectives', 'Sharing'],
   endpoints: () => ({}),
 });

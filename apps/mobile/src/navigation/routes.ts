@@ -36,7 +36,8 @@ export type RootStackParamList = {
   Search: BoardParams;
   Photo: CardParams;
   IdeaCard: CardParams & { isNew?: boolean };
-  PerspectivePicker: CardParams;
+  /** With `perspectiveId`, that perspective is asked at once. */
+  PerspectivePicker: CardParams & { perspectiveId?: string };
   Suggestion: BoardParams & { suggestionId: string };
   RecentChanges: BoardParams;
   KeepVersion: { recoveryId: string };

@@ -6,13 +6,19 @@ import {
 import { selectSessionStatus } from '../auth/sessionSlice';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
+import { AskBoardScreen } from './AskBoardScreen';
 import { BoardScreen } from './BoardScreen';
 import { BoardsScreen } from './BoardsScreen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { DecisionLogScreen } from './DecisionLogScreen';
 import { DisplayNameScreen } from './DisplayNameScreen';
+import { DraftInterviewScreen } from './DraftInterviewScreen';
 import { IdeaCardScreen } from './IdeaCardScreen';
+import { PaywallScreen } from './PaywallScreen';
+import { PerspectivePickerScreen } from './PerspectivePickerScreen';
+import { PerspectivesScreen } from './PerspectivesScreen';
 import { PhotoScreen } from './PhotoScreen';
+import { PlanDraftScreen } from './PlanDraftScreen';
 import { RecentChangesScreen } from './RecentChangesScreen';
 import { KeepVersionScreen } from './KeepVersionScreen';
 import { ReportScreen } from './ReportScreen';
@@ -24,6 +30,7 @@ import { OutlineScreen } from './OutlineScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SignInScreen } from './SignInScreen';
+import { SuggestionScreen } from './SuggestionScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -49,6 +56,15 @@ export function RootNavigator() {
           <Stack.Screen name="Boards" component={BoardsScreen} />
           {/* The swipe-back gesture would compete with panning the canvas. */}
           <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="DraftInterview" component={DraftInterviewScreen} />
+          <Stack.Screen name="AskBoard" component={AskBoardScreen} />
+          <Stack.Screen name="PlanDraft" component={PlanDraftScreen} />
+          <Stack.Screen name="Perspectives" component={PerspectivesScreen} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ presentation: 'fullScreenModal' }}
+          />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
@@ -58,6 +74,8 @@ export function RootNavigator() {
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="IdeaCard" component={IdeaCardScreen} />
+            <Stack.Screen name="PerspectivePicker" component={PerspectivePickerScreen} />
+            <Stack.Screen name="Suggestion" component={SuggestionScreen} />
             <Stack.Screen name="RecentChanges" component={RecentChangesScreen} />
             <Stack.Screen name="KeepVersion" component={KeepVersionScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AskPanel } from '../assistant/AskPanel';
 import { BoardCanvas } from '../canvas/BoardCanvas';
 import { useForceLayout } from '../canvas/forceLayout/useForceLayout';
 import type { Rect } from '../canvas/geometry';
@@ -129,6 +130,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
       </View>
       {sidePanel && (
         <View style={styles.sidePanel}>
+          {sidePanel === 'AskBoard' && <AskPanel {...panelProps} />}
           {sidePanel === 'DecisionLog' && <DecisionLogPanel {...panelProps} />}
         </View>
       )}

@@ -1,0 +1,140 @@
+import { useRef, useState } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useListChatMessagesInfiniteQuery } from '../../api/assistantApi';
+import { toApiError } from '../../api/errors';
+import { Banner } from '../../design/Banner';
+import { Button } from '../../design/Button';
+import { screenContentStyle } from '../../design/Screen';
+import { Skeleton } from '../../design/Skeleton';
+import { Text } from '../../design/Text';
+import { spacing } from '../../design/tokens';
+import { selectCanEdit } from '../../records/selectors';
+import { useAppSelector } from '../../state/hooks';
+import { useIsOnline } from '../../sync/hooks';
+import { useReconnectEffect } from '../../sync/useReconnectEffect';
+import { ConsentSheet } from '../ConsentSheet';
+import { Disclosure } from '../Disclosure';
+import { RequestErrorBanner } from '../RequestErrorBanner';
+import { requestAnswer } from '../requests';
+import { useAssistantRequest } from '../useAssistantRequest';
+import { Answer } from './Answer';
+import { AssistantMessage } from './AssistantMessage';
+import { ChatComposer } from './ChatComposer';
+import { ChatIntro } from './ChatIntro';
+import { QuestionBubble } from './QuestionBubble';
+
+interface ChatProps {
+  boardId: string;
+  onSelectCard: (cardId: string) => void;
+}
+
+export function Chat({ boardId, onSelectCard }: ChatProps) {
+  const isOnline = useIsOnline();
+  const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
+  const [text, setText] = useState('');
+  const scrollRef = useRef<ScrollView>(null);
+  const isFollowingRef = useRef(true);
+
+  const history = useListChatMessagesInfiniteQuery(boardId);
+  useReconnectEffect(history.refetch);
+  const messages = history.data?.pages.flatMap(page => page.messages).reverse() ?? [];
+
+  const { state, startRequest, retryRequest, consentProps } = useAssistantRequest({
+    action: 'chat',
+    buildRequest: (question: string, attempt) => requestAnswer(boardId, question, attempt),
+    onSend: question => {
+      isFollowingRef.current = true;
+      setText(current => (current.trim() === question ? '' : current));
+    },
+    onSuccess: answer => AccessibilityInfo.announceForAccessibility(answer.text),
+  });
+  const hasPendingQuestion = state.status === 'loading' || state.status === 'failed';
+  const isEmpty = messages.length === 0 && !hasPendingQuestion;
+
+  function scrollToLatest() {
+    if (isFollowingRef.current && !isEmpty) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function loadEarlierMessages() {
+    isFollowingRef.current = false;
+    void history.fetchNextPage();
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={styles.thread}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToLatest}
+        onContentSizeChange={scrollToLatest}
+        onScrollBeginDrag={() => (isFollowingRef.current = false)}
+      >
+        <Disclosure />
+        {history.error && isOnline && (
+          <RequestErrorBanner error={toApiError(history.error)} onRetry={history.refetch} />
+        )}
+        {history.hasNextPage && (
+          <Button
+            label="Show earlier questions"
+            variant="link"
+            size="small"
+            isLoading={history.isFetchingNextPage}
+            onPress={loadEarlierMessages}
+          />
+        )}
+        {history.isLoading && (
+          <>
+            <Skeleton width="60%" height={42} radius={18} style={styles.questionSkeleton} />
+            <Skeleton width="85%" height={72} />
+          </>
+        )}
+        {isEmpty && !history.isLoading && (
+          <ChatIntro canAsk={isOnline && canEdit} onAsk={startRequest} />
+        )}
+        {messages.map(message =>
+          message.role === 'user' ? (
+            <QuestionBubble key={message.id} text={message.text} />
+          ) : (
+            <Answer key={message.id} {...{ boardId, message, onSelectCard }} />
+          )
+        )}
+        {hasPendingQuestion && <QuestionBubble text={state.input} />}
+        {state.status === 'loading' && (
+          <AssistantMessage expression="thinking">
+            <Text aria-live="polite" variant="assistant" color="textMuted">
+              Reading your board…
+            </Text>
+            <Skeleton width="90%" />
+            <Skeleton width="55%" />
+          </AssistantMessage>
+        )}
+        {state.status === 'failed' && (
+          <RequestErrorBanner error={state.error} onRetry={retryRequest} />
+        )}
+      </ScrollView>
+      {canEdit ? (
+        <ChatComposer
+          text={text}
+          isBusy={state.status === 'loading'}
+          onChangeText={setText}
+          onAsk={startRequest}
+        />
+      ) : (
+        <View style={styles.notice}>
+          <Banner tone="neutral" icon="eye-outline" message="Only editors can ask this board." />
+        </View>
+      )}
+      <ConsentSheet {...consentProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { ...screenContentStyle, gap: spacing.md, paddingBottom: spacing.lg },
+  questionSkeleton: { alignSelf: 'flex-end' },
+  notice: { ...screenContentStyle, flexGrow: 0 },
+});

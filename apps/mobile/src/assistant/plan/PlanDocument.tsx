@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { PlanDraft } from '../../api/assistantApi';
+import { Panel } from '../../design/Panel';
+import { Skeleton } from '../../design/Skeleton';
+import { Text } from '../../design/Text';
+import { createThemedStyles } from '../../design/theme';
+import { formatDayAndTime } from '../../design/time';
+import { radii, spacing } from '../../design/tokens';
+import { formatCount } from '../../design/unicode';
+import { formatCoverage } from '../messages';
+
+interface PlanDocumentProps {
+  plan: PlanDraft;
+}
+
+export function PlanDocument({ plan }: PlanDocumentProps) {
+  const styles = useStyles();
+  const coverage = formatCoverage(plan);
+  const gapLines = plan.gaps.map(gap => `• ${gap}`).join('\n');
+  return (
+    <Panel isPadded style={styles.page}>
+      <View style={styles.section}>
+        <Text role="heading" variant="heading" selectable>
+          {plan.title || 'Untitled'}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          From {formatCount(plan.readCardCount, 'card')} · {formatDayAndTime(plan.generatedAt)}
+          {coverage && `\n${coverage}`}
+        </Text>
+      </View>
+      {plan.sections.map((section, index) => (
+        <View key={index} style={styles.section}>
+          <Text role="heading" variant="subtitle" selectable>
+            {section.heading}
+          </Text>
+          <Text selectable>{section.text}</Text>
+        </View>
+      ))}
+      <View style={[styles.section, styles.gaps]}>
+        <Text role="heading" variant="subtitle">
+          Open gaps
+        </Text>
+        <Text selectable>{gapLines || 'None found in the cards that were read.'}</Text>
+      </View>
+    </Panel>
+  );
+}
+
+interface PlanSkeletonProps {
+  caption?: string;
+}
+
+export function PlanSkeleton({ caption }: PlanSkeletonProps) {
+  const styles = useStyles();
+  return (
+    <Panel isPadded style={styles.page}>
+      {caption === undefined ? (
+        <Skeleton width="55%" height={28} />
+      ) : (
+        <Text aria-live="polite" variant="assistant" color="textMuted">
+          {caption}
+        </Text>
+      )}
+      {[0, 1, 2].map(key => (
+        <View key={key} style={styles.skeletonSection}>
+          <Skeleton width="35%" height={18} />
+          <Skeleton height={14} />
+          <Skeleton width="70%" height={14} />
+        </View>
+      ))}
+      <Skeleton height={96} radius={radii.medium} />
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    page: { flexGrow: 1, gap: spacing.lg, padding: 20 },
+    section: { gap: spacing.xs },
+    skeletonSection: { gap: spacing.sm },
+    gaps: { padding: 14, borderRadius: radii.medium, backgroundColor: colors.warningMuted },
+  })
+);
