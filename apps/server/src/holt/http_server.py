@@ -15,7 +15,8 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         app,
         host=settings.server_host,
         port=settings.server_port,
-        log_level=settings.log_level,
+        # At debug, Uvicorn logs socket frames, which hold tokens and board text.
+        log_level="info" if settings.log_level == "debug" else settings.log_level,
         # The entry point configures logging.
         log_config=None,
         forwarded_allow_ips=settings.trusted_proxies,

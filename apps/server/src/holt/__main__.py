@@ -1,0 +1,3 @@
+from holt.cli import main
+
+main()
