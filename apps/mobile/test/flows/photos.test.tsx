@@ -1,0 +1,67 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { TestAccount } from '../../../../scripts/testAccount';
+import type { PickedPhoto } from '../../src/native/photoPicker';
+import { activateCanvasElement } from '../support/canvas';
+import { pressButton, renderApp } from '../support/renderApp';
+
+function createPickedPhoto(): PickedPhoto {
+  const surface = Skia.Surface.Make(80, 60)!;
+  surface.getCanvas().clear(Skia.Color('#3E8FB8'));
+  const base64 = surface.makeImageSnapshot().encodeToBase64(ImageFormat.PNG);
+  const uri = `data:image/png;base64,${base64}`;
+  return { uri, name: 'street.png', mimeType: 'image/png', width: 80, height: 60, byteCount: 200 };
+}
+
+async function openBoard() {
+  const account = await TestAccount.create();
+  await account.createBoard('Site visit');
+  const services = await renderApp({ account });
+  await pressButton(/^Site visit/);
+  await screen.findByText('Saved');
+  return { account, services };
+}
+
+it('keeps a photo added offline, and uploads it once there is a connection', async () => {
+  const { account, services } = await openBoard();
+  const listOriginals = () =>
+    [...services.fileStorage.files.keys()].filter(path => path.includes('/original/'));
+  services.photoPicker.result = { status: 'picked', photo: createPickedPhoto() };
+  services.network.setConnected(false);
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await activateCanvasElement(/^Photo: /);
+  await screen.findByText(/^Saved on this device/);
+  expect(listOriginals()).toHaveLength(1);
+
+  services.network.setConnected(true);
+
+  await waitFor(() => expect(listOriginals()).toEqual([]));
+  expect((await account.api.get('/photos')).data.photos).toHaveLength(1);
+});
+
+it('refuses a photo over 10 MB without storing it', async () => {
+  const { services } = await openBoard();
+  const photo = { ...createPickedPhoto(), byteCount: 10_000_001 };
+  services.photoPicker.result = { status: 'picked', photo };
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await screen.findByText('That photo is too large. Pick one under 10 MB.');
+  expect(services.fileStorage.files.size).toBe(0);
+});
+
+it('leads to the system settings when the camera permission is denied', async () => {
+  const { services } = await openBoard();
+  const openAppSettings = jest.spyOn(services.systemSettings, 'openAppSettings');
+  services.photoPicker.result = { status: 'denied' };
+
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  await pressButton('Open Settings');
+
+  expect(openAppSettings).toHaveBeenCalledTimes(1);
+});
