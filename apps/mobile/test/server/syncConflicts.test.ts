@@ -7,7 +7,12 @@ import {
   buildCardUpdate,
 } from '../../src/records/operations/cardOperations';
 import { buildCommentAdd } from '../../src/records/operations/commentOperations';
-import { discardRecovery, keepRecovery, refreshBoardList, restoreCards } from '../../src/sync/boardCommands';
+import {
+  discardRecovery,
+  keepRecovery,
+  refreshBoardList,
+  restoreCards,
+} from '../../src/sync/boardCommands';
 import { undoEdit } from '../../src/sync/edits';
 import {
   selectBoardStatus,
@@ -64,8 +69,14 @@ it.each([
 ])('spares a collaborator’s %s edits through ten undos', async (_name, isConnected) => {
   const { owner, boardId, cardId, ownerDevice, editorDevice, converge } = await openOnTwoDevices();
   const [sharedCardId, ownCardId] = [randomUUID(), randomUUID()];
-  ownerDevice.applyEdit(boardId, buildCardCreate(sharedCardId, { kind: 'idea', x: 0, y: 0, title: 'Shared' }));
-  ownerDevice.applyEdit(boardId, buildCardCreate(ownCardId, { kind: 'idea', x: 0, y: 0, title: 'Own' }));
+  ownerDevice.applyEdit(
+    boardId,
+    buildCardCreate(sharedCardId, { kind: 'idea', x: 0, y: 0, title: 'Shared' })
+  );
+  ownerDevice.applyEdit(
+    boardId,
+    buildCardCreate(ownCardId, { kind: 'idea', x: 0, y: 0, title: 'Own' })
+  );
   ownerDevice.applyEdit(boardId, buildCardUpdate(cardId, { title: 'Licence' }));
   for (let x = 1; x <= 7; x++) {
     ownerDevice.applyEdit(boardId, buildCardUpdate(cardId, { x, y: 0 }));

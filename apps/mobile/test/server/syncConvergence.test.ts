@@ -115,12 +115,16 @@ function findMissingEdits(operations: readonly Operation[], snapshot: ChangeSet)
       return false;
     }
     const isOnlyWriter = (name: string) =>
-      operations.every(other => other === operation || other.recordId !== recordId || !(name in other.fields));
+      operations.every(
+        other => other === operation || other.recordId !== recordId || !(name in other.fields)
+      );
     const storedFields: Record<string, unknown> = record;
     return Object.entries(fields).some(([name, value]) =>
       type === 'card:upsert' && (name === 'title' || name === 'notes')
         ? value !== '' && !knownTexts.has(value)
-        : name in record && isOnlyWriter(name) && JSON.stringify(storedFields[name]) !== JSON.stringify(value)
+        : name in record &&
+          isOnlyWriter(name) &&
+          JSON.stringify(storedFields[name]) !== JSON.stringify(value)
     );
   });
 }
@@ -153,7 +157,10 @@ it('brings three devices to the database under random edits and faults', async (
         await applyDeviceEvent(device, boardId, action);
       } else {
         const records = client.getRecords(boardId);
-        client.applyEdit(boardId, ...buildRandomEdit(action, records, client.account.id, `Edit ${stepIndex}`));
+        client.applyEdit(
+          boardId,
+          ...buildRandomEdit(action, records, client.account.id, `Edit ${stepIndex}`)
+        );
       }
       // Varies how edits interleave with requests; no assertion depends on it.
       await delay(delayMs);

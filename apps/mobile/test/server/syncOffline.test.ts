@@ -4,7 +4,12 @@ import { buildCard, TestAccount } from '../../../../scripts/testAccount';
 import { buildCardCreate, buildCardUpdate } from '../../src/records/operations/cardOperations';
 import { buildStrokeAppend } from '../../src/records/operations/strokeOperations';
 import type { ChangeSet } from '../../src/records/types';
-import { createBoard, deleteBoard, duplicateBoard, renameBoard } from '../../src/sync/boardCommands';
+import {
+  createBoard,
+  deleteBoard,
+  duplicateBoard,
+  renameBoard,
+} from '../../src/sync/boardCommands';
 import { selectBoardSummaries, selectSyncStatus } from '../../src/sync/selectors';
 import {
   createSharedBoard,
@@ -64,7 +69,11 @@ it('delivers more than 2 MB of queued strokes whole, in values that Android can 
   const account = await TestAccount.create();
   const boardId = await account.createBoard('Sketch');
   const client = await openOnDevice(account, boardId);
-  const points = Array.from({ length: 2000 }, (_, index) => ({ x: index + 0.125, y: 1000.25, pressure: 0.5 }));
+  const points = Array.from({ length: 2000 }, (_, index) => ({
+    x: index + 0.125,
+    y: 1000.25,
+    pressure: 0.5,
+  }));
   const getStoredLengths = () =>
     Array.from(client.services.keyValueStorage.entries.values(), value => value.length);
 
@@ -86,7 +95,9 @@ it('delivers more than 2 MB of queued strokes whole, in values that Android can 
 it('fetches every board in the background without keeping it in memory', async () => {
   const account = await TestAccount.create();
   const cardId = randomUUID();
-  const boardId = await account.createBoard('Never opened', [buildCard({ title: 'Cached' }, cardId)]);
+  const boardId = await account.createBoard('Never opened', [
+    buildCard({ title: 'Cached' }, cardId),
+  ]);
   const client = await startClient(account);
   await client.waitUntilIdle();
   expect(client.getState().records).toEqual({});
@@ -116,7 +127,10 @@ it('creates, renames, duplicates and deletes boards offline', async () => {
   client.setConnected(true);
   await client.waitUntilIdle();
 
-  expect(getTitles((await account.api.get('/boards')).data.boards)).toEqual(['Novel', 'Novel copy']);
+  expect(getTitles((await account.api.get('/boards')).data.boards)).toEqual([
+    'Novel',
+    'Novel copy',
+  ]);
   expect(await getServerTitles(account, copyId)).toEqual(['First idea']);
 });
 

@@ -65,7 +65,9 @@ it.each([1, 2, 3, 4, 5, 6])('loses no typed text when killed after write %i', as
   storage.setMany = failAfterLimit(storage.setMany.bind(storage));
   storage.removeMany = failAfterLimit(storage.removeMany.bind(storage));
 
-  client.store.dispatch(updateTextBuffer(boardId, buildCardUpdate(cardId, { notes: 'Typed' }), { notes: '' }));
+  client.store.dispatch(
+    updateTextBuffer(boardId, buildCardUpdate(cardId, { notes: 'Typed' }), { notes: '' })
+  );
   await client.flushWrites();
   client.store.dispatch(commitTextBuffer());
   await waitUntil('the last write has been made', () => remainingCount <= 0);
@@ -84,7 +86,10 @@ it('fetches a board again when a chunk is unreadable, and keeps its unsent edits
   const { owner, boardId } = await createSharedBoard();
   const client = await openOnDevice(owner, boardId);
   client.setConnected(false);
-  client.applyEdit(boardId, buildCardCreate(randomUUID(), { kind: 'idea', x: 0, y: 0, title: 'Unsent' }));
+  client.applyEdit(
+    boardId,
+    buildCardCreate(randomUUID(), { kind: 'idea', x: 0, y: 0, title: 'Unsent' })
+  );
   await client.flushWrites();
   const { entries } = client.services.keyValueStorage;
   const chunkKeys = Array.from(entries.keys()).filter(key => key.includes('/chunks/'));

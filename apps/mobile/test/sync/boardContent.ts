@@ -1,7 +1,10 @@
 import { listAllRecords, TABLE_NAMES } from '../../src/records/tables';
 import type { AnyRecord, BoardRecords, ChangeSet, RecordLists } from '../../src/records/types';
 
-function sortRecords(lists: RecordLists, isIncluded: (record: AnyRecord, table: string) => boolean) {
+function sortRecords(
+  lists: RecordLists,
+  isIncluded: (record: AnyRecord, table: string) => boolean
+) {
   return Object.fromEntries(
     TABLE_NAMES.map(name => [
       name,
@@ -25,6 +28,8 @@ export function getServerContent(snapshot: ChangeSet) {
   const isVisible = (record: Record<string, unknown>, table: string) =>
     !record.deletedAt &&
     (table === 'decisions' ||
-      ['cardId', 'fromCardId', 'toCardId', 'anchorCardId'].every(name => !deletedCardIds.has(record[name])));
+      ['cardId', 'fromCardId', 'toCardId', 'anchorCardId'].every(
+        name => !deletedCardIds.has(record[name])
+      ));
   return { board: snapshot.board, ...sortRecords(snapshot, isVisible) };
 }

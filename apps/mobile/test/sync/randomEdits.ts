@@ -73,15 +73,22 @@ const EDIT_BUILDERS = {
     buildChecklistItemCreate(randomUUID(), card.id, { text, order: number }),
   ],
   toggleChecklistItem: ({ records, withRecord }) =>
-    withRecord(records.checklistItems, ({ id, done }) => [buildChecklistItemUpdate(id, { done: !done })]),
+    withRecord(records.checklistItems, ({ id, done }) => [
+      buildChecklistItemUpdate(id, { done: !done }),
+    ]),
   deleteChecklistItem: ({ records, withRecord }) =>
     withRecord(records.checklistItems, ({ id }) => [buildChecklistItemDelete(id)]),
   drawStroke: ({ number }) =>
-    buildStrokeAppend({ points: [{ x: number, y: 1, pressure: 0.5 }], color: 'ink', width: 3 }, randomUUID),
+    buildStrokeAppend(
+      { points: [{ x: number, y: 1, pressure: 0.5 }], color: 'ink', width: 3 },
+      randomUUID
+    ),
   moveStroke: ({ records, withRecord }) =>
     withRecord(records.strokes, stroke => buildStrokeMove(stroke, randomUUID(), { x: 5, y: 5 })),
   addComment: ({ card, text }) => [buildCommentAdd(randomUUID(), card.id, text)],
-  setReaction: ({ card, userId, number }) => [buildReactionSet(card.id, userId, '🔥', number % 3 > 0)],
+  setReaction: ({ card, userId, number }) => [
+    buildReactionSet(card.id, userId, '🔥', number % 3 > 0),
+  ],
   renameBoard: ({ records, text }) => [buildBoardUpdate(records.board.id, { title: text })],
 } satisfies Record<string, (context: EditContext) => OperationDraft[]>;
 

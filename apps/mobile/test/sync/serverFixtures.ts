@@ -54,13 +54,20 @@ export async function openOnDevice(
   return client;
 }
 
-export function getClientCard(client: SyncClient, boardId: string, cardId: string): Card | undefined {
+export function getClientCard(
+  client: SyncClient,
+  boardId: string,
+  cardId: string
+): Card | undefined {
   return getRecord(client.getRecords(boardId).cards, cardId);
 }
 
 export async function getServerTitles(account: TestAccount, boardId: string): Promise<string[]> {
   const { cards }: ChangeSet = await account.getBoard(boardId);
-  return cards.filter(card => !card.deletedAt).map(card => card.title).sort();
+  return cards
+    .filter(card => !card.deletedAt)
+    .map(card => card.title)
+    .sort();
 }
 
 /** Waits until every device has sent and received everything, then compares it with the server. */
@@ -88,7 +95,10 @@ type Interceptor = (
 ) => Promise<OperationsResponse>;
 
 /** Passes every request that carries operations through `interceptor`. */
-export function interceptOperations(transport: SyncTransport, interceptor: Interceptor): SyncTransport {
+export function interceptOperations(
+  transport: SyncTransport,
+  interceptor: Interceptor
+): SyncTransport {
   return {
     ...transport,
     postOperations: (boardId, request) =>
@@ -102,7 +112,11 @@ export function interceptOperations(transport: SyncTransport, interceptor: Inter
             return socket.sendRequest<Response>(name, payload);
           }
           const send = () => socket.sendRequest<OperationsResponse>(name, payload);
-          return interceptor(payload.operations as Operation[], send, 'socket') as Promise<Response>;
+          return interceptor(
+            payload.operations as Operation[],
+            send,
+            'socket'
+          ) as Promise<Response>;
         },
       };
     },

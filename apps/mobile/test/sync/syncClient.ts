@@ -86,7 +86,10 @@ export class SyncClient {
   /** Resolves, once the board is shown, to the function that closes it. */
   async openBoard(boardId: string): Promise<() => void> {
     const closeBoard = this.store.dispatch(openBoard(boardId));
-    await waitUntil(`board ${boardId} is ready`, () => selectBoardStatus(this.getState(), boardId) === 'ready');
+    await waitUntil(
+      `board ${boardId} is ready`,
+      () => selectBoardStatus(this.getState(), boardId) === 'ready'
+    );
     return closeBoard;
   }
 
@@ -101,7 +104,10 @@ export class SyncClient {
   }
 
   waitUntilJoined(boardId: string): Promise<void> {
-    return waitUntil(`board ${boardId} is live`, () => this.sync.session?.boards.get(boardId)?.isLive);
+    return waitUntil(
+      `board ${boardId} is live`,
+      () => this.sync.session?.boards.get(boardId)?.isLive
+    );
   }
 
   /** Waits until the outbox is empty and no request, background fetch or write is outstanding. */
@@ -125,7 +131,9 @@ export class SyncClient {
   /** Kills the app and starts it again: only what storage holds at this moment survives. */
   async restart(): Promise<void> {
     const keyValueStorage = new FakeKeyValueStorage();
-    this.services.keyValueStorage.entries.forEach((value, key) => keyValueStorage.entries.set(key, value));
+    this.services.keyValueStorage.entries.forEach((value, key) =>
+      keyValueStorage.entries.set(key, value)
+    );
     await this.stop();
     this.services = { ...this.services, keyValueStorage };
     await this.launch();
