@@ -35,11 +35,11 @@ function buildInverseDraft(operation: Operation, current: Fields): OperationDraf
   if (type === 'reaction:set') {
     return { type, recordId, fields: { ...fields, isActive: !fields.isActive } };
   }
-  if (previousFields) {
+  const { action, inverseType } = OPERATION_TYPES[type];
+  if (action === 'write' && previousFields) {
     const names = getIntactFieldNames(operation, current);
     return { type, recordId, fields: pickFields(previousFields, names) };
   }
-  const { inverseType } = OPERATION_TYPES[type];
   return inverseType ? { type: inverseType, recordId, fields: {} } : null;
 }
 

@@ -1,7 +1,7 @@
 import { getErrorCode } from '../api/errors';
 import { loadBoard, retainBoard } from './boardMemory';
 import { handleUnavailableBoard, removeLocalBoard } from './boardRemoval';
-import { sendRequest } from './connectivity';
+import { assertConnected, sendRequest } from './connectivity';
 import { getLocalVersion, hasEpochChanged, receiveReply } from './incomingChanges';
 import { takeOperationBatch } from './operationBatches';
 import { handleRefusals, reportDeletedCardEdits } from './operationResults';
@@ -89,6 +89,8 @@ async function sendEntry(session: SyncSession, entry: OutboxEntry): Promise<void
 
 /** One request. A board that the server no longer has for this user is a result, not a failure. */
 async function runSyncStep(session: SyncSession, boardId: string): Promise<void> {
+  // Before the board is loaded and a batch is built, which are wasted without a network.
+  assertConnected(session);
   const { outbox } = session;
   const entry = outbox.getFirstEntry(boardId);
   // Every reply holds all changes since the device's revision, so it also serves as a fetch.

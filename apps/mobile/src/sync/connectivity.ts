@@ -17,14 +17,18 @@ function isUnreachable(error: unknown): boolean {
   );
 }
 
+export function assertConnected(session: SyncSession): void {
+  if (session.isStopped || !session.isNetworkConnected) {
+    throw Object.assign(new Error('the session is stopped or offline'), { code: 'network' });
+  }
+}
+
 /** Every request goes through here, so a stopped session never sends with another account's token. */
 export async function sendRequest<Response>(
   session: SyncSession,
   request: () => Promise<Response>
 ): Promise<Response> {
-  if (session.isStopped || !session.isNetworkConnected) {
-    throw Object.assign(new Error('the session is stopped or offline'), { code: 'network' });
-  }
+  assertConnected(session);
   try {
     const response = await request();
     setOnline(session, session.isNetworkConnected);

@@ -78,7 +78,12 @@ function createSocket(
     async sendRequest<Response extends object>(name: string, payload: object) {
       const response = (await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-        .emitWithAck(name, payload)) as Response | Schemas['ErrorResponse'];
+        .emitWithAck(name, payload)
+        .catch((error: unknown) => {
+          // A silent connection would otherwise delay every edit until its ping times out.
+          socket.disconnect();
+          throw error;
+        })) as Response | Schemas['ErrorResponse'];
       if ('code' in response) {
         throw Object.assign(new Error(response.message), { code: response.code });
       }

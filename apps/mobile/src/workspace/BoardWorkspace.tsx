@@ -20,6 +20,7 @@ import type { RootStackParamList } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 import { usePhotoSource } from '../photos/usePhotoSource';
+import { RecentChangesChip } from '../recentChanges/RecentChangesChip';
 import { selectBoardRecords, selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import { BoardHeader } from './BoardHeader';
@@ -115,6 +116,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
             />
             <View style={styles.chips}>
               <FilterChip boardId={boardId} />
+              <RecentChangesChip boardId={boardId} />
               {!isBlank && <BackToContentButton session={session} />}
             </View>
           </View>
