@@ -1,3 +1,4 @@
+import gc
 import signal
 
 import uvicorn
@@ -23,8 +24,7 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         server_header=False,
         # Paths hold sign-in and invitation tokens.
         access_log=False,
-        # This implementation applies back pressure, which is how a slow client is detected.
-        ws="websockets",
+        ws="websockets-sansio",
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
@@ -38,5 +38,7 @@ async def run_http_server(app: FastAPI, settings: Settings) -> None:
     # Uvicorn raises the signal again once it has stopped, which would skip the caller's clean-up.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, server.handle_exit)
+    # A full collection would otherwise walk every imported module and pause all rooms.
+    gc.freeze()
     with run_scheduler(app.state.context):
         await server.serve()

@@ -13,8 +13,9 @@ from holt.realtime.access import lock_board_for_join
 from holt.realtime.broadcaster import SocketBroadcaster
 from holt.realtime.client import Client, Membership
 from holt.realtime.schemas import CursorRequest, RoomRequest, SocketOperationsRequest
+from holt.sync.apply import OperationBatch
+from holt.sync.group_commit import GroupCommitter
 from holt.sync.schemas.operations import CLIENT_OPERATION_TYPES
-from holt.sync.submit import submit_operations
 
 Acknowledgement = dict[str, Any]
 EventHandler = Callable[[Client, object], Awaitable[Acknowledgement]]
@@ -30,6 +31,7 @@ class SocketHandlers:
     def __init__(self, context: AppContext, broadcaster: SocketBroadcaster) -> None:
         self._context = context
         self._broadcaster = broadcaster
+        self._group_committer = GroupCommitter(context)
         self.handlers_by_event: dict[str, EventHandler] = {
             "join": self._join_board,
             "leave": self._leave_board,
@@ -112,14 +114,12 @@ class SocketHandlers:
 
     async def _submit_operations(self, client: Client, payload: object) -> Acknowledgement:
         request = SocketOperationsRequest.model_validate(payload)
-        async with self._context.session_factory() as session:
-            submission = await submit_operations(
-                self._context,
-                session,
-                request.board_id,
-                client.user_id,
-                request.operations,
-                since_revision=request.since_revision,
-                sent_at=request.sent_at,
-            )
+        batch = OperationBatch(
+            user_id=client.user_id,
+            operations=request.operations,
+            sent_at=request.sent_at,
+            received_at=self._context.services.clock(),
+            since_revision=request.since_revision,
+        )
+        submission = await self._group_committer.submit_batch(request.board_id, batch)
         return submission.build_payload()

@@ -7,7 +7,6 @@ from sqlalchemy import Uuid, and_, any_, bindparam, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from holt.access.permissions import build_board_not_found_error
 from holt.errors import ApiError, ErrorCode
 from holt.models.member import Member, Role
 from holt.models.sync import AppliedOperation
@@ -18,8 +17,8 @@ from holt.sync.schemas.requests import OperationResult
 from holt.sync.storage import load_working_set, write_working_set
 from holt.sync.working_set import Edit, Row
 
-SELECT_ROLE_AND_OUTCOMES = (
-    select(Member.role, AppliedOperation.id, AppliedOperation.error_code)
+SELECT_ROLES_AND_OUTCOMES = (
+    select(Member.user_id, Member.role, AppliedOperation.id, AppliedOperation.error_code)
     .outerjoin(
         AppliedOperation,
         and_(
@@ -27,7 +26,10 @@ SELECT_ROLE_AND_OUTCOMES = (
             AppliedOperation.id == any_(bindparam("operation_ids", type_=ARRAY(Uuid))),
         ),
     )
-    .where(Member.board_id == bindparam("board_id"), Member.user_id == bindparam("user_id"))
+    .where(
+        Member.board_id == bindparam("board_id"),
+        Member.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+    )
 )
 INSERT_OUTCOMES = insert(AppliedOperation)
 
@@ -35,83 +37,88 @@ Outcomes = dict[UUID, ErrorCode | None]
 
 
 @dataclass(frozen=True, kw_only=True)
-class BatchContext:
-    # The locked row; `apply_operations` updates it in memory.
-    board: Row
-    revision: int
+class OperationBatch:
+    """The operations of one request."""
+
     user_id: UUID
+    operations: Sequence[Operation | InvalidOperation]
+    # By the sender's clock and by the server's; the difference is the sender's clock error.
     sent_at: datetime
-    now: datetime
+    received_at: datetime
+    since_revision: int | None = None
     # Raises the first refusal instead of reporting it.
-    is_atomic: bool
+    is_atomic: bool = False
 
 
-async def load_role_and_outcomes(
-    connection: AsyncConnection, batch: BatchContext, operation_ids: list[UUID]
-) -> tuple[Role, Outcomes]:
-    board_id = batch.board["id"]
-    parameters = {"board_id": board_id, "user_id": batch.user_id, "operation_ids": operation_ids}
-    rows = (await connection.execute(SELECT_ROLE_AND_OUTCOMES, parameters)).all()
-    if not rows:
-        raise build_board_not_found_error(board_id)
+async def load_roles_and_outcomes(
+    connection: AsyncConnection, board_id: UUID, batches: Sequence[OperationBatch]
+) -> tuple[dict[UUID, Role], Outcomes]:
+    parameters = {
+        "board_id": board_id,
+        "user_ids": [batch.user_id for batch in batches],
+        "operation_ids": [operation.id for batch in batches for operation in batch.operations],
+    }
+    rows = (await connection.execute(SELECT_ROLES_AND_OUTCOMES, parameters)).all()
     outcomes = {
         operation_id: ErrorCode(error_code) if error_code else None
-        for _, operation_id, error_code in rows
+        for _, _, operation_id, error_code in rows
         if operation_id is not None
     }
-    return rows[0].role, outcomes
+    return {user_id: role for user_id, role, _, _ in rows}, outcomes
 
 
-def get_edit_time(operation: Operation, batch: BatchContext) -> datetime:
+def build_edit(operation: Operation, batch: OperationBatch, role: Role) -> Edit:
     edit_time = correct_edit_time(
-        operation.edited_at.timestamp(), batch.sent_at.timestamp(), batch.now.timestamp()
+        operation.edited_at.timestamp(), batch.sent_at.timestamp(), batch.received_at.timestamp()
     )
-    return datetime.fromtimestamp(edit_time, UTC)
+    return Edit(operation.id, batch.user_id, role, datetime.fromtimestamp(edit_time, UTC))
+
+
+def build_results(batch: OperationBatch, outcomes: Outcomes) -> list[OperationResult]:
+    return [
+        OperationResult(id=item.id, error_code=outcomes.get(item.id, ErrorCode.INVALID_REQUEST))
+        for item in batch.operations
+    ]
 
 
 async def apply_operations(
-    connection: AsyncConnection,
-    batch: BatchContext,
-    operations: Sequence[Operation | InvalidOperation],
-) -> list[OperationResult]:
-    """Applies `operations` in order. An id seen before gets its earlier outcome."""
-    role, outcomes = await load_role_and_outcomes(
-        connection, batch, [operation.id for operation in operations]
-    )
-    unapplied_operations = [
-        operation
-        for operation in operations
+    connection: AsyncConnection, board: Row, revision: int, batches: Sequence[OperationBatch]
+) -> list[list[OperationResult] | None]:
+    """Applies `batches` in order, and updates the locked `board` row in memory.
+
+    Returns each batch's results, or None when its sender is not a member. An operation id seen
+    before gets its earlier outcome.
+    """
+    roles, outcomes = await load_roles_and_outcomes(connection, board["id"], batches)
+    edits = [
+        (operation, batch)
+        for batch in batches
+        if batch.user_id in roles
+        for operation in batch.operations
         if operation.id not in outcomes and not isinstance(operation, InvalidOperation)
     ]
     working_set = await load_working_set(
-        connection, batch.board, batch.revision, unapplied_operations
+        connection, board, revision, [operation for operation, _ in edits]
     )
 
-    new_outcomes: Outcomes = {}
-    for operation in unapplied_operations:
-        if operation.id in new_outcomes:
+    outcome_rows = []
+    for operation, batch in edits:
+        if operation.id in outcomes:
             continue
-        edit = Edit(operation.id, batch.user_id, role, get_edit_time(operation, batch))
         try:
+            edit = build_edit(operation, batch, roles[batch.user_id])
             apply_operation(working_set, operation, edit)
-            new_outcomes[operation.id] = None
+            outcomes[operation.id] = None
+            board["updated_by"] = batch.user_id
         except ApiError as error:
             if batch.is_atomic:
                 raise
-            new_outcomes[operation.id] = error.code
+            outcomes[operation.id] = error.code
+        outcome_rows.append(
+            {"board_id": board["id"], "id": operation.id, "error_code": outcomes[operation.id]}
+        )
 
     await write_working_set(connection, working_set)
-    if new_outcomes:
-        rows = [
-            {"board_id": batch.board["id"], "id": operation_id, "error_code": error_code}
-            for operation_id, error_code in new_outcomes.items()
-        ]
-        await connection.execute(INSERT_OUTCOMES, rows)
-
-    outcomes |= new_outcomes
-    return [
-        OperationResult(
-            id=operation.id, error_code=outcomes.get(operation.id, ErrorCode.INVALID_REQUEST)
-        )
-        for operation in operations
-    ]
+    if outcome_rows:
+        await connection.execute(INSERT_OUTCOMES, outcome_rows)
+    return [build_results(batch, outcomes) if batch.user_id in roles else None for batch in batches]

@@ -3,6 +3,7 @@
 One statement sees one snapshot, and a large board never becomes Python objects on the event loop.
 """
 
+from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -35,41 +36,47 @@ def build_change_set_sql() -> str:
     record_lists = ", ".join(
         build_json_array_sql(
             f"SELECT {build_column_list_sql(table.schema)} FROM {model.__tablename__} "
-            "WHERE board_id = board.id AND revision > :since_revision"
+            "WHERE board_id = board.id AND revision > since_revision"
         )
         + f' AS "{to_camel(model.__tablename__)}"'
         for model, table in RECORD_TABLES.items()
     )
     return f"""
-        SELECT CAST(row_to_json(change_set) AS text) FROM (
+        SELECT "fromRevision", CAST(row_to_json(change_set) AS text) FROM (
             SELECT
                 board.id AS "boardId",
                 (SELECT epoch FROM sync_epoch) AS epoch,
-                CAST(:since_revision AS bigint) AS "fromRevision",
+                since_revision AS "fromRevision",
                 board.revision,
-                CASE WHEN board.fields_revision > :since_revision THEN (
+                CASE WHEN board.fields_revision > since_revision THEN (
                     SELECT item FROM (SELECT {build_column_list_sql(records.Board)}) AS item
                 ) END AS board,
-                CASE WHEN board.members_revision > :since_revision
+                CASE WHEN board.members_revision > since_revision
                     THEN {build_json_array_sql(MEMBERS_SQL)}
                 END AS members,
                 {record_lists}
-            FROM boards AS board
+            FROM boards AS board, unnest(CAST(:since_revisions AS bigint[])) AS since_revision
             WHERE board.id = :board_id
         ) AS change_set
     """
 
 
-SELECT_CHANGE_SET = text(build_change_set_sql())
+SELECT_CHANGE_SETS = text(build_change_set_sql())
+
+
+async def load_change_sets(
+    connection: AsyncConnection, board_id: UUID, since_revisions: Collection[int]
+) -> dict[int, str]:
+    """Returns a serialised `ChangeSet` for each revision. The caller checks the role."""
+    parameters = {"board_id": board_id, "since_revisions": list(since_revisions)}
+    result = await connection.execute(SELECT_CHANGE_SETS, parameters)
+    change_sets: dict[int, str] = dict(result.all())
+    if not change_sets:
+        raise build_board_not_found_error(board_id)
+    return change_sets
 
 
 async def load_changes_json(
     connection: AsyncConnection, board_id: UUID, since_revision: int
 ) -> str:
-    """Returns a serialised `ChangeSet`. The caller checks the role."""
-    changes_json: str | None = await connection.scalar(
-        SELECT_CHANGE_SET, {"board_id": board_id, "since_revision": since_revision}
-    )
-    if changes_json is None:
-        raise build_board_not_found_error(board_id)
-    return changes_json
+    return (await load_change_sets(connection, board_id, [since_revision]))[since_revision]

@@ -1,22 +1,23 @@
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import orjson
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from holt.access.permissions import build_board_not_found_error
 from holt.context import AppContext
 from holt.limits import MAX_OPERATIONS_PER_REQUEST
 from holt.models.board import Board
-from holt.sync.apply import BatchContext, apply_operations
-from holt.sync.changes import load_changes_json
+from holt.sync.apply import OperationBatch, apply_operations
+from holt.sync.changes import load_change_sets
 from holt.sync.schemas.operations import InvalidOperation, Operation
 from holt.sync.schemas.records import ChangeSet
 from holt.sync.schemas.requests import OperationResult
+from holt.sync.working_set import Row
 
 # The event for a change set that has no single operation type.
 CHANGES_EVENT = "changes"
@@ -51,9 +52,84 @@ class Submission:
         return {"results": results, "changes": orjson.Fragment(self.changes_json)}
 
 
-def get_event_name(operations: Sequence[Operation | InvalidOperation]) -> str:
-    types = {item.type for item in operations if not isinstance(item, InvalidOperation)}
+def get_event_name(batches: Sequence[OperationBatch]) -> str:
+    types = {
+        operation.type
+        for batch in batches
+        for operation in batch.operations
+        if not isinstance(operation, InvalidOperation)
+    }
     return types.pop() if len(types) == 1 else CHANGES_EVENT
+
+
+async def apply_in_slices(
+    connection: AsyncConnection, board: Row, batches: Sequence[OperationBatch]
+) -> list[list[OperationResult] | None]:
+    """Keeps an import, which exceeds a request's limit, from holding the event loop."""
+    revision = board["revision"] + 1
+    operations = batches[0].operations
+    if len(operations) <= MAX_OPERATIONS_PER_REQUEST:
+        return await apply_operations(connection, board, revision, batches)
+    (batch,) = batches
+    results: list[OperationResult] = []
+    for start in range(0, len(operations), MAX_OPERATIONS_PER_REQUEST):
+        batch_slice = replace(
+            batch, operations=operations[start : start + MAX_OPERATIONS_PER_REQUEST]
+        )
+        (slice_results,) = await apply_operations(connection, board, revision, [batch_slice])
+        if slice_results is None:
+            return [None]
+        results += slice_results
+    return [results]
+
+
+async def submit_batches(
+    context: AppContext, session: AsyncSession, board_id: UUID, batches: Sequence[OperationBatch]
+) -> list[Submission | None]:
+    """Applies `batches` as one revision under the board's lock, commits `session` and broadcasts.
+
+    Returns each batch's submission, or None when its sender is not a member.
+    """
+    await session.flush()
+    connection = await session.connection()
+    board_row = (await connection.execute(LOCK_BOARD, {"board_id": board_id})).mappings().first()
+    if board_row is None:
+        raise build_board_not_found_error(board_id)
+    board = dict(board_row)
+    previous_revision = board["revision"]
+
+    results_by_batch = await apply_in_slices(connection, board, batches)
+    if all(results is None for results in results_by_batch):
+        raise build_board_not_found_error(board_id)
+    is_changed = board["revision"] != previous_revision
+    if is_changed:
+        values = {**board, "board_id": board_id, "updated_at": batches[-1].received_at}
+        await connection.execute(UPDATE_BOARD, values)
+
+    since_revisions = [
+        previous_revision
+        if batch.since_revision is None or results is None
+        else batch.since_revision
+        for batch, results in zip(batches, results_by_batch, strict=True)
+    ]
+    change_sets = await load_change_sets(
+        connection, board_id, {previous_revision, *since_revisions}
+    )
+    await session.commit()
+
+    if is_changed:
+        event = get_event_name(batches)
+        await context.broadcaster.publish_changes(board_id, event, change_sets[previous_revision])
+    return [
+        None if results is None else Submission(results, change_sets[since_revision])
+        for results, since_revision in zip(results_by_batch, since_revisions, strict=True)
+    ]
+
+
+def require_submission(submission: Submission | None, board_id: UUID) -> Submission:
+    if submission is None:
+        raise build_board_not_found_error(board_id)
+    return submission
 
 
 async def submit_operations(
@@ -67,45 +143,19 @@ async def submit_operations(
     sent_at: datetime | None = None,
     is_atomic: bool = False,
 ) -> Submission:
-    """Applies `operations` under the board's lock, commits `session` and broadcasts.
+    """Submits one batch, and commits it together with whatever else `session` holds.
 
     The result holds the changes after `since_revision`, or else this call's own. With
     `is_atomic`, the first refusal is raised and nothing is committed.
     """
-    # Read before waiting for the lock, so that the wait does not count as clock error.
     now = context.services.clock()
-    await session.flush()
-    connection = await session.connection()
-    board_row = (await connection.execute(LOCK_BOARD, {"board_id": board_id})).mappings().first()
-    if board_row is None:
-        raise build_board_not_found_error(board_id)
-    previous_revision = board_row["revision"]
-    batch = BatchContext(
-        board=dict(board_row),
-        revision=previous_revision + 1,
+    batch = OperationBatch(
         user_id=user_id,
+        operations=operations,
         sent_at=sent_at or now,
-        now=now,
+        received_at=now,
+        since_revision=since_revision,
         is_atomic=is_atomic,
     )
-
-    # Slices keep an import from holding the event loop. An empty request has its role checked too.
-    results: list[OperationResult] = []
-    for start in range(0, max(len(operations), 1), MAX_OPERATIONS_PER_REQUEST):
-        operation_slice = operations[start : start + MAX_OPERATIONS_PER_REQUEST]
-        results += await apply_operations(connection, batch, operation_slice)
-
-    is_changed = batch.board["revision"] != previous_revision
-    if is_changed:
-        values = {**batch.board, "board_id": board_id, "updated_at": now, "updated_by": user_id}
-        await connection.execute(UPDATE_BOARD, values)
-    broadcast_json = await load_changes_json(connection, board_id, previous_revision)
-    reply_json = broadcast_json
-    if since_revision is not None and since_revision != previous_revision:
-        reply_json = await load_changes_json(connection, board_id, since_revision)
-    await session.commit()
-
-    if is_changed:
-        event = get_event_name(operations)
-        await context.broadcaster.publish_changes(board_id, event, broadcast_json)
-    return Submission(results, reply_json)
+    (submission,) = await submit_batches(context, session, board_id, [batch])
+    return require_submission(submission, board_id)
