@@ -1,0 +1,32 @@
+import { buildCard } from '../scripts/testAccount';
+import { getButton, getCard, openBoard } from './support/canvas';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ page, account, openApp }) => {
+  await account.createBoard('Coffee bike', [
+    buildCard({ title: 'Station exit', tags: ['mornings'] }),
+    buildCard({ title: 'Market', notes: 'Beside the café', y: 9000 }),
+  ]);
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+  await getButton(page, 'Search').tap();
+});
+
+test('a search result flies to its card, offline too', async ({ page }) => {
+  await page.context().setOffline(true);
+
+  await page.getByRole('textbox', { name: 'Search this board' }).fill('CAFE');
+  await getButton(page, 'Market, Beside the café').tap();
+
+  await expect(getCard(page, 'Market')).toBeInViewport();
+});
+
+test('a filter stays on the board until it is cleared', async ({ page }) => {
+  await page.getByRole('checkbox', { name: '#mornings' }).tap();
+  await getButton(page, 'Show 1 card').tap();
+
+  const filterChip = page.getByRole('button', { name: /filter/i });
+  await filterChip.tap();
+
+  await expect(filterChip).toBeHidden();
+});
