@@ -1,4 +1,4 @@
-import { getCardConnections, getOtherCardId } from '../records/lookups';
+import { compareByPosition, getCardConnections, getOtherCardId } from '../records/lookups';
 import { getRecord, listRecords } from '../records/recordTable';
 import type { BoardRecords, Card } from '../records/types';
 
@@ -12,10 +12,6 @@ export interface OutlineSection {
   cluster: Card | null;
   /** In depth-first order. */
   entries: OutlineEntry[];
-}
-
-function compareByPosition(first: Card, second: Card): number {
-  return first.y - second.y || first.x - second.x || (first.id < second.id ? -1 : 1);
 }
 
 function countIncomingConnections(records: BoardRecords, card: Card): number {

@@ -77,6 +77,11 @@ export function compareByOrder(
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
+/** Reading order: top to bottom, then left to right. */
+export function compareByPosition(first: Card, second: Card): number {
+  return first.y - second.y || first.x - second.x || (first.id < second.id ? -1 : 1);
+}
+
 export function listCategories(records: Pick<BoardRecords, 'categories'>): Category[] {
   return listRecords(records.categories).sort(compareByOrder);
 }

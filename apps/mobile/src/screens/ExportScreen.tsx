@@ -88,7 +88,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
   return (
     <RouteSheet
       title="Export"
-      subtitle="Suggestions and the decision log stay in Holt."
+      subtitle="The decision log stays in Holt."
       onClose={() => navigation.goBack()}
     >
       {records ? <ExportOptions records={records} /> : <UnavailableBoardState />}

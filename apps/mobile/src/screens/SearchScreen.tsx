@@ -13,6 +13,7 @@ import { IconButton } from '../design/IconButton';
 import { Screen } from '../design/Screen';
 import { formatCount } from '../design/unicode';
 import type { ScreenProps } from '../navigation/routes';
+import { compareByPosition } from '../records/lookups';
 import { listRecords } from '../records/recordTable';
 import { selectBoardRecords } from '../records/selectors';
 import { FilterOptions } from '../search/FilterOptions';
@@ -37,9 +38,11 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
 
   const hasQuery = query.trim() !== '';
   const hasFilter = isFilterActive(filter);
-  const matchCount = hasFilter
-    ? listRecords(records.cards).filter(card => matchesFilter(card, filter)).length
-    : 0;
+  const matches = hasFilter
+    ? listRecords(records.cards).filter(card => matchesFilter(card, filter))
+    : [];
+  const [firstMatch] = matches.sort(compareByPosition);
+  const showCard = (focusCardId: string) => navigation.popTo('Board', { boardId, focusCardId });
   return (
     <Screen
       title="Search"
@@ -58,21 +61,16 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
         hasFilter &&
         !hasQuery && (
           <Button
-            label={matchCount > 0 ? `Show ${formatCount(matchCount, 'card')}` : 'No cards match'}
-            disabled={matchCount === 0}
-            onPress={() => navigation.goBack()}
+            label={firstMatch ? `Show ${formatCount(matches.length, 'card')}` : 'No cards match'}
+            disabled={!firstMatch}
+            onPress={() => firstMatch && showCard(firstMatch.id)}
           />
         )
       }
     >
       <SearchField query={query} autoFocus={!hasFilter} onChangeQuery={setQuery} />
       {hasQuery ? (
-        <SearchResults
-          records={records}
-          query={query}
-          filter={filter}
-          onSelectCard={focusCardId => navigation.popTo('Board', { boardId, focusCardId })}
-        />
+        <SearchResults records={records} query={query} filter={filter} onSelectCard={showCard} />
       ) : (
         <FilterOptions
           records={records}

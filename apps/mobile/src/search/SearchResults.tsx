@@ -83,7 +83,7 @@ export function SearchResults({
         <EmptyState
           expression="thinking"
           title="Nothing matches"
-          message="Try fewer words. Or it isn’t on the board yet."
+          message="Try fewer words, or other ones."
         />
       }
     />

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../design/unicode';
-import { getCardComments, getChecklistItems } from '../records/lookups';
+import { compareByPosition, getCardComments, getChecklistItems } from '../records/lookups';
 import { listRecords } from '../records/recordTable';
 import type { BoardRecords, Card } from '../records/types';
 
@@ -34,7 +34,7 @@ function buildField(source: MatchSource, text: string): SearchField {
 /** Normalizes the board's text once, so that each keystroke only compares strings. */
 export function buildSearchIndex(records: BoardRecords): SearchEntry[] {
   return listRecords(records.cards)
-    .sort((first, second) => first.y - second.y || first.x - second.x)
+    .sort(compareByPosition)
     .map(card => ({
       card,
       fields: [
