@@ -11,7 +11,7 @@ import { createAppStore } from './createAppStore';
 import { createThemedStyles, useTheme } from './design/theme';
 import { ToastHost } from './design/ToastHost';
 import { ServicesContext, type AppServices } from './native/services';
-import { RecoveryScreen } from './screens/RecoveryScreen';
+import { AppRecoveryScreen } from './screens/AppRecoveryScreen';
 
 interface AppProps {
   services: AppServices;
@@ -28,7 +28,7 @@ export function App({ services }: AppProps) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StoreProvider store={store}>
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <ErrorBoundary FallbackComponent={AppRecoveryScreen}>
                 <AppContent />
               </ErrorBoundary>
               <ToastHost />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { Button } from '../design/Button';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -14,10 +15,11 @@ export function ScreenBoundary({ children }: ScreenBoundaryProps) {
   return (
     <ErrorBoundary
       fallbackRender={props => (
-        <RecoveryScreen
-          {...props}
-          onGoBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
-        />
+        <RecoveryScreen {...props} title="This screen stopped working">
+          {navigation.canGoBack() && (
+            <Button label="Go back" variant="ghost" onPress={() => navigation.goBack()} />
+          )}
+        </RecoveryScreen>
       )}
     >
       {children}
