@@ -11,6 +11,8 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     updateAccount: build.mutation<Account, Schemas['UpdateAccountRequest']>({
       query: data => ({ method: 'PATCH', url: '/account', data }),
+      // A read that was already in flight could otherwise restore the previous values.
+      invalidatesTags: ['Account'],
     }),
   }),
 });

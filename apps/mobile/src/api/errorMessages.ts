@@ -1,4 +1,8 @@
-export const ERROR_MESSAGES = {
+import type { Schemas } from './types';
+
+export type ErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout' | 'unknown';
+
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   network: 'Needs a connection. Check yours and try again.',
   timeout: 'That took too long. Nothing was lost, so try again.',
   unknown: 'Something went wrong. Nothing was lost, so try again.',
@@ -9,6 +13,7 @@ export const ERROR_MESSAGES = {
   rate_limited: 'That’s a lot of tries. Wait a few minutes and try again.',
   invalid_request: 'Something in that can’t be saved. Check it and try again.',
   method_not_allowed: 'This version of Holt can’t do that. Update the app and try again.',
+  invalid_image: 'That file isn’t a photo that Holt can read.',
   import_refused: 'That can’t be imported.',
   conflict: 'That changed in the meantime. Take another look and try again.',
   limit_exceeded: 'This board has no room for more of those.',
@@ -24,5 +29,3 @@ export const ERROR_MESSAGES = {
   assistant_timeout: 'Quibble took too long. It didn’t count, so try again.',
   paywall: 'You’ve used what the free plan includes.',
 };
-
-export type ErrorCode = keyof typeof ERROR_MESSAGES;

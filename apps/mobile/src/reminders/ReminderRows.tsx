@@ -81,7 +81,7 @@ export function ReminderRows({ account, disabled }: ReminderRowsProps) {
       <MenuSheet
         isOpen={isMenuOpen}
         title="How often"
-        subtitle="Reminders stop after three, until you come back."
+        subtitle="They pause if you miss three."
         items={FREQUENCIES.map(({ days, label }) => ({
           label,
           isSelected: days === reminderEveryDays,

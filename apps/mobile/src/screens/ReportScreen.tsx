@@ -75,7 +75,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
       </View>
       <TextField
         label="Details"
-        placeholder="Anything we should know? (optional)"
+        placeholder="Details (optional)"
         value={details}
         maxLength={MAX_DETAILS_LENGTH}
         multiline

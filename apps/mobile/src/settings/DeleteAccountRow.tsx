@@ -38,11 +38,11 @@ export function DeleteAccountRow({ disabled }: DeleteAccountRowProps) {
         onConfirm={() => runRequest(() => dispatch(deleteAccount()))}
         onClose={() => setIsConfirming(false)}
       >
+        {error && <Banner tone="danger" message={getErrorMessage(error)} />}
         <Banner
           icon="credit-card-outline"
           message="If you subscribe, billing continues until you cancel in your app store."
         />
-        {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       </ConfirmSheet>
     </>
   );

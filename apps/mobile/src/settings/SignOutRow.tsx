@@ -4,12 +4,15 @@ import { signOut } from '../auth/session';
 import { ConfirmSheet } from '../design/ConfirmSheet';
 import { Row } from '../design/Row';
 import { formatCount } from '../design/unicode';
+import { selectPhotoUploads } from '../photos/photoUploadsSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectUnsentCount } from '../sync/selectors';
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentCount = useAppSelector(
+    state => selectUnsentCount(state) + selectPhotoUploads(state).length
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentChanges = unsentCount > 0;
   return (
