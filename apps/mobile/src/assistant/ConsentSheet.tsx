@@ -12,7 +12,7 @@ export function ConsentSheet(props: ConsentSheetProps) {
     <ConfirmSheet
       {...props}
       title="Before Quibble reads along"
-      message="When you ask Quibble for something, what you type and the text on that board go to the assistant’s AI provider. Comments, photos, sketches and account details don’t."
+      message="When you ask Quibble for something, what you type and the text on that board go to the assistant’s AI provider. Comments, photos, sketches and your account details are never sent."
       confirmLabel="Agree and continue"
       cancelLabel="Not now"
     >

@@ -47,7 +47,12 @@ export function DraftInterviewScreen({ navigation }: ScreenProps<'DraftInterview
           isOffline={draftRequest.state.error.code === 'network'}
           onRetry={draftRequest.retryRequest}
         >
-          <Button label={OPEN_BLANK_LABEL} variant="link" onPress={interview.openBlankBoard} />
+          <Button
+            label={OPEN_BLANK_LABEL}
+            variant="link"
+            size="small"
+            onPress={interview.openBlankBoard}
+          />
         </ErrorState>
       </Screen>
     );

@@ -14,7 +14,7 @@ from holt.assistant.outputs import (
 
 
 class StandInAssistant:
-    disclosure = "This Quibble is a stand-in that follows simple rules, not an AI model."
+    disclosure = "Stand-in assistant: simple rules, not an AI model."
     content_token_budget = 16_000
 
     async def generate_questions(self, sentence: str) -> QuestionsOutput:

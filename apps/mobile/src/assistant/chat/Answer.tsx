@@ -24,8 +24,22 @@ export const Answer = memo(function Answer({ boardId, message, onSelectCard }: A
   const isGrounded = message.citedCardIds.length > 0;
   // Nothing is called missing from a board that was read only in part.
   const isPartial = message.unreadCardCount > 0;
+  const coverage = formatCoverage(message);
   return (
-    <AssistantMessage expression={isGrounded ? 'curious' : 'sceptical'}>
+    <AssistantMessage
+      expression={isGrounded ? 'curious' : 'sceptical'}
+      action={
+        <IconButton
+          icon="flag-outline"
+          label="Report answer"
+          color="textMuted"
+          iconSize={16}
+          onPress={() =>
+            navigation.navigate('Report', { boardId, targetType: 'answer', targetId: message.id })
+          }
+        />
+      }
+    >
       {!isGrounded && (
         <View style={styles.wrappingRow}>
           <Badge label={isPartial ? 'Not in the cards read' : 'Not on your board'} tone="warning" />
@@ -49,20 +63,11 @@ export const Answer = memo(function Answer({ boardId, message, onSelectCard }: A
           ))}
         </Panel>
       )}
-      <View style={styles.footer}>
-        <Text variant="caption" color="textMuted" style={styles.coverage}>
-          {formatCoverage(message)}
+      {coverage !== '' && (
+        <Text variant="caption" color="textMuted">
+          {coverage}
         </Text>
-        <IconButton
-          icon="flag-outline"
-          label="Report answer"
-          color="textMuted"
-          iconSize={16}
-          onPress={() =>
-            navigation.navigate('Report', { boardId, targetType: 'answer', targetId: message.id })
-          }
-        />
-      </View>
+      )}
     </AssistantMessage>
   );
 });
@@ -70,12 +75,4 @@ export const Answer = memo(function Answer({ boardId, message, onSelectCard }: A
 const styles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   gaps: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm, paddingRight: spacing.xs },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-    marginRight: -spacing.md,
-  },
-  coverage: { flex: 1 },
 });

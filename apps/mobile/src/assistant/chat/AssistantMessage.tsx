@@ -7,13 +7,18 @@ import { spacing } from '../../design/tokens';
 
 interface AssistantMessageProps {
   expression: AssistantExpression;
+  /** Shown below the avatar. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
-export function AssistantMessage({ expression, children }: AssistantMessageProps) {
+export function AssistantMessage({ expression, action, children }: AssistantMessageProps) {
   return (
     <View style={styles.message}>
-      <AssistantAvatar expression={expression} size={40} />
+      <View style={styles.margin}>
+        <AssistantAvatar expression={expression} size={40} />
+        {action}
+      </View>
       <View style={styles.body}>{children}</View>
     </View>
   );
@@ -21,5 +26,6 @@ export function AssistantMessage({ expression, children }: AssistantMessageProps
 
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: spacing.sm },
+  margin: { alignItems: 'center', marginLeft: -spacing.xs },
   body: { flex: 1, gap: spacing.sm, paddingTop: 6 },
 });

@@ -14,7 +14,7 @@ export function ChatIntro({ canAsk, onAsk }: ChatIntroProps) {
   return (
     <EmptyState
       title="Ask your board"
-      message="I only know what’s on it. If it isn’t, I’ll say so."
+      message={'I only know what’s on it.\nIf it isn’t, I’ll say so.'}
     >
       <View style={styles.starters}>
         {STARTER_QUESTIONS.map(question => (

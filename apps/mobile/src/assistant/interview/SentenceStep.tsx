@@ -73,7 +73,7 @@ export function SentenceStep({
       )}
       <InterviewPrompt
         overline="Quibble"
-        question="What’s the idea? One sentence. Half-baked is fine."
+        question="What’s the idea, in one sentence?"
         expression={isLoading ? 'thinking' : 'curious'}
       />
       <TextField

@@ -12,9 +12,9 @@ MAX_BRANCH_COUNT = 6
 MAX_LEAF_COUNT = 4
 
 _LEAF_GAP = 24
-_ROW_GAP = 44
+_ROW_GAP = 64
 _COLUMN_GAP = 56
-_ROOT_GAP = 36
+_ROOT_GAP = 44
 
 
 def layout_radial(
