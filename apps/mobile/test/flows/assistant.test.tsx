@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TestAccount } from '../../../../scripts/testAccount';
 import {
@@ -56,6 +56,18 @@ it('builds a board from one sentence and two answers', async () => {
   expect(screen.getByRole('button', { name: /^Idea: There is no queue/ })).toBeTruthy();
 });
 
+it('asks before discarding a typed sentence', async () => {
+  await renderApp({ account });
+  await pressButton('New board');
+  await pressButton(/^Start with the assistant/);
+  await typeText('Your idea', 'A coffee bike for commuters.');
+  await screen.findByText('28 / 300');
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'New board' })).toBeTruthy();
+});
+
 it('shows the sceptic’s suggestion without adding a card', async () => {
   const { boardId } = await createStationBoard(account);
   await openBoard();
@@ -79,6 +91,21 @@ it('asks a custom perspective that was created in the picker', async () => {
   await pressButton('Agree and continue');
 
   expect(await screen.findByRole('button', { name: /^Suggestion: Inspector/ })).toBeTruthy();
+});
+
+it('edits and deletes a custom perspective', async () => {
+  await account.api.put(`/perspectives/${randomUUID()}`, { name: 'Mayor', instruction: 'Votes' });
+  await renderApp({ account });
+  await pressButton('Settings');
+  await pressButton(/^Your perspectives/);
+  await pressButton(/^Mayor/);
+  await typeText('Name', 'Landlord');
+  await pressButton('Save');
+  await pressButton(/^Landlord/);
+  await pressButton('Delete perspective');
+
+  await screen.findByText(/^Perspective deleted/);
+  expect((await account.api.get('/perspectives')).data.custom).toEqual([]);
 });
 
 it('accepts a suggestion from its sheet and logs the decision', async () => {
@@ -121,6 +148,18 @@ it('says that pricing is missing, and adds the gap as a sticky', async () => {
       expect.objectContaining({ kind: 'sticky', title: 'What are the costs and the price?' })
     )
   );
+});
+
+it('reports an answer from an earlier visit', async () => {
+  const { boardId } = await createStationBoard(account);
+  await account.api.post(`/boards/${boardId}/chat`, { question: 'What will it cost?' });
+  await openBoard();
+  await pressButton('Ask');
+  await pressButton('Report answer');
+  fireEvent.press((await screen.findAllByRole('radio'))[0]);
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Report sent. Thank you.')).toBeTruthy();
 });
 
 it('disables chat while offline', async () => {

@@ -8,6 +8,8 @@ from holt.assistant.inputs import InterviewAnswer
 from holt.assistant.outputs import ClusterOutput, DraftOutput, IdeaOutput, QuestionsOutput
 
 _IDEA_COUNT = 2
+_MIN_SUBJECT_LENGTH = 12
+_MAX_SUBJECT_WORD_COUNT = 5
 
 
 def generate_questions(sentence: str) -> QuestionsOutput:
@@ -30,13 +32,22 @@ def build_draft(sentence: str, answers: Sequence[InterviewAnswer]) -> DraftOutpu
 
 def _analyze_sentence(sentence: str, language: Language) -> tuple[Domain, dict[str, str]]:
     domain = language.domains[language.detect_domain(sentence)]
-    remainder = language.patterns["lead_in"].sub("", sentence.strip(), count=1)
-    subject = language.patterns["subject_end"].split(remainder, maxsplit=1)[0].strip() or sentence
     audience = language.patterns["audience"].search(sentence)
     return domain, {
-        "subject": capitalize_first(shorten_text(subject, 36)),
+        "subject": capitalize_first(shorten_text(_extract_subject(sentence, language), 36)),
         "audience": shorten_text(audience[1], 40) if audience else domain.audience,
     }
+
+
+def _extract_subject(sentence: str, language: Language) -> str:
+    remainder = language.patterns["lead_in"].sub("", sentence.strip(), count=1)
+    words = language.patterns["subject_end"].split(remainder, maxsplit=1)[0].split()
+    # One short word, such as "app", names too little.
+    if len(words) < 2 and len("".join(words)) < _MIN_SUBJECT_LENGTH:
+        words = remainder.split()[:_MAX_SUBJECT_WORD_COUNT]
+    while words and words[-1].lower() in language.stop_words:
+        words.pop()
+    return " ".join(words).rstrip(".,;:?!") or sentence
 
 
 def _split_into_ideas(text: str, language: Language) -> list[IdeaOutput]:

@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from uuid import UUID
 
 import pytest
@@ -6,6 +7,13 @@ from holt.context import AppContext
 from holt.models.user import Plan
 from tests.assistant.helpers import add_card, update_user
 from tests.support.accounts import Account
+from tests.support.model_server import ModelServer, start_model_server
+
+
+@pytest.fixture
+async def model_server() -> AsyncIterator[ModelServer]:
+    async with start_model_server() as server:
+        yield server
 
 
 @pytest.fixture

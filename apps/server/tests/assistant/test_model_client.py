@@ -1,7 +1,6 @@
 """The real client, from the API route to a model server over HTTP."""
 
 import json
-from collections.abc import AsyncIterator
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -19,20 +18,14 @@ from tests.assistant.helpers import (
 )
 from tests.support.accounts import Account
 from tests.support.fake_assistant import DRAFT
-from tests.support.model_server import ModelServer, build_completion, start_model_server
+from tests.support.model_server import ModelServer, build_completion
 
 ANSWER = '{"citations": [], "answer": "Pricing is missing.", "gaps": []}'
 
 
 @pytest.fixture
-async def model_server() -> AsyncIterator[ModelServer]:
-    async with start_model_server() as server:
-        server.reply = build_completion(ANSWER)
-        yield server
-
-
-@pytest.fixture
 def assistant(model_server: ModelServer) -> ModelClient:
+    model_server.reply = build_completion(ANSWER)
     return ModelClient(model_server.base_url, "test-model", "test-key", 4096)
 
 

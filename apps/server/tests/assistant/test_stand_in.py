@@ -26,10 +26,10 @@ CUSTOM = PerspectiveContent("Health inspector", "Look for hygiene risks")
     ("sentence", "expected_title", "expected_cluster"),
     [
         ("A coffee bike for commuters in my town.", "Coffee bike", "Who"),
-        ("I want to write a novel that is set on a ferry", "Novel", "Premise"),
+        ("I want to write a ferry novel that is set at night", "Ferry novel", "Premise"),
         ("Should I move to Lisbon next year?", "Move to Lisbon", "The choice"),
         ("Soll ich nach Lissabon ziehen?", "Nach Lissabon ziehen", "Die Wahl"),
-        ("Quiero abrir una panadería para celíacos", "Panadería", "Quién"),
+        ("Quiero abrir una panadería para celíacos", "Panadería para celíacos", "Quién"),
     ],
 )
 def test_draft_follows_the_sentence(

@@ -23,12 +23,14 @@ class ModelServer:
     status: int = 200
     reply: dict[str, Any] = field(default_factory=dict)
     is_hung: bool = False
+    was_called: asyncio.Event = field(default_factory=asyncio.Event)
     request_bodies: list[dict[str, Any]] = field(default_factory=list)
     request_headers: list[dict[str, str]] = field(default_factory=list)
 
     async def handle_completion(self, request: web.Request) -> web.Response:
         self.request_bodies.append(await request.json())
         self.request_headers.append(dict(request.headers))
+        self.was_called.set()
         if self.is_hung:
             await asyncio.Event().wait()
         return web.json_response(self.reply, status=self.status)
