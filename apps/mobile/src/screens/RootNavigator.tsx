@@ -20,6 +20,7 @@ import { PerspectivesScreen } from './PerspectivesScreen';
 import { PhotoScreen } from './PhotoScreen';
 import { PlanDraftScreen } from './PlanDraftScreen';
 import { RecentChangesScreen } from './RecentChangesScreen';
+import { JoinScreen } from './JoinScreen';
 import { KeepVersionScreen } from './KeepVersionScreen';
 import { ReportScreen } from './ReportScreen';
 import { RestoreCardsScreen } from './RestoreCardsScreen';
@@ -29,6 +30,7 @@ import { ImportScreen } from './ImportScreen';
 import { OutlineScreen } from './OutlineScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { ShareScreen } from './ShareScreen';
 import { SignInScreen } from './SignInScreen';
 import { SuggestionScreen } from './SuggestionScreen';
 
@@ -70,6 +72,8 @@ export function RootNavigator() {
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Outline" component={OutlineScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>

@@ -1,0 +1,27 @@
+import type { AssignableRole } from '../api/sharingApi';
+import type { Schemas } from '../api/types';
+import type { MenuItem } from '../design/MenuSheet';
+
+export const ROLE_LABELS: Record<Schemas['Role'], string> = {
+  owner: 'Owner',
+  editor: 'Editor',
+  viewer: 'Viewer',
+};
+
+const ROLE_OPTIONS = [
+  { role: 'editor', icon: 'pencil-outline', description: 'Can change anything on the board' },
+  { role: 'viewer', icon: 'eye-outline', description: 'Can read, comment and react' },
+] as const;
+
+export function buildRoleItems(
+  selectedRole: Schemas['Role'],
+  onSelect: (role: AssignableRole) => void
+): MenuItem[] {
+  return ROLE_OPTIONS.map(({ role, icon, description }) => ({
+    label: ROLE_LABELS[role],
+    description,
+    icon,
+    isSelected: role === selectedRole,
+    onPress: () => onSelect(role),
+  }));
+}

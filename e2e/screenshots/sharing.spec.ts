@@ -1,0 +1,54 @@
+import { TestAccount } from '../../scripts/testAccount';
+import { getButton } from '../support/canvas';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+import { openShare } from '../support/sharing';
+
+test('share as the owner', async ({ page, context, account, openApp }) => {
+  const boardId = await account.createBoard('Coffee bike');
+  await account.addMember(
+    boardId,
+    await TestAccount.create('Member', 'member@example.com'),
+    'viewer'
+  );
+  await account.api.post(`/boards/${boardId}/sharing/invitations`, {
+    email: 'invited@example.com',
+    role: 'editor',
+  });
+  await openApp();
+  await openShare(page, 'Coffee bike');
+  await expect(getButton(page, 'Share link')).toBeVisible();
+  await captureScreen(page, 'share');
+
+  await getButton(page, 'Role of Member: Viewer').tap();
+  await captureScreen(page, 'share-role-menu');
+  await getButton(page, 'Remove from board').tap();
+  await page.getByRole('dialog', { name: 'Remove Member?' }).getByText('Remove from board').tap();
+  await expect(getButton(page, 'Turn link off')).toBeVisible();
+  await captureScreen(page, 'share-link-offer');
+  await getButton(page, 'Keep it on').tap();
+
+  await context.setOffline(true);
+  await expect(getButton(page, 'Send invitation')).toBeDisabled();
+  await captureScreen(page, 'share-offline');
+});
+
+test('people and joining as a member', async ({ page, account, openApp }) => {
+  const owner = await TestAccount.create('Owner with a name that is rather long');
+  await owner.addMember(await owner.createBoard('Coffee bike'), account, 'viewer');
+  await openApp();
+  await openShare(page, 'Coffee bike');
+  await captureScreen(page, 'share-member');
+
+  await page.goto('/join/unknown');
+  await expect(page.getByText('This link no longer works')).toBeVisible();
+  await captureScreen(page, 'join-refused');
+  await getButton(page, 'Try another link').tap();
+  await getButton(page, 'Join board').tap();
+  await captureScreen(page, 'join-form');
+});
+
+test('the page that a browser shows for a link', async ({ page }) => {
+  await page.goto(`${process.env.TEST_SERVER_URL}/join/token`);
+  await captureScreen(page, 'join-browser-page');
+});
