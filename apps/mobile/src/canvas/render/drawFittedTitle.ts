@@ -1,14 +1,15 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { fonts } from '../../design/tokens';
-import type { Rect } from '../geometry';
+import { clamp, type Rect } from '../geometry';
 import type { RenderContext } from './renderContext';
-import { drawText, layoutText, type TextOptions, type TextStyle } from './text';
+import { drawText, layoutText, type TextBlock, type TextOptions, type TextStyle } from './text';
 
 type FittedTitleOptions = Pick<TextOptions, 'style' | 'color' | 'isCentered' | 'isStruckThrough'>;
 
 /** Few distinct sizes keep the glyph atlas small. */
-const FONT_SIZES = [28, 24, 21, 18];
+const FONT_SIZES = [25, 22, 19];
+const MAX_LINE_COUNT = 8;
 const LINE_HEIGHT_EM = 1.18;
 const AVERAGE_GLYPH_WIDTH_EM = 0.56;
 const AVERAGE_ITALIC_GLYPH_WIDTH_EM = 0.48;
@@ -43,16 +44,38 @@ function estimateLineCount(
   return lineCount;
 }
 
-/** Estimates instead of measuring, because each trial layout would shape the text again. */
-function selectTextStyle(title: string, rect: Rect, baseStyle: TextStyle): TextStyle {
+/** Largest first. An estimate picks them, because each trial layout shapes the text again. */
+function listCandidateStyles(title: string, rect: Rect, baseStyle: TextStyle): TextStyle[] {
   const words = title.match(/[\u2E80-\u9FFF]|[^\s\u2E80-\u9FFF]+/g) ?? [];
-  const fontSize = FONT_SIZES.find(
-    size =>
-      estimateLineCount(words, baseStyle, rect.width / size) * size * LINE_HEIGHT_EM <= rect.height
+  return FONT_SIZES.map(fontSize => ({
+    ...baseStyle,
+    fontSize,
+    lineHeight: Math.floor(fontSize * LINE_HEIGHT_EM),
+  })).filter(
+    style =>
+      estimateLineCount(words, style, rect.width / style.fontSize) * style.lineHeight <= rect.height
   );
-  return fontSize === undefined
-    ? baseStyle
-    : { ...baseStyle, fontSize, lineHeight: Math.floor(fontSize * LINE_HEIGHT_EM) };
+}
+
+function layoutFittedTitle(
+  context: RenderContext,
+  title: string,
+  rect: Rect,
+  options: FittedTitleOptions
+): TextBlock {
+  const layoutTitle = (style: TextStyle, extraLineCount: number) => {
+    const lineCount = clamp(Math.floor(rect.height / style.lineHeight), 1, MAX_LINE_COUNT);
+    const maxLines = lineCount + extraLineCount;
+    return layoutText(context, title, { ...options, style, maxWidth: rect.width, maxLines });
+  };
+  for (const style of listCandidateStyles(title, rect, options.style)) {
+    // The extra line reveals an estimate that was too low.
+    const block = layoutTitle(style, 1);
+    if (block.height <= rect.height) {
+      return block;
+    }
+  }
+  return layoutTitle(options.style, 0);
 }
 
 /** Draws `title` vertically centred in `rect`, as large as fits and no smaller than `style`. */
@@ -63,8 +86,6 @@ export function drawFittedTitle(
   rect: Rect,
   options: FittedTitleOptions
 ): void {
-  const style = selectTextStyle(title, rect, options.style);
-  const maxLines = Math.min(8, Math.max(1, Math.floor(rect.height / style.lineHeight)));
-  const block = layoutText(context, title, { ...options, style, maxWidth: rect.width, maxLines });
+  const block = layoutFittedTitle(context, title, rect, options);
   drawText(canvas, block, rect.x, rect.y + (rect.height - block.height) / 2);
 }
