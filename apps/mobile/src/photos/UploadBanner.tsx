@@ -20,10 +20,7 @@ export function UploadBanner({ upload }: UploadBannerProps) {
   switch (state.status) {
     case 'waiting':
       return (
-        <Banner
-          icon="cloud-clock-outline"
-          message="Saved on this device. It uploads as soon as it can."
-        />
+        <Banner icon="cloud-clock-outline" message="Saved on this device, waiting to upload." />
       );
     case 'uploading':
       return (

@@ -46,3 +46,10 @@ export function selectPhotoUpload(state: RootState, key: string): PhotoUpload | 
 export function selectPhotoUploads(state: RootState): PhotoUpload[] {
   return Object.values(state.photoUploads);
 }
+
+/** The photos of a board that are waiting or uploading. A failed one says so on its card. */
+export function selectPendingPhotoCount(state: RootState, boardId: string): number {
+  return selectPhotoUploads(state).filter(
+    upload => upload.boardId === boardId && upload.state.status !== 'failed'
+  ).length;
+}

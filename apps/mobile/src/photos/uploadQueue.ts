@@ -68,12 +68,6 @@ function selectNextUpload(state: RootState): PhotoUpload | undefined {
   );
 }
 
-/** Whether the user has neither the board nor a version of it that could become a new board. */
-function selectIsBoardGone(state: RootState, boardId: string): boolean {
-  const hasRecovery = Object.values(state.sync.recoveries).some(item => item.boardId === boardId);
-  return !hasRecovery && selectBoardSummary(state, boardId) === undefined;
-}
-
 /** Resolves to whether the server now has the photo. */
 function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services: { fileStorage }, apiClient }) => {
@@ -93,7 +87,7 @@ function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Pro
     } catch (error) {
       const errorCode = getErrorCode(error);
       setState({ status: 'failed', errorCode });
-      if (errorCode === 'not_found' && selectIsBoardGone(getState(), photo.boardId)) {
+      if (errorCode === 'not_found' && !selectBoardSummary(getState(), photo.boardId)) {
         await dispatch(removeUpload(photo));
       }
       return false;

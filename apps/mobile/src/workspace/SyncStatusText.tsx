@@ -1,5 +1,7 @@
 import { Text } from '../design/Text';
 import type { ColorName } from '../design/tokens';
+import { selectPendingPhotoCount } from '../photos/photoUploadsSlice';
+import { useAppSelector } from '../state/hooks';
 import { useSyncStatus } from '../sync/hooks';
 import type { SyncStatus } from '../sync/selectors';
 
@@ -24,7 +26,12 @@ interface SyncStatusTextProps {
 }
 
 export function SyncStatusText({ boardId }: SyncStatusTextProps) {
-  const { text, color } = describeStatus(useSyncStatus(boardId));
+  const { state, unsentCount } = useSyncStatus(boardId);
+  const photoCount = useAppSelector(rootState => selectPendingPhotoCount(rootState, boardId));
+  const { text, color } = describeStatus({
+    state: state === 'saved' && photoCount > 0 ? 'saving' : state,
+    unsentCount: unsentCount + photoCount,
+  });
   return (
     <Text variant="caption" color={color} numberOfLines={1}>
       {text}

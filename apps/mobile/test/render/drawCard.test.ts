@@ -165,3 +165,12 @@ it('draws the accept button of a suggestion inside its touch target', () => {
 
   expect(pixels.getColor(x, y + 10)).toBe(lightColors.accent);
 });
+
+it('keeps an enlarged word in capitals on one line', () => {
+  const content = createContent({ title: 'PROCESSES', notes: 'Two\nlines', w: 160 });
+
+  const title = renderCard(content, { detailLevel: 'title' }).getBounds(lightColors.text);
+
+  expect(title.height).toBeLessThan(22);
+  expect(title.width).toBeGreaterThan(115);
+});

@@ -17,9 +17,9 @@ interface ClusterLayout extends Size {
 const MAX_WIDTH = 260;
 const MIN_WIDTH = 96;
 const MAX_LINES = 3;
-const PADDING = { x: 23, y: 11 };
-const ROOT_PADDING = { x: 26, y: 17 };
-const MAX_TITLE_SCALE = 1.25;
+const PADDING = { x: 27, y: 13 };
+const ROOT_PADDING = { x: 30, y: 17 };
+const MAX_TITLE_SCALE = 1.35;
 
 export const MAX_CLUSTER_SIZE: Size = {
   width: MAX_WIDTH,
@@ -65,7 +65,7 @@ export function drawClusterCard(
   const scale =
     detailLevel === 'full'
       ? 1
-      : Math.min(MAX_TITLE_SCALE, (width - 24) / title.width, (height - 10) / title.height);
+      : Math.min(MAX_TITLE_SCALE, (width - 26) / title.width, (height - 10) / title.height);
   canvas.save();
   canvas.translate(width / 2, height / 2);
   canvas.scale(scale, scale);

@@ -11,15 +11,21 @@ type FittedTitleOptions = Pick<TextOptions, 'style' | 'color' | 'isCentered' | '
 const FONT_SIZES = [25, 22, 19];
 const MAX_LINE_COUNT = 8;
 const LINE_HEIGHT_EM = 1.18;
-const AVERAGE_GLYPH_WIDTH_EM = 0.56;
+const AVERAGE_GLYPH_WIDTH_EM = 0.54;
 const AVERAGE_ITALIC_GLYPH_WIDTH_EM = 0.48;
+const CAPITAL_EXTRA_WIDTH_EM = 0.14;
 const FULL_WIDTH_GLYPHS = /[\u2E80-\uD7AF]/g;
 
 function estimateWidthEm(word: string, { fontFamily }: TextStyle): number {
   const fullWidthCount = word.match(FULL_WIDTH_GLYPHS)?.length ?? 0;
   const glyphWidthEm =
     fontFamily === fonts.assistant ? AVERAGE_ITALIC_GLYPH_WIDTH_EM : AVERAGE_GLYPH_WIDTH_EM;
-  return fullWidthCount + (word.length - fullWidthCount) * glyphWidthEm;
+  const capitalCount = [...word].filter(letter => letter !== letter.toLowerCase()).length;
+  return (
+    fullWidthCount +
+    (word.length - fullWidthCount) * glyphWidthEm +
+    capitalCount * CAPITAL_EXTRA_WIDTH_EM
+  );
 }
 
 /** Returns Infinity if a word would have to be broken. */
