@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { buildCard } from '../scripts/testAccount';
+import { buildCard, TestAccount } from '../scripts/testAccount';
 import {
   addOffset,
   dragCard,
+  listSavedRecords,
+  requestSuggestion,
   getButton,
   getCard,
   getCenter,
@@ -144,4 +146,45 @@ test('a checklist item ticks on the canvas', async ({ page, account, openApp }) 
   await expect
     .poll(async () => (await account.getBoard(boardId)).checklistItems)
     .toContainEqual(expect.objectContaining({ text: 'Insurance', done: true }));
+});
+
+test('a suggestion is read, dismissed and accepted on the canvas', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const cardId = randomUUID();
+  const boardId = await account.createBoard('Coffee bike', [
+    buildCard({ title: 'Station exit' }, cardId),
+  ]);
+  const dismissedTitle = await requestSuggestion(account, boardId, cardId);
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+
+  await getButton(page, `Suggestion: ${dismissedTitle}`).tap();
+  await expect(page.getByRole('dialog')).toContainText(dismissedTitle);
+  await getButton(page, 'Close').tap();
+  await getButton(page, `Dismiss suggestion: ${dismissedTitle}`).tap();
+  await expect
+    .poll(() => listSavedRecords(account, boardId, 'decisions'))
+    .toMatchObject([{ action: 'dropped' }]);
+
+  const acceptedTitle = await requestSuggestion(account, boardId, cardId);
+  await getButton(page, `Accept suggestion: ${acceptedTitle}`).tap();
+  await expect(getCard(page, acceptedTitle)).toBeVisible();
+  await expect
+    .poll(() => listSavedRecords(account, boardId, 'connections'))
+    .toMatchObject([{ fromCardId: cardId }]);
+});
+
+test('a viewer has no tools and no handles', async ({ page, account, openApp }) => {
+  const owner = await TestAccount.create();
+  const boardId = await owner.createBoard('Coffee bike', [buildCard({ title: 'Station exit' })]);
+  await owner.addMember(boardId, account, 'viewer');
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+
+  await expect(page.getByText('View only · tap a card to comment')).toBeVisible();
+  await expect(getCard(page, 'Station exit')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Add|Undo|Ask)/ })).toHaveCount(0);
 });

@@ -1,5 +1,8 @@
-import { isSharedValue } from 'react-native-reanimated';
+import { cancelAnimation, isSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+/** These are worklets on a phone; Jest resolves their web builds, which are plain functions. */
+const LIBRARY_WORKLETS: unknown[] = [cancelAnimation, scheduleOnRN];
 
 interface Worklet {
   name: string;
@@ -26,7 +29,7 @@ function listCaptures(worklet: Worklet): [name: string, value: unknown][] {
  * class instances, and functions that are neither worklets nor `scheduleOnRN` targets.
  */
 export function findUnsafeCaptures(value: unknown, path: string, visited = new Set()): string[] {
-  if (Object(value) !== value || visited.has(value) || value === scheduleOnRN) return [];
+  if (Object(value) !== value || visited.has(value) || LIBRARY_WORKLETS.includes(value)) return [];
   visited.add(value);
   const visit = (entries: [string, unknown][]) =>
     entries.flatMap(([name, child]) => findUnsafeCaptures(child, `${path}.${name}`, visited));

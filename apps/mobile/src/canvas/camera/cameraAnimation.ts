@@ -14,7 +14,6 @@ const EASING_EXPONENT = 4;
 function animateCamera(state: SharedState, target: Camera, duration: number): void {
   'worklet';
   const { camera, isCameraAnimating } = state;
-  cancelAnimation(camera);
   isCameraAnimating.value = true;
   camera.value = withTiming(
     { x: target.x, y: target.y, zoom: target.zoom },
