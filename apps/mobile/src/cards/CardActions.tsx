@@ -80,10 +80,11 @@ export function CardActions({ boardId, card }: CardActionsProps) {
         />
       )}
       <Button
-        variant="tonal"
+        variant={isOnline ? 'tonal' : 'muted'}
         label={isOnline ? 'Get a perspective' : 'Needs a connection'}
         leading={<AssistantAvatar expression={isOnline ? 'sceptical' : 'asleep'} />}
         disabled={!isOnline}
+        style={styles.perspective}
         onPress={() => navigation.replace('PerspectivePicker', cardParams)}
       />
       <View style={styles.actions}>
@@ -105,6 +106,8 @@ export function CardActions({ boardId, card }: CardActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  // The disabled label explains itself, so it keeps its contrast.
+  perspective: { opacity: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -spacing.xs },
   action: {
     flexGrow: 1,

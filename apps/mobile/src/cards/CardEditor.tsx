@@ -85,7 +85,9 @@ export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps)
         }
         {...titleProps}
       />
-      <LengthLimitNotice text={titleProps.value} maxLength={LIMITS.maxCardTitleLength} />
+      {titleProps.value !== card.title && (
+        <LengthLimitNotice text={titleProps.value} maxLength={LIMITS.maxCardTitleLength} />
+      )}
       <TextInput
         label="Notes"
         placeholder="Add notes"
@@ -94,7 +96,9 @@ export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps)
         style={[styles.notes, { maxHeight }]}
         {...notesProps}
       />
-      <LengthLimitNotice text={notesProps.value} maxLength={LIMITS.maxCardNotesLength} />
+      {notesProps.value !== card.notes && (
+        <LengthLimitNotice text={notesProps.value} maxLength={LIMITS.maxCardNotesLength} />
+      )}
       {getConflictingValues(records, card.id).map(conflictingValue => (
         <ConflictingValuePanel
           key={conflictingValue.id}

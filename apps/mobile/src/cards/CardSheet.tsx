@@ -61,6 +61,7 @@ export function CardSheet({ records, card, isNew, onClose }: CardSheetProps) {
     <RouteSheet
       {...commonProps}
       title="Idea card"
+      isCloseConfirming={isNew}
       header={
         <View style={styles.header}>
           <CategoryChip records={records} card={card} canEdit={canEdit} />

@@ -56,7 +56,7 @@ export function ConnectionList({ records, cardId, canEdit }: ConnectionListProps
       >
         <Row
           title={title}
-          value={item.label ?? undefined}
+          subtitle={item.label ?? undefined}
           icon={CARD_KINDS[otherCard.kind].icon}
           style={styles.row}
           onPress={() => navigation.replace('IdeaCard', { boardId, cardId: otherCard.id })}

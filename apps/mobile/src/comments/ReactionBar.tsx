@@ -51,20 +51,24 @@ export function ReactionBar({ boardId, cardId }: ReactionBarProps) {
           onPress={() => setIsPickerOpen(!isPickerOpen)}
         />
       )}
-      {isPickerOpen &&
-        unusedEmojis.map(emoji => (
-          <Chip
-            key={emoji}
-            aria-label={`React with ${emoji}`}
-            label={emoji}
-            variant="outlined"
-            onPress={() => setReaction(emoji, true)}
-          />
-        ))}
+      {isPickerOpen && (
+        <View style={[styles.bar, styles.picker]}>
+          {unusedEmojis.map(emoji => (
+            <Chip
+              key={emoji}
+              aria-label={`React with ${emoji}`}
+              label={emoji}
+              variant="outlined"
+              onPress={() => setReaction(emoji, true)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  picker: { width: '100%' },
 });

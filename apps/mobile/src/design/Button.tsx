@@ -11,6 +11,7 @@ const variants = {
   primary: { background: 'accent', foreground: 'onAccent', border: 'transparent' },
   secondary: { background: 'surface', foreground: 'text', border: 'border' },
   tonal: { background: 'accentMuted', foreground: 'accent', border: 'transparent' },
+  muted: { background: 'surfaceMuted', foreground: 'textMuted', border: 'transparent' },
   inverse: { background: 'text', foreground: 'background', border: 'transparent' },
   danger: { background: 'danger', foreground: 'onAccent', border: 'transparent' },
   ghost: { background: 'transparent', foreground: 'textMuted', border: 'transparent' },

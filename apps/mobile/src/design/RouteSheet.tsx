@@ -27,6 +27,8 @@ export interface RouteSheetProps {
   placement?: 'bottom' | 'center';
   /** Pass `false` when the child is a `BottomSheetFlatList` with `sheetScrollableStyle`. */
   isScrollable?: boolean;
+  /** Shows a tick on the close button, where a cross could be read as "discard". */
+  isCloseConfirming?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -51,6 +53,7 @@ export function RouteSheet({
   footer,
   placement = 'bottom',
   isScrollable = true,
+  isCloseConfirming,
   onClose,
   children,
   isInModal,
@@ -114,7 +117,7 @@ export function RouteSheet({
           onResponderRelease={startClosing}
         />
         <View {...dialogProps} onAccessibilityEscape={startClosing} style={styles.panel}>
-          <View style={styles.header}>
+          <View style={[styles.header, subtitle !== undefined && styles.tallHeader]}>
             {leading}
             <View style={styles.headerContent}>
               {header ?? (
@@ -128,7 +131,12 @@ export function RouteSheet({
                 </Text>
               ) : null}
             </View>
-            <IconButton icon="close" label="Close" color="textMuted" onPress={startClosing} />
+            <IconButton
+              icon={isCloseConfirming ? 'check' : 'close'}
+              label="Close"
+              color={isCloseConfirming ? 'accent' : 'textMuted'}
+              onPress={startClosing}
+            />
           </View>
           {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -162,7 +170,13 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
       paddingLeft: screenPadding,
       paddingRight: spacing.sm + 2,
     },
+    tallHeader: { paddingBottom: spacing.lg },
     headerContent: { flex: 1, alignItems: 'flex-start' },
-    footer: { gap: spacing.sm, paddingHorizontal: screenPadding, paddingBottom: screenPadding },
+    footer: {
+      gap: spacing.sm,
+      paddingTop: spacing.xs,
+      paddingHorizontal: screenPadding,
+      paddingBottom: screenPadding,
+    },
   })
 );

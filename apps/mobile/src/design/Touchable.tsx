@@ -22,7 +22,7 @@ export function Touchable({ style, feedback = 'scale', disabled, ...props }: Tou
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && pressedStyle]}
       {...props}
     />
   );
