@@ -13,6 +13,8 @@ export interface BuiltInPerspective extends PerspectiveAppearance {
   prompt: string;
 }
 
+export const SCEPTIC_ID = '00000000-0000-4000-8000-000000000004';
+
 export const BUILT_IN_PERSPECTIVES: readonly BuiltInPerspective[] = [
   {
     id: '00000000-0000-4000-8000-000000000001',
@@ -36,7 +38,7 @@ export const BUILT_IN_PERSPECTIVES: readonly BuiltInPerspective[] = [
     tint: namedCategoryColors.Pink,
   },
   {
-    id: '00000000-0000-4000-8000-000000000004',
+    id: SCEPTIC_ID,
     name: 'Sceptic',
     prompt: 'What breaks first?',
     icon: 'help',

@@ -23,13 +23,14 @@ interface ActionProps {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-function Action({ label, icon, isDestructive, onPress }: ActionProps) {
+function Action({ label, icon, isDestructive, ...props }: ActionProps) {
   const color = isDestructive ? 'danger' : 'textMuted';
   return (
-    <Touchable aria-label={label} feedback="highlight" style={styles.action} onPress={onPress}>
+    <Touchable aria-label={label} feedback="highlight" style={styles.action} {...props}>
       <Icon name={icon} color={color} />
       <Text variant="captionMedium" color={color}>
         {label}
@@ -41,9 +42,11 @@ function Action({ label, icon, isDestructive, onPress }: ActionProps) {
 interface CardActionsProps {
   boardId: string;
   card: Card;
+  /** A blank new card is discarded when its sheet closes, so nothing can build on it yet. */
+  isBlank: boolean;
 }
 
-export function CardActions({ boardId, card }: CardActionsProps) {
+export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
   const navigation = useAppNavigation();
   const applyEdit = useApplyEdit(boardId);
   const addCard = useAddCard(boardId);
@@ -75,6 +78,7 @@ export function CardActions({ boardId, card }: CardActionsProps) {
       {isOpenQuestion(card) && (
         <Button
           label="Answer"
+          disabled={isBlank}
           icon="reply-outline"
           onPress={() => addConnectedIdea([buildCardUpdate(card.id, { status: 'decided' })])}
         />
@@ -83,14 +87,20 @@ export function CardActions({ boardId, card }: CardActionsProps) {
         variant={isOnline ? 'tonal' : 'muted'}
         label={isOnline ? 'Get a perspective' : 'Needs a connection'}
         leading={<AssistantAvatar expression={isOnline ? 'sceptical' : 'asleep'} />}
-        disabled={!isOnline}
-        style={styles.perspective}
+        disabled={!isOnline || isBlank}
+        style={!isOnline && styles.offline}
         onPress={() => navigation.replace('PerspectivePicker', cardParams)}
       />
       <View style={styles.actions}>
-        <Action label="Add idea" icon="plus-circle-outline" onPress={() => addConnectedIdea([])} />
+        <Action
+          label="Add idea"
+          disabled={isBlank}
+          icon="plus-circle-outline"
+          onPress={() => addConnectedIdea([])}
+        />
         <Action
           label="Connect"
+          disabled={isBlank}
           icon="vector-polyline"
           onPress={() => navigation.popTo('Board', { boardId, connectFromCardId: card.id })}
         />
@@ -107,7 +117,7 @@ export function CardActions({ boardId, card }: CardActionsProps) {
 
 const styles = StyleSheet.create({
   // The disabled label explains itself, so it keeps its contrast.
-  perspective: { opacity: 1 },
+  offline: { opacity: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -spacing.xs },
   action: {
     flexGrow: 1,

@@ -10,7 +10,6 @@ import { minTouchTarget } from '../design/tokens';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { getCardConnections, getChecklistItems } from '../records/lookups';
 import type { BoardRecords, Card } from '../records/types';
-import { CardActions } from './CardActions';
 import { CardEditor } from './CardEditor';
 import { CardSummary } from './CardSummary';
 
@@ -18,24 +17,18 @@ interface CardDetailsProps {
   records: BoardRecords;
   card: Card;
   canEdit: boolean;
-  shouldFocusTitle: boolean;
+  isNew: boolean;
   onShowList: (list: 'comments' | 'connections') => void;
 }
 
-export function CardDetails({
-  records,
-  card,
-  canEdit,
-  shouldFocusTitle,
-  onShowList,
-}: CardDetailsProps) {
+export function CardDetails({ records, card, canEdit, isNew, onShowList }: CardDetailsProps) {
   const navigation = useAppNavigation();
   const cardParams = { boardId: records.board.id, cardId: card.id };
   const connectionCount = getCardConnections(records, card.id).length;
   return (
     <>
       {canEdit ? (
-        <CardEditor records={records} card={card} shouldFocusTitle={shouldFocusTitle} />
+        <CardEditor records={records} card={card} isNew={isNew} />
       ) : (
         <CardSummary card={card} checklistItems={getChecklistItems(records, card.id)} />
       )}
@@ -47,7 +40,6 @@ export function CardDetails({
           onPress={() => navigation.replace('Photo', cardParams)}
         />
       )}
-      {canEdit && <CardActions boardId={cardParams.boardId} card={card} />}
       {connectionCount > 0 || !canEdit ? (
         <Panel>
           {connectionCount > 0 && (

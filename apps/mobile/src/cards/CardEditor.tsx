@@ -13,6 +13,7 @@ import { buildCardUpdate } from '../records/operations/cardOperations';
 import type { BoardRecords, Card, CardStatus } from '../records/types';
 import { useApplyEdit } from '../sync/useApplyEdit';
 import { useTextBuffer } from '../sync/useTextBuffer';
+import { CardActions } from './CardActions';
 import { CARD_KINDS, CARD_STATUSES } from './cardLabels';
 import { ChecklistEditor } from './ChecklistEditor';
 import { ConflictingValuePanel } from './ConflictingValuePanel';
@@ -46,10 +47,10 @@ function LengthLimitNotice({ text, maxLength }: { text: string; maxLength: numbe
 interface CardEditorProps {
   records: BoardRecords;
   card: Card;
-  shouldFocusTitle: boolean;
+  isNew: boolean;
 }
 
-export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps) {
+export function CardEditor({ records, card, isNew }: CardEditorProps) {
   const boardId = records.board.id;
   const applyEdit = useApplyEdit(boardId);
   const maxHeight = useMaxInputHeight();
@@ -69,6 +70,13 @@ export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps)
     buildOperation: notes => buildCardUpdate(card.id, { notes }),
   });
 
+  const hasContent =
+    `${titleProps.value}${notesProps.value}`.trim() !== '' ||
+    checklistItems.length > 0 ||
+    card.kind === 'photo' ||
+    card.kind === 'shape';
+  const isBlank = isNew && !hasContent;
+
   return (
     <>
       <TextInput
@@ -77,7 +85,7 @@ export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps)
         variant={titleProps.value.length > LONG_TITLE_LENGTH ? 'title' : 'heading'}
         multiline
         blurOnSubmit
-        autoFocus={shouldFocusTitle}
+        autoFocus={isNew && card.title === ''}
         enterKeyHint={card.kind === 'checklist' ? 'next' : 'done'}
         style={[styles.title, card.kind === 'sticky' && styles.question, { maxHeight }]}
         onSubmitEditing={() =>
@@ -121,6 +129,7 @@ export function CardEditor({ records, card, shouldFocusTitle }: CardEditorProps)
         onChange={status => applyEdit([buildCardUpdate(card.id, { status })])}
       />
       <TagEditor boardId={boardId} card={card} />
+      <CardActions boardId={boardId} card={card} isBlank={isBlank} />
     </>
   );
 }

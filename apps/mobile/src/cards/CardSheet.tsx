@@ -73,7 +73,7 @@ export function CardSheet({ records, card, isNew, onClose }: CardSheetProps) {
         records={records}
         card={card}
         canEdit={canEdit}
-        shouldFocusTitle={isNew && card.title === ''}
+        isNew={isNew}
         onShowList={setList}
       />
     </RouteSheet>

@@ -60,7 +60,7 @@ export function RouteSheet({
 }: RouteSheetProps & { isInModal?: boolean }) {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
+  const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isCentered = useIsTablet() || placement === 'center';
@@ -68,17 +68,24 @@ export function RouteSheet({
   // The library reports no close when it is dismissed before its first layout, so a timer does.
   const finishClosing = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isClosing) {
+    if (phase === 'closed') {
+      // `onClose` left the sheet mounted, so it returns instead of blocking the screen unseen.
+      sheetRef.current?.snapToIndex(0);
+    }
+    if (phase !== 'closing') {
       return;
     }
-    const timer = setTimeout(() => finishClosing(), durationsMs.base);
+    const timer = setTimeout(() => {
+      finishClosing();
+      setPhase('closed');
+    }, durationsMs.base);
     return () => clearTimeout(timer);
-  }, [isClosing]);
+  }, [phase]);
 
   function startClosing() {
     Keyboard.dismiss();
     sheetRef.current?.close(timings.base);
-    setIsClosing(true);
+    setPhase('closing');
   }
 
   // A `Modal` is already the dialog.
@@ -108,7 +115,7 @@ export function RouteSheet({
       handleComponent={null}
       backgroundComponent={null}
       backdropComponent={SheetBackdrop}
-      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && setIsClosing(true)}
+      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && setPhase('closing')}
     >
       <View style={[styles.layer, layerStyle]}>
         <View

@@ -15,6 +15,7 @@ import { DisplayNameScreen } from './DisplayNameScreen';
 import { DraftInterviewScreen } from './DraftInterviewScreen';
 import { IdeaCardScreen } from './IdeaCardScreen';
 import { PaywallScreen } from './PaywallScreen';
+import { PerspectiveCoverageScreen } from './PerspectiveCoverageScreen';
 import { PerspectivePickerScreen } from './PerspectivePickerScreen';
 import { PerspectivesScreen } from './PerspectivesScreen';
 import { PhotoScreen } from './PhotoScreen';
@@ -69,6 +70,7 @@ export function RootNavigator() {
           />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
+          <Stack.Screen name="PerspectiveCoverage" component={PerspectiveCoverageScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Outline" component={OutlineScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
