@@ -34,7 +34,7 @@ export class Deployment {
   private readonly cleanups: (() => Promise<void>)[] = [];
 
   async startProcess(child: ManagedProcess, stopSignal?: NodeJS.Signals): Promise<ManagedProcess> {
-    this.cleanups.unshift(() => child.stop(stopSignal));
+    this.cleanups.push(() => child.stop(stopSignal));
     await child.start();
     return child;
   }
@@ -101,7 +101,7 @@ export class Deployment {
   }
 
   async stop(): Promise<void> {
-    for (const cleanup of this.cleanups.splice(0)) await cleanup();
+    await Promise.all(this.cleanups.splice(0).map(cleanup => cleanup()));
     rmSync(this.directory, { recursive: true, force: true });
   }
 
@@ -132,9 +132,13 @@ export class Deployment {
 /** Stops every process that `run` started, whatever its outcome. */
 export async function withDeployment<T>(run: (deployment: Deployment) => Promise<T>): Promise<T> {
   const deployment = new Deployment();
+  // After an uncaught error only the synchronous part of `stop` runs, which sends the signals.
+  const stopOnExit = () => void deployment.stop();
+  process.once('exit', stopOnExit);
   try {
     return await run(deployment);
   } finally {
+    process.off('exit', stopOnExit);
     await deployment.stop();
   }
 }
