@@ -45,10 +45,11 @@ export class TestAccount {
 
   /** Applies `operations` in order, and throws if the server refuses one. */
   async applyOperations(boardId: string, operations: TestOperation[]): Promise<void> {
+    let sinceRevision = 0;
     for (let start = 0; start < operations.length; start += BATCH_SIZE) {
       const now = new Date().toISOString();
       const { data } = await this.api.post(`/boards/${boardId}/operations`, {
-        sinceRevision: 0,
+        sinceRevision,
         sentAt: now,
         operations: operations.slice(start, start + BATCH_SIZE).map(operation => ({
           id: randomUUID(),
@@ -59,6 +60,7 @@ export class TestAccount {
       });
       const refusal = data.results.find((result: { errorCode: string | null }) => result.errorCode);
       if (refusal) throw new Error(`Operation was refused: ${JSON.stringify(refusal)}`);
+      sinceRevision = data.changes.revision;
     }
   }
 
