@@ -39,13 +39,13 @@ async def run_cleanup(context: AppContext) -> None:
 
 
 @contextmanager
-def run_scheduler(context: AppContext) -> Iterator[None]:
+def run_scheduler(context: AppContext) -> Iterator[AsyncIOScheduler]:
     # Cron triggers, because an interval would restart with every deployment.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(send_due_reminders, "cron", minute="*/10", args=[context])
     scheduler.add_job(run_cleanup, "cron", hour=3, minute=5, args=[context])
     scheduler.start()
     try:
-        yield
+        yield scheduler
     finally:
         scheduler.shutdown()

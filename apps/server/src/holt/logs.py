@@ -1,4 +1,4 @@
-"""JSON logs on standard output. They hold no token, address or board text."""
+"""JSON logs on standard output. They hold no token, email address or board text."""
 
 import logging
 import sys
@@ -16,10 +16,12 @@ VERBOSE_LOGGER_NAMES = (
     "apscheduler",
     "boto3",
     "botocore",
+    "engineio.server",
     "httpcore",
     "httpx",
     "PIL",
     "python_multipart",
+    "socketio.server",
     "sqlalchemy",
     "urllib3",
 )

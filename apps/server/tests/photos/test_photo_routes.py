@@ -140,3 +140,14 @@ async def test_cleanup_keeps_photo_whose_card_has_not_arrived(owner, board_id, c
     await delete_orphaned_photos(context)
 
     assert (await owner.client.get(f"/boards/{board_id}/photos/key")).status_code == 200
+
+
+async def test_upload_can_be_repeated_after_store_failure(owner, board_id, services):
+    # A file in place of the directory makes every write fail.
+    services.photo_store.root_directory.touch()
+    assert (await upload_photo(owner, board_id, key="key")).json()["code"] == "unavailable"
+
+    services.photo_store.root_directory.unlink()
+    await upload_photo(owner, board_id, key="key")
+
+    assert (await owner.client.get(f"/boards/{board_id}/photos/key")).status_code == 200

@@ -4,12 +4,15 @@ from datetime import datetime, timedelta
 
 import httpx
 import jwt
+import structlog
 
 from holt.auth.id_tokens import APPLE_ISSUER, PROVIDER_TIMEOUT_SECONDS
 from holt.errors import ApiError, ErrorCode
 from holt.settings import Settings
 
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
+
+logger = structlog.get_logger()
 
 
 async def _post_form(
@@ -37,6 +40,8 @@ async def _post_form(
             )
     except httpx.HTTPError as error:
         raise ApiError(ErrorCode.UNAVAILABLE, f"Apple's {path} endpoint is unreachable") from error
+    if not response.is_success:
+        logger.warning("apple_request_refused", endpoint=path, status_code=response.status_code)
     if response.is_server_error:
         raise ApiError(ErrorCode.UNAVAILABLE, f"Apple's {path} endpoint failed")
     return response

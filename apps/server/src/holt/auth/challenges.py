@@ -81,11 +81,13 @@ async def redeem_token(context: AppContext, session: AsyncSession, token: str) -
         SignInChallenge.token_hash == token_hash,
         SignInChallenge.expires_at > context.services.clock(),
     )
-    email = await session.scalar(
+    deleted = await session.execute(
         delete(SignInChallenge)
         .where(SignInChallenge.email == recipient.scalar_subquery())
-        .returning(SignInChallenge.email)
+        .returning(SignInChallenge.token_hash, SignInChallenge.email)
     )
+    # Absent when a parallel request deleted this token's row first.
+    email = next((email for stored, email in deleted if stored == token_hash), None)
     if email is None:
         raise _build_refusal()
     return email
