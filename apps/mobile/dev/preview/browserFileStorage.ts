@@ -44,10 +44,6 @@ export const browserFileStorage: FileStorage = {
       .filter(name => !name.includes('/'));
   },
   getUri: async path => URL.createObjectURL(await readBlob(path)),
-  async readBase64(path) {
-    const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
-    return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
-  },
   async copyFile(sourceUri, path) {
     // A blob that is backed by the picked file breaks when that file moves, so copy its bytes.
     const source = await fetchBlob(sourceUri);

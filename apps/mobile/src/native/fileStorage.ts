@@ -20,7 +20,6 @@ export interface FileStorage {
   listFiles(directory: string): Promise<string[]>;
   /** Returns a URI that `Image`, `Skia.Data.fromURI` and `createFormData` can read. */
   getUri(path: string): Promise<string>;
-  readBase64(path: string): Promise<string>;
   copyFile(sourceUri: string, path: string): Promise<void>;
   writeFile(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
   /** Rejects, and leaves no file at `path`, unless the response status is 200. */

@@ -26,15 +26,11 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async getUri(path: string) {
-    return `data:application/octet-stream;base64,${await this.readBase64(path)}`;
-  }
-
-  async readBase64(path: string) {
     const bytes = this.files.get(path);
     if (bytes === undefined) {
       throw new Error(`no file at path ${path}`);
     }
-    return bytes.toString('base64');
+    return `data:application/octet-stream;base64,${bytes.toString('base64')}`;
   }
 
   async copyFile(sourceUri: string, path: string) {

@@ -38,7 +38,6 @@ export const fileStorage: FileStorage = {
     return entries.filter(entry => entry.isFile()).map(entry => entry.name);
   },
   getUri: async path => `file://${toAbsolutePath(path)}`,
-  readBase64: path => fileSystem.readFile(toAbsolutePath(path), 'base64'),
   copyFile: (sourceUri, path) =>
     replaceFile(path, absolutePath => fileSystem.copyFile(sourceUri, absolutePath)),
   writeFile: (path, content, encoding) =>
