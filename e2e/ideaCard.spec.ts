@@ -74,6 +74,20 @@ test('five checklist items are typed in a row', async ({ page, account, openNewC
     .toEqual(texts);
 });
 
+test('the focused input stays in view when the sheet gets shorter', async ({
+  page,
+  openNewCard,
+}) => {
+  await openNewCard();
+  const composer = page.getByLabel('Add a comment');
+  await composer.tap();
+
+  // What a keyboard leaves of a 320 × 568 phone.
+  await page.setViewportSize({ width: 320, height: 308 });
+
+  await expect(composer).toBeInViewport({ ratio: 0.99 });
+});
+
 test('an answer decides its question unless left empty', async ({ page, account, openNewCard }) => {
   const boardId = await openNewCard({ kind: 'sticky' });
 

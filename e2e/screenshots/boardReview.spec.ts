@@ -3,7 +3,7 @@ import { chooseMenuItem, getButton, openBoard } from '../support/canvas';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
-test('categories and the decision log', async ({ openDevice }) => {
+test('categories, decision log and blind spots', async ({ openDevice }) => {
   const page = await openDevice(await TestAccount.create('Owner', 'sample@example.com'));
   await openBoard(page, 'Coffee bike');
   await chooseMenuItem(page, 'Categories');
@@ -12,14 +12,27 @@ test('categories and the decision log', async ({ openDevice }) => {
   await getButton(page, 'Back').tap();
   await chooseMenuItem(page, 'Decision log');
   await captureScreen(page, 'decision-log');
+  await getButton(page, 'Back').tap();
+  await chooseMenuItem(page, 'Blind spots');
+  await captureScreen(page, 'coverage');
+  await page.context().setOffline(true);
+  await page.getByText('Decided, never challenged').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'coverage-offline');
 });
 
-test('categories and the decision log of an empty board', async ({ page, account, openApp }) => {
+test('categories, decision log and blind spots of an empty board', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await account.createBoard('Coffee bike');
   await openApp();
   await openBoard(page, 'Coffee bike');
   await chooseMenuItem(page, 'Categories');
   await captureScreen(page, 'categories-empty');
+  await getButton(page, 'Back').tap();
+  await chooseMenuItem(page, 'Blind spots');
+  await captureScreen(page, 'coverage-empty');
   await getButton(page, 'Back').tap();
   await chooseMenuItem(page, 'Decision log');
   await page.context().setOffline(true);

@@ -1,5 +1,5 @@
 import type { Route } from '@playwright/test';
-import { TestAccount } from '../../scripts/testAccount';
+import { buildCard, TestAccount } from '../../scripts/testAccount';
 import { getBoardTile, openBoardOptions } from '../support/boards';
 import { getButton } from '../support/canvas';
 import { expect, test } from '../support/fixtures';
@@ -35,12 +35,18 @@ test('boards with content', async ({ openDevice }) => {
   await captureScreen(page, 'boards-no-results');
 });
 
-test('boards offline with long titles', async ({ page, account, openApp }) => {
+test('shared and long-titled boards, offline', async ({ page, account, openApp }) => {
   await account.createBoard('W'.repeat(80));
   await account.createBoard('What should we do about the allotment before the committee meets?');
-  await account.createBoard('小説の第二幕');
+  const boardId = await account.createBoard('小説の第二幕');
+  const editor = await TestAccount.create('Editor');
+  await account.addMember(boardId, editor, 'editor');
+  const boardDownload = page.waitForResponse(new RegExp(`${boardId}/changes`));
   await openApp();
-  await expect(getBoardTile(page, '小説の第二幕')).toBeVisible();
+  await (await boardDownload).finished();
+  await editor.applyOperations(boardId, [buildCard({ title: 'The storm' })]);
+  await page.reload();
+  await expect(page.getByRole('button', { name: /new changes$/ })).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'boards-offline');
   await openBoardOptions(page, '小説の第二幕');

@@ -1,3 +1,4 @@
+import { OFFLINE_NOTICE } from '../assistant/messages';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { IconTile } from '../design/IconTile';
 import { Panel } from '../design/Panel';
@@ -20,7 +21,7 @@ export function NewBoardSheet({ isOpen, onClose }: NewBoardSheetProps) {
 
   function getOnlineRowProps(routeName: 'DraftInterview' | 'Import' | 'Join', subtitle?: string) {
     return {
-      subtitle: isOnline ? subtitle : 'Needs a connection',
+      subtitle: isOnline ? subtitle : OFFLINE_NOTICE,
       disabled: !isOnline,
       hasChevron: true,
       onPress: () => {

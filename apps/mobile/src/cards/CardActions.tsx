@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAddCard } from '../canvas/placement/useAddCard';
+import { OFFLINE_NOTICE } from '../assistant/messages';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Button } from '../design/Button';
 import { Icon, type IconName } from '../design/Icon';
@@ -85,7 +86,7 @@ export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
       )}
       <Button
         variant={isOnline ? 'tonal' : 'muted'}
-        label={isOnline ? 'Get a perspective' : 'Needs a connection'}
+        label={isOnline ? 'Get a perspective' : OFFLINE_NOTICE}
         leading={<AssistantAvatar expression={isOnline ? 'sceptical' : 'asleep'} />}
         disabled={!isOnline || isBlank}
         style={!isOnline && styles.offline}
