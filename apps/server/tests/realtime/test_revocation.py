@@ -7,6 +7,7 @@ from holt.models.member import Member, Role
 from holt.realtime import broadcaster
 from tests.support.members import set_role
 from tests.support.operations import build_card, send_operations
+from tests.support.sharing import join_with_token, set_link_access
 from tests.support.sockets import SocketRefusedError, connect_socket
 
 
@@ -51,6 +52,15 @@ async def test_role_change_reaches_open_socket(open_socket, context, editor, boa
     await set_role(context, board_id, editor, Role.VIEWER)
 
     assert (await socket.wait_for_event("access:changed"))["role"] == "viewer"
+
+
+async def test_turning_the_link_off_ends_access(open_socket, owner, non_member, board_id):
+    await join_with_token(non_member, await set_link_access(owner, board_id, "edit"))
+    socket = await open_socket(non_member, board_id)
+
+    await set_link_access(owner, board_id, "off")
+
+    assert (await socket.wait_for_event("access:changed"))["role"] is None
 
 
 async def test_board_deletion_ends_access(open_socket, owner, editor, board_id):

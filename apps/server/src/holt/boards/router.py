@@ -14,6 +14,8 @@ from holt.sync.schemas.records import ChangeSet
 from holt.sync.schemas.requests import MAX_REVISION, OperationsRequest, OperationsResponse
 from holt.sync.submit import submit_operations
 
+DUPLICATE_LIMIT = "120/hour"
+
 router = APIRouter(prefix="/boards", tags=["boards"])
 
 
@@ -51,6 +53,7 @@ async def duplicate_board(
     session: DatabaseSession,
     user: CurrentUser,
 ) -> Response:
+    await context.rate_limiter.check_limit(DUPLICATE_LIMIT, "duplicates", user.id)
     await service.duplicate_board(context, session, board_id, user.id, request)
     return SerializedJsonResponse(await load_board_summary_json(session, request.id, user.id), 201)
 
