@@ -12,7 +12,7 @@ test('share as the owner', async ({ page, context, account, openApp }) => {
     'viewer'
   );
   await account.api.post(`/boards/${boardId}/sharing/invitations`, {
-    email: 'invited@example.com',
+    email: 'guest@example.com',
     role: 'editor',
   });
   await openApp();
@@ -33,10 +33,11 @@ test('share as the owner', async ({ page, context, account, openApp }) => {
   await captureScreen(page, 'share-offline');
 });
 
-test('people and joining as a member', async ({ page, account, openApp }) => {
+test('people and joining as a member', async ({ openDevice }) => {
+  const viewer = await TestAccount.create('Viewer');
   const owner = await TestAccount.create('Owner with a name that is rather long');
-  await owner.addMember(await owner.createBoard('Coffee bike'), account, 'viewer');
-  await openApp();
+  await owner.addMember(await owner.createBoard('Coffee bike'), viewer, 'viewer');
+  const page = await openDevice(viewer);
   await openShare(page, 'Coffee bike');
   await captureScreen(page, 'share-member');
 

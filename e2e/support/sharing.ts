@@ -5,5 +5,5 @@ import { chooseMenuItem, openBoard } from './canvas';
 export async function openShare(page: Page, title: string) {
   await openBoard(page, title);
   await chooseMenuItem(page, 'Share');
-  await expect(page.getByRole('heading', { name: 'People' }).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'People' })).toBeVisible();
 }

@@ -17,7 +17,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
   useEffect(() => void dispatch(refreshBoardList()), [dispatch]);
 
   return (
-    <Screen title={isOwner ? 'Share' : 'People'} isScrollable={false}>
+    <Screen title="Share" isScrollable={false}>
       {board === undefined && <UnavailableBoardState />}
       {board && (isOwner ? <SharingManager board={board} /> : <MembershipView board={board} />)}
     </Screen>

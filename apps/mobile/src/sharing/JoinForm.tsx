@@ -37,7 +37,7 @@ export function JoinForm({ onSubmit }: JoinFormProps) {
       <View style={styles.introduction}>
         <AssistantFigure expression="curious" size={120} />
         <Text color="textMuted" align="center">
-          Paste the link that someone shared with you, and their board joins yours.
+          Paste the link that someone shared with you to open their board.
         </Text>
       </View>
       <TextField

@@ -66,7 +66,7 @@ export function MembershipView({ board }: MembershipViewProps) {
         <RequestSheet
           title={`Leave “${board.title}”?`}
           message={`${consequence} You’ll need a link or a new invitation to come back.`}
-          confirmLabel="Leave board"
+          confirmLabel="Leave"
           onConfirm={confirmLeave}
           onClose={() => setIsConfirming(false)}
         />

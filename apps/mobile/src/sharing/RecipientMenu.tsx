@@ -36,6 +36,7 @@ export function RecipientMenu({
   const [removeRecipient] = useRemoveRecipientMutation();
   const { collection, id, name } = recipient;
   const isMember = collection === 'members';
+  const linkHint = recipient.isFromLink && 'Choose a role to keep them when the link is off.';
   const removalLabel = isMember ? 'Remove from board' : 'Withdraw invitation';
 
   async function changeRole(role: AssignableRole) {
@@ -78,9 +79,7 @@ export function RecipientMenu({
     <MenuSheet
       isOpen
       title={name}
-      subtitle={
-        recipient.isFromLink ? 'Choose a role to keep them when the link is off.' : undefined
-      }
+      subtitle={[recipient.email, linkHint].filter(Boolean).join('\n') || undefined}
       items={[
         ...buildRoleItems(recipient.role, changeRole),
         {

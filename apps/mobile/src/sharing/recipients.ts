@@ -5,7 +5,8 @@ import type { Schemas } from '../api/types';
 export interface Recipient extends Omit<RecipientRequest, 'boardId'> {
   name: string;
   role: Schemas['Role'];
-  detail?: string;
+  /** A member's address, which only the owner receives. An invitation's is its `name`. */
+  email?: string | null;
   isFromLink?: boolean;
 }
 
@@ -18,7 +19,7 @@ export function listRecipients({ members, invitations }: Sharing): Recipient[] {
   return [
     ...members.map(member => ({
       ...buildMemberRecipient(member),
-      detail: [member.email, member.isFromLink && 'Joined by link'].filter(Boolean).join('\n'),
+      email: member.email,
       isFromLink: member.isFromLink,
     })),
     ...invitations.map(({ id, email, role }) => ({
@@ -26,7 +27,6 @@ export function listRecipients({ members, invitations }: Sharing): Recipient[] {
       id,
       name: email,
       role,
-      detail: 'Invited',
     })),
   ];
 }
