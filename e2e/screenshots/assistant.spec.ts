@@ -98,11 +98,12 @@ test('paywall and plan draft', async ({ page, account, openApp }) => {
   await chooseMenuItem(page, 'Plan draft');
   await expect(page.getByRole('button', { name: /^Subscribe for/ })).toBeVisible();
   await captureScreen(page, 'paywall');
-  await failNextRequest(page, 'receipts');
+  await page.route('**/billing/receipts', route => route.abort(), { times: 1 });
   await page.getByRole('button', { name: /^Subscribe for/ }).tap();
   await captureScreen(page, 'paywall-unconfirmed');
   await getButton(page, 'Confirm purchase').tap();
   await getButton(page, 'Not now').tap();
+  await expect(page.getByText('You’re subscribed.')).not.toBeInViewport();
   await captureScreen(page, 'plan-empty');
   await getButton(page, 'Draft the plan').tap();
   await giveConsent(page);

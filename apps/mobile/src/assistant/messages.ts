@@ -10,6 +10,10 @@ export const OFFLINE_NOTICE = 'Needs a connection';
 type ReadCoverage = Pick<ChatMessage, 'readCardCount' | 'unreadCardCount' | 'hasImages'>;
 
 export function getRequestErrorMessage(error: ApiError): string {
+  // With quota left, `paywall` means that a request in progress has reserved the last of it.
+  if (error.code === 'paywall') {
+    return 'Quibble is still on your last request. Try again in a minute.';
+  }
   if (error.code !== 'rate_limited' || !error.retryAt) {
     return getErrorMessage(error);
   }

@@ -45,6 +45,10 @@ export function useAssistantRequest<Input, Result>({
   const requestIdsRef = useRef(new Map<string, string>());
   const controllerRef = useRef<AbortController>(null);
 
+  function isQuotaUsed() {
+    return getRemainingCount(selectAccount(store.getState()), action) === 0;
+  }
+
   function openPaywall(input: Input) {
     setState({ status: 'awaitingPurchase', input });
     navigation.navigate('Paywall', { reason: action });
@@ -74,7 +78,7 @@ export function useAssistantRequest<Input, Result>({
       }
       if (controllerRef.current === controller) {
         controllerRef.current = null;
-        if (error.code === 'paywall' && !selectIsSubscriber(store.getState())) {
+        if (error.code === 'paywall' && isQuotaUsed()) {
           openPaywall(input);
         } else {
           setState({ status: 'failed', input, error });
@@ -89,7 +93,7 @@ export function useAssistantRequest<Input, Result>({
     }
     // A retry is always sent: the quota may have gone on the very result that was lost in transit.
     const isRetry = state.status === 'failed' && requestIdsRef.current.has(JSON.stringify([input]));
-    if (!isRetry && getRemainingCount(selectAccount(store.getState()), action) === 0) {
+    if (!isRetry && isQuotaUsed()) {
       openPaywall(input);
     } else if (selectPreference(store.getState(), CONSENT)) {
       void sendRequest(input);

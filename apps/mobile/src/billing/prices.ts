@@ -3,7 +3,11 @@ import type { Product } from '../native/billing';
 const MONTHS_PER_YEAR = 12;
 
 export function formatMonthlyPrice({ price, currencyCode }: Product): string {
-  const format = new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode });
+  const format = new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency: currencyCode,
+    currencyDisplay: 'narrowSymbol',
+  });
   return format.format(price / MONTHS_PER_YEAR);
 }
 

@@ -28,7 +28,7 @@ def generate_plan(board: BoardContent) -> PlanOutput:
         if is_statement and card.title and end_sentence(card.title) != end_sentence(summary):
             cluster_title = _find_cluster_title(card, clusters, parents) or phrases["plan_other"]
             heading = cluster_title if card.status == "open" else phrases[f"plan_{card.status}"]
-            sections.setdefault(heading, []).append(card.title)
+            sections.setdefault(heading, []).extend([card.title, card.notes])
     sections[phrases["plan_next"]] = [
         entry.text for card in board.cards for entry in card.checklist if not entry.done
     ]

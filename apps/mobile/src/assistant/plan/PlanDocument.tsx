@@ -17,7 +17,6 @@ interface PlanDocumentProps {
 export function PlanDocument({ plan }: PlanDocumentProps) {
   const styles = useStyles();
   const coverage = formatCoverage(plan);
-  const gapLines = plan.gaps.map(gap => `• ${gap}`).join('\n');
   return (
     <Panel isPadded style={styles.page}>
       <View style={styles.section}>
@@ -41,7 +40,15 @@ export function PlanDocument({ plan }: PlanDocumentProps) {
         <Text role="heading" variant="subtitle">
           Open gaps
         </Text>
-        <Text selectable>{gapLines || 'None found in the cards that were read.'}</Text>
+        {plan.gaps.length === 0 && <Text>None found in the cards that were read.</Text>}
+        {plan.gaps.map(gap => (
+          <View key={gap} style={styles.gap}>
+            <Text aria-hidden>•</Text>
+            <Text selectable style={styles.gapText}>
+              {gap}
+            </Text>
+          </View>
+        ))}
       </View>
     </Panel>
   );
@@ -79,6 +86,8 @@ const useStyles = createThemedStyles(({ colors }) =>
     page: { flexGrow: 1, gap: spacing.lg, padding: 20 },
     section: { gap: spacing.xs },
     skeletonSection: { gap: spacing.sm },
+    gap: { flexDirection: 'row', gap: 6 },
+    gapText: { flex: 1 },
     gaps: { padding: 14, borderRadius: radii.medium, backgroundColor: colors.warningMuted },
   })
 );

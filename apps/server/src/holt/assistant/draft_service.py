@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Awaitable, Callable
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from holt.assistant.attempts import (
 )
 from holt.assistant.draft_operations import build_draft_operations
 from holt.assistant.inputs import InterviewAnswer
+from holt.assistant.outputs import DraftOutput
 from holt.boards.service import create_board_with_operations
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
@@ -42,7 +44,7 @@ async def build_draft(
     session: AsyncSession,
     user_id: UUID,
     request: schemas.DraftRequest,
-    is_cancelled: Callable[[], Awaitable[bool]],
+    wait_for_cancellation: Callable[[], Awaitable[None]],
 ) -> schemas.DraftResponse:
     reservation = await reserve_attempt(
         context, session, user_id, request.request_id, RequestKind.DRAFT
@@ -52,14 +54,25 @@ async def build_draft(
         return schemas.DraftResponse(board_id=board_id)
     answers = [InterviewAnswer(item.question, item.answer) for item in request.answers]
     async with release_on_failure(session, reservation):
-        draft = await call_assistant(
-            context, session, context.services.assistant.build_draft(request.sentence, answers)
-        )
-        if await is_cancelled():
-            raise ApiError(ErrorCode.ASSISTANT_FAILED, "the client closed the connection")
+        call = context.services.assistant.build_draft(request.sentence, answers)
+        draft = await call_assistant(context, session, _run_until(call, wait_for_cancellation()))
         operations = build_draft_operations(draft, request.sentence, context.services.clock())
         await charge_attempt(session, reservation)
         await create_board_with_operations(
             context, session, board_id, user_id, draft.title, operations
         )
     return schemas.DraftResponse(board_id=board_id)
+
+
+async def _run_until(call: Awaitable[DraftOutput], cancellation: Awaitable[None]) -> DraftOutput:
+    """Stopping at once frees the reservation, so that the user can build again straight away."""
+    call_task = asyncio.ensure_future(call)
+    cancellation_task = asyncio.ensure_future(cancellation)
+    try:
+        await asyncio.wait({call_task, cancellation_task}, return_when=asyncio.FIRST_COMPLETED)
+        if not call_task.done():
+            raise ApiError(ErrorCode.ASSISTANT_FAILED, "the client closed the connection")
+        return call_task.result()
+    finally:
+        call_task.cancel()
+        cancellation_task.cancel()

@@ -31,7 +31,12 @@ async def build_draft(
     session: DatabaseSession,
 ) -> schemas.DraftResponse:
     """Closing the connection before the model replies cancels the draft and uses no quota."""
-    return await draft_service.build_draft(context, session, user.id, body, request.is_disconnected)
+
+    async def wait_for_disconnect() -> None:
+        while (await request.receive())["type"] != "http.disconnect":
+            pass
+
+    return await draft_service.build_draft(context, session, user.id, body, wait_for_disconnect)
 
 
 @router.post("/boards/{boardId}/suggest")

@@ -1,4 +1,4 @@
-"""A server process dies during a model call, and another one carries on with its database."""
+"""Calls to a real server process that end early. The in-process app shares its database."""
 
 import asyncio
 import os
@@ -14,7 +14,7 @@ import pytest
 
 from holt.clock import get_system_time
 from holt.context import AppContext
-from tests.assistant.helpers import ask_question, fetch_remaining, update_user
+from tests.assistant.helpers import ask_question, fetch_remaining, request_draft, update_user
 from tests.support.accounts import Account
 from tests.support.clock import FakeClock
 from tests.support.model_server import ModelServer
@@ -38,6 +38,8 @@ async def server_process(
     environment = {
         "ASSISTANT_BASE_URL": model_server.base_url,
         "ASSISTANT_MODEL": "test-model",
+        # Longer than any test, so that only the interruption can end a call.
+        "ASSISTANT_TIMEOUT_SECONDS": "3600",
         "DATABASE_URL": database_url,
         "DATA_DIRECTORY": str(tmp_path),
         "SERVER_PORT": str(port),
@@ -81,3 +83,19 @@ async def test_server_killed_mid_call_uses_no_quota_and_its_reservation_expires(
     clock.now = get_system_time()
     clock.advance_time(seconds=46)
     assert (await ask_question(owner, board_id, requestId=request_id)).status_code == 200
+
+
+async def test_draft_whose_client_disconnects_is_released_for_the_retry(
+    owner: Account, model_server: ModelServer, server_process: tuple[Process, Account]
+) -> None:
+    _, remote_owner = server_process
+    model_server.is_hung = True
+    request_id = str(uuid4())
+    request = asyncio.create_task(request_draft(remote_owner, requestId=request_id))
+    await model_server.was_called.wait()
+
+    request.cancel()
+
+    async with asyncio.timeout(60):
+        assert (await request_draft(owner, requestId=request_id)).status_code == 200
+    assert len((await owner.client.get("/boards")).json()["boards"]) == 1
