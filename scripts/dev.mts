@@ -15,6 +15,6 @@ const { result } = concurrently(
       env: { VITE_SERVER_URL: serverUrl },
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }
+  { killOthersOn: ['failure', 'success'], raw: true }
 );
 await result.catch(() => (process.exitCode = 1));
