@@ -3,12 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../state/store';
 import type { BoardState } from './boardState';
 import {
-  getCardComments,
-  getCardConnections,
   getCardReactions,
-  getCardSuggestions,
   getChecklistItems,
-  getConflictingValues,
   listCategories,
   NO_RECORDS,
 } from './lookups';
@@ -88,9 +84,5 @@ function createCardSelector<T>(lookUp: (records: BoardRecords, cardId: string) =
   };
 }
 
-export const selectCardConnections = createCardSelector(getCardConnections);
 export const selectChecklistItems = createCardSelector(getChecklistItems);
-export const selectCardComments = createCardSelector(getCardComments);
 export const selectCardReactions = createCardSelector(getCardReactions);
-export const selectCardSuggestions = createCardSelector(getCardSuggestions);
-export const selectConflictingValues = createCardSelector(getConflictingValues);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { LIMITS } from '../api/generated/limits';
 import { useRequest } from '../api/useRequest';
@@ -29,6 +29,13 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
   const recovery = useAppSelector(state => state.sync.recoveries[recoveryId]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { runRequest, isLoading, error } = useRequest();
+
+  // A version that could not be stored is withdrawn, and offered again once it has been.
+  useEffect(() => {
+    if (!recovery && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [navigation, recovery]);
 
   if (!recovery) {
     return null;

@@ -3,6 +3,7 @@ import { buildEmptySnapshot } from '../records/snapshots';
 import type { BoardSnapshot } from '../records/types';
 import { getOperations } from './storage/outbox';
 import { getBoardRuntime, getLoadedBoard, type SyncSession } from './syncSession';
+import { boardFailureChanged } from './syncSlice';
 
 /** Closed boards that stay in memory, so that going back is instant and keeps undo. */
 const RECENT_BOARD_COUNT = 2;
@@ -52,6 +53,17 @@ export async function loadBoard(session: SyncSession, boardId: string): Promise<
 export function unloadBoard(session: SyncSession, boardId: string): void {
   getBoardRuntime(session, boardId).persistedState = null;
   session.dispatch(boardUnloaded({ boardId }));
+}
+
+/** Only for an open board, so that a background failure is not shown when it opens later. */
+export function reportBoardFailure(
+  session: SyncSession,
+  boardId: string,
+  failure: 'error' | 'unavailable'
+): void {
+  if (session.openBoardIds.includes(boardId)) {
+    session.dispatch(boardFailureChanged({ id: boardId, value: failure }));
+  }
 }
 
 export function markBoardRecent(session: SyncSession, boardId: string): void {

@@ -1,6 +1,6 @@
 import { addOperations, createBoardState, type BoardState } from '../records/boardState';
 import { getVisibleSnapshot } from '../records/snapshots';
-import { buildLocalSnapshot, loadBoard, unloadBoard } from './boardMemory';
+import { buildLocalSnapshot, loadBoard, reportBoardFailure, unloadBoard } from './boardMemory';
 import { sendRequest } from './connectivity';
 import {
   persistBoard,
@@ -14,7 +14,6 @@ import { StorageError } from './storage/jsonStorage';
 import { getOperations } from './storage/outbox';
 import { getBoardRuntime, getLoadedBoard, getTimestamp, type SyncSession } from './syncSession';
 import {
-  boardFailureChanged,
   recentChangesChanged,
   recoveryChanged,
   summaryChanged,
@@ -59,7 +58,7 @@ export async function removeLocalBoard(session: SyncSession, boardId: string): P
   runtime.settledEntries = runtime.settledEntries.concat(entries);
   runtime.needsFetch = false;
   publishUnsentCount(session, boardId);
-  session.dispatch(boardFailureChanged({ id: boardId, value: 'unavailable' }));
+  reportBoardFailure(session, boardId, 'unavailable');
   session.dispatch(summaryChanged({ id: boardId, value: null }));
   session.dispatch(recentChangesChanged({ id: boardId, value: null }));
   unloadBoard(session, boardId);

@@ -1,5 +1,5 @@
 import { getErrorCode } from '../api/errors';
-import { loadBoard, retainBoard } from './boardMemory';
+import { loadBoard, reportBoardFailure, retainBoard } from './boardMemory';
 import { handleUnavailableBoard, removeLocalBoard } from './boardRemoval';
 import { assertConnected, sendRequest } from './connectivity';
 import { getLocalVersion, hasEpochChanged, receiveReply } from './incomingChanges';
@@ -8,7 +8,6 @@ import { handleRefusals, reportDeletedCardEdits } from './operationResults';
 import { persistOutbox } from './persistence';
 import { getOperations, type OutboxEntry } from './storage/outbox';
 import { getBoardRuntime, getLoadedBoard, getTimestamp, type SyncSession } from './syncSession';
-import { boardFailureChanged } from './syncSlice';
 import type { OperationsRequest, OperationsResponse } from './syncTransport';
 
 async function fetchChanges(
@@ -127,7 +126,7 @@ async function runSyncSteps(session: SyncSession, boardId: string): Promise<bool
   } catch {
     runtime.hasFailed = true;
     runtime.needsFetch = true;
-    session.dispatch(boardFailureChanged({ id: boardId, value: 'error' }));
+    reportBoardFailure(session, boardId, 'error');
     session.retryTimer.scheduleRetry();
     return false;
   } finally {

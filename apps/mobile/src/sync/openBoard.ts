@@ -24,6 +24,7 @@ export function reloadBoard(boardId: string): AppThunk<Promise<void>> {
 function endVisit(session: SyncSession, boardId: string): void {
   flushTextBuffer(session);
   markBoardRecent(session, boardId);
+  session.dispatch(boardFailureChanged({ id: boardId, value: null }));
   if (session.outbox.countChanges(boardId) > 0) {
     updateLocalSummary(session, boardId);
   }
