@@ -8,6 +8,7 @@ import { ManagedProcess } from './managedProcess';
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../../apps/server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const HOLT_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/holt');
+const SECRET_KEY = 'a-secret-for-loopback-processes-only';
 
 /** PostgreSQL's "immediate shutdown": every backend exits, and the next start recovers. */
 export const POSTGRES_CRASH_SIGNAL = 'SIGQUIT';
@@ -86,7 +87,26 @@ export class Deployment {
 
   /** Starts the production entry. SMTP and the model point at closed ports unless `env` is set. */
   async startServer(database: Service, env: NodeJS.ProcessEnv = {}): Promise<Service> {
-    return this.startHolt(HOLT_PATH, ['start'], {
+    const settings = await this.getProductionSettings(database);
+    return this.startHolt(HOLT_PATH, ['start'], { ...settings, ...env });
+  }
+
+  /** Runs an operator's command, such as `new-epoch`, to its end. */
+  async runHoltCommand(database: Service, command: string): Promise<void> {
+    const settings = await this.getProductionSettings(database);
+    execFileSync(HOLT_PATH, [command], {
+      cwd: this.directory,
+      env: { ...settings, PUBLIC_URL: 'http://127.0.0.1', SECRET_KEY },
+    });
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all(this.cleanups.splice(0).map(cleanup => cleanup()));
+    rmSync(this.directory, { recursive: true, force: true });
+  }
+
+  private async getProductionSettings(database: Service): Promise<NodeJS.ProcessEnv> {
+    return {
       DATABASE_URL: database.url,
       PHOTO_DIRECTORY: this.photoDirectory,
       OPERATOR_EMAIL: 'operator@example.com',
@@ -96,13 +116,7 @@ export class Deployment {
       SMTP_SECURITY: 'none',
       ASSISTANT_BASE_URL: `http://127.0.0.1:${await getPort()}`,
       ASSISTANT_MODEL: 'none',
-      ...env,
-    });
-  }
-
-  async stop(): Promise<void> {
-    await Promise.all(this.cleanups.splice(0).map(cleanup => cleanup()));
-    rmSync(this.directory, { recursive: true, force: true });
+    };
   }
 
   private async startHolt(
@@ -119,7 +133,7 @@ export class Deployment {
         PYTHONPATH: SERVER_DIRECTORY,
         SERVER_PORT: String(port),
         PUBLIC_URL: url,
-        SECRET_KEY: 'a-secret-for-loopback-processes-only',
+        SECRET_KEY,
         LOG_LEVEL: 'warning',
         ...env,
       },

@@ -2,12 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../state/store';
 import type { BoardState } from './boardState';
-import {
-  getCardReactions,
-  getChecklistItems,
-  listCategories,
-  NO_RECORDS,
-} from './lookups';
+import { getCardReactions, getChecklistItems, listCategories, NO_RECORDS } from './lookups';
 import { EMPTY_TABLE, getRecord, listRecords } from './recordTable';
 import type { Board, BoardRecords, Card, Member, Role, Suggestion } from './types';
 

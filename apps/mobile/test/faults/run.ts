@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 
 import { withDeployment, type Deployment } from '../../../../scripts/deployment/deployment';
+import { BACKUP_SCENARIOS } from './backupScenarios';
 import { CLIENT_SCENARIOS } from './clientScenarios';
 import { EditingSession } from './editingSession';
 import { PROCESS_SCENARIOS } from './processScenarios';
@@ -10,7 +11,12 @@ import { SERVICE_SCENARIOS } from './serviceScenarios';
 
 const MAX_MEMORY_GROWTH_MEGABYTES = 100;
 const SCENARIO_TIMEOUT_MS = 300_000;
-const SCENARIOS = { ...SERVICE_SCENARIOS, ...CLIENT_SCENARIOS, ...PROCESS_SCENARIOS };
+const SCENARIOS = {
+  ...SERVICE_SCENARIOS,
+  ...CLIENT_SCENARIOS,
+  ...BACKUP_SCENARIOS,
+  ...PROCESS_SCENARIOS,
+};
 
 type Services = Omit<ScenarioContext, 'session'>;
 
