@@ -5,7 +5,7 @@ from uuid import UUID
 class Broadcaster(Protocol):
     """How services reach open sockets, in every process. Call it after the commit."""
 
-    async def publish_changes(self, board_id: UUID, event: str, changes_json: str) -> None:
+    async def publish_changes(self, board_id: UUID, event: str, changes_json: bytes) -> None:
         """Sends a serialised change set to the board's room."""
 
     async def recheck_board(self, board_id: UUID) -> None:

@@ -1,5 +1,6 @@
 import gc
 import signal
+import sys
 
 import uvicorn
 from fastapi import FastAPI
@@ -9,6 +10,9 @@ from holt.limits import MAX_SOCKET_MESSAGE_BYTES
 from holt.settings import Settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# While a worker thread runs an import or export, the event loop waits this long for the GIL after
+# each of its system calls. Python's default is 5 ms.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
 
 
 def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
@@ -40,5 +44,6 @@ async def run_http_server(app: FastAPI, settings: Settings) -> None:
         signal.signal(signal_number, server.handle_exit)
     # A full collection would otherwise walk every imported module and pause all rooms.
     gc.freeze()
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     with run_scheduler(app.state.context):
         await server.serve()

@@ -7,7 +7,7 @@ from tests.access.routes import Route
 
 
 def fill_placeholders(text: str, values: dict[str, str]) -> str:
-    for name, value in (values | {"uniqueId": str(uuid4())}).items():
+    for name, value in (values | {"uniqueId": str(uuid4()), "uniqueName": uuid4().hex[:8]}).items():
         text = text.replace(f"{{{name}}}", value)
     return text
 

@@ -91,7 +91,7 @@ ROUTES = [
         "PATCH",
         f"{API}/account",
         SIGNED_IN,
-        {"displayName": "Name", "reminderEveryDays": 3, "pushToken": "a"},
+        {"displayName": "{uniqueName}", "reminderEveryDays": 3, "pushToken": "a"},
     ),
     Route("DELETE", f"{API}/account", SIGNED_IN),
     Route("POST", f"{API}/billing/receipts", SIGNED_IN, {"receipt": "sandbox:monthly:{uniqueId}"}),

@@ -34,7 +34,7 @@ async def test_client_that_stops_reading_is_disconnected(
     monkeypatch.setattr(flow_control, "SEND_TIMEOUT_SECONDS", 0.2)
     socket = await open_socket(editor, board_id)
     socket.websocket.transport.pause_reading()
-    large_json = json.dumps("x" * 500_000)
+    large_json = json.dumps("x" * 500_000).encode()
 
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while context.broadcaster.clients:

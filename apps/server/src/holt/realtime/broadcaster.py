@@ -66,7 +66,7 @@ class SocketBroadcaster:
                 task.cancel()
             await asyncio.gather(*tasks, return_exceptions=True)
 
-    async def publish_changes(self, board_id: UUID, event: str, changes_json: str) -> None:
+    async def publish_changes(self, board_id: UUID, event: str, changes_json: bytes) -> None:
         self.batcher.add_event(board_id, event, orjson.Fragment(changes_json))
 
     async def recheck_board(self, board_id: UUID) -> None:

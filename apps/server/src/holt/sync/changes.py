@@ -15,6 +15,9 @@ from holt.access.permissions import build_board_not_found_error
 from holt.sync.schemas import records
 from holt.sync.tables import RECORD_TABLES
 
+# A board's id and the revision after which its changes are requested.
+ChangeSetKey = tuple[UUID, int]
+
 # The member list of the enclosing query's `board`.
 MEMBERS_SQL = """
     SELECT users.id, users.display_name AS "displayName", members.role
@@ -36,13 +39,14 @@ def build_change_set_sql() -> str:
     record_lists = ", ".join(
         build_json_array_sql(
             f"SELECT {build_column_list_sql(table.schema)} FROM {model.__tablename__} "
-            "WHERE board_id = board.id AND revision > since_revision"
+            "WHERE board_id = board.id AND revision > since_revision ORDER BY revision"
         )
         + f' AS "{to_camel(model.__tablename__)}"'
         for model, table in RECORD_TABLES.items()
     )
     return f"""
-        SELECT "fromRevision", CAST(row_to_json(change_set) AS text) FROM (
+        SELECT "boardId", "fromRevision", convert_to(CAST(row_to_json(change_set) AS text), 'UTF8')
+        FROM (
             SELECT
                 board.id AS "boardId",
                 (SELECT epoch FROM sync_epoch) AS epoch,
@@ -55,8 +59,9 @@ def build_change_set_sql() -> str:
                     THEN {build_json_array_sql(MEMBERS_SQL)}
                 END AS members,
                 {record_lists}
-            FROM boards AS board, unnest(CAST(:since_revisions AS bigint[])) AS since_revision
-            WHERE board.id = :board_id
+            FROM unnest(CAST(:board_ids AS uuid[]), CAST(:since_revisions AS bigint[]))
+                AS request (board_id, since_revision)
+            JOIN boards AS board ON board.id = request.board_id
         ) AS change_set
     """
 
@@ -65,18 +70,21 @@ SELECT_CHANGE_SETS = text(build_change_set_sql())
 
 
 async def load_change_sets(
-    connection: AsyncConnection, board_id: UUID, since_revisions: Collection[int]
-) -> dict[int, str]:
-    """Returns a serialised `ChangeSet` for each revision. The caller checks the role."""
-    parameters = {"board_id": board_id, "since_revisions": list(since_revisions)}
+    connection: AsyncConnection, keys: Collection[ChangeSetKey]
+) -> dict[ChangeSetKey, bytes]:
+    """Returns a serialised `ChangeSet` for each key whose board exists. The caller checks roles."""
+    parameters = {
+        "board_ids": [board_id for board_id, _ in keys],
+        "since_revisions": [since_revision for _, since_revision in keys],
+    }
     result = await connection.execute(SELECT_CHANGE_SETS, parameters)
-    change_sets: dict[int, str] = dict(result.all())
-    if not change_sets:
-        raise build_board_not_found_error(board_id)
-    return change_sets
+    return {(board_id, revision): changes_json for board_id, revision, changes_json in result}
 
 
 async def load_changes_json(
     connection: AsyncConnection, board_id: UUID, since_revision: int
-) -> str:
-    return (await load_change_sets(connection, board_id, [since_revision]))[since_revision]
+) -> bytes:
+    change_sets = await load_change_sets(connection, [(board_id, since_revision)])
+    if not change_sets:
+        raise build_board_not_found_error(board_id)
+    return change_sets[board_id, since_revision]

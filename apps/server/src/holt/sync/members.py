@@ -10,7 +10,7 @@ from holt.context import AppContext
 from holt.models.board import Board
 from holt.models.comment import Comment, Reaction
 from holt.models.member import Member
-from holt.sync.changes import load_changes_json
+from holt.sync.changes import load_change_sets
 from holt.sync.submit import CHANGES_EVENT
 
 
@@ -32,6 +32,7 @@ async def change_members(
         .execution_options(populate_existing=True)
     )
     boards = {board.id: board for board in locked_boards}
+    change_set_keys = [(board.id, board.revision) for board in boards.values()]
     for board in boards.values():
         board.revision += 1
         board.members_revision = board.revision
@@ -39,17 +40,12 @@ async def change_members(
 
     yield boards
 
-    # The block may have deleted some of the boards.
-    remaining = await session.execute(select(Board.id, Board.revision).where(Board.id.in_(boards)))
-    connection = await session.connection()
-    changes_by_board_id = {
-        board_id: await load_changes_json(connection, board_id, revision - 1)
-        for board_id, revision in remaining.all()
-    }
+    await session.flush()
+    change_sets = await load_change_sets(await session.connection(), change_set_keys)
     await session.commit()
     for board_id in boards:
         await context.broadcaster.recheck_board(board_id)
-    for board_id, changes_json in changes_by_board_id.items():
+    for (board_id, _), changes_json in change_sets.items():
         await context.broadcaster.publish_changes(board_id, CHANGES_EVENT, changes_json)
 
 

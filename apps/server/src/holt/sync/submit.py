@@ -41,7 +41,7 @@ UPDATE_BOARD = update(Board).where(Board.id == bindparam("board_id"))
 @dataclass(frozen=True)
 class Submission:
     results: list[OperationResult]
-    changes_json: str
+    changes_json: bytes
 
     def parse_changes(self) -> ChangeSet:
         return ChangeSet.model_validate_json(self.changes_json)
@@ -106,23 +106,22 @@ async def submit_batches(
         values = {**board, "board_id": board_id, "updated_at": batches[-1].received_at}
         await connection.execute(UPDATE_BOARD, values)
 
-    since_revisions = [
-        previous_revision
+    broadcast_key = (board_id, previous_revision)
+    reply_keys = [
+        broadcast_key
         if batch.since_revision is None or results is None
-        else batch.since_revision
+        else (board_id, batch.since_revision)
         for batch, results in zip(batches, results_by_batch, strict=True)
     ]
-    change_sets = await load_change_sets(
-        connection, board_id, {previous_revision, *since_revisions}
-    )
+    change_sets = await load_change_sets(connection, {broadcast_key, *reply_keys})
     await session.commit()
 
     if is_changed:
         event = get_event_name(batches)
-        await context.broadcaster.publish_changes(board_id, event, change_sets[previous_revision])
+        await context.broadcaster.publish_changes(board_id, event, change_sets[broadcast_key])
     return [
-        None if results is None else Submission(results, change_sets[since_revision])
-        for results, since_revision in zip(results_by_batch, since_revisions, strict=True)
+        None if results is None else Submission(results, change_sets[key])
+        for results, key in zip(results_by_batch, reply_keys, strict=True)
     ]
 
 
