@@ -16,6 +16,9 @@ from holt.models.card import Card, Category, ChecklistItem, Connection
 
 Rows = Sequence[Row[Any]]
 
+# Decoding a large board in one fetch would hold the event loop.
+FETCH_ROW_COUNT = 500
+
 
 @dataclass(frozen=True)
 class BoardRows:
@@ -40,7 +43,8 @@ async def load_board_rows(session: AsyncSession, board_id: UUID) -> BoardRows:
         query = select(model.__table__).where(
             model.board_id == board_id, model.deleted_at.is_(None)
         )
-        return (await session.execute(query.order_by(*order, model.id))).all()
+        result = await session.stream(query.order_by(*order, model.id))
+        return [row async for rows in result.partitions(FETCH_ROW_COUNT) for row in rows]
 
     return BoardRows(
         title=await session.scalar(select(Board.title).where(Board.id == board_id)) or "",

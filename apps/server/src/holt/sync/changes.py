@@ -44,6 +44,8 @@ def build_change_set_sql() -> str:
         + f' AS "{to_camel(model.__tablename__)}"'
         for model, table in RECORD_TABLES.items()
     )
+    # The subqueries hide the arrays' lengths. PostgreSQL would otherwise plan every call anew,
+    # which takes longer than running it.
     return f"""
         SELECT "boardId", "fromRevision", convert_to(CAST(row_to_json(change_set) AS text), 'UTF8')
         FROM (
@@ -59,8 +61,9 @@ def build_change_set_sql() -> str:
                     THEN {build_json_array_sql(MEMBERS_SQL)}
                 END AS members,
                 {record_lists}
-            FROM unnest(CAST(:board_ids AS uuid[]), CAST(:since_revisions AS bigint[]))
-                AS request (board_id, since_revision)
+            FROM unnest(
+                (SELECT CAST(:board_ids AS uuid[])), (SELECT CAST(:since_revisions AS bigint[]))
+            ) AS request (board_id, since_revision)
             JOIN boards AS board ON board.id = request.board_id
         ) AS change_set
     """
