@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AskPanel } from '../assistant/AskPanel';
 import { BoardCanvas } from '../canvas/BoardCanvas';
@@ -57,6 +58,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
+  const insets = useSafeAreaInsets();
   const [requestedPanel, setRequestedPanel] = useState<SidePanelRoute | null>(null);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const sidePanel = isTablet ? requestedPanel : null;
@@ -131,7 +133,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
         </View>
       </View>
       {sidePanel && (
-        <View style={styles.sidePanel}>
+        <View style={[styles.sidePanel, { paddingTop: insets.top, paddingRight: insets.right }]}>
           {sidePanel === 'AskBoard' && <AskPanel {...panelProps} />}
           {sidePanel === 'DecisionLog' && <DecisionLogPanel {...panelProps} />}
         </View>

@@ -88,3 +88,23 @@ it('deletes a selected card and brings it back with undo', async () => {
 
   expect(await screen.findByLabelText('Idea: Station exit')).toBeOnTheScreen();
 });
+
+it('renames the board from its header', async () => {
+  const { getSavedBoard } = await openBoard([]);
+
+  await pressButton(/^Coffee bike\s*Saved/);
+  await typeText('Board title', 'Tea trike');
+  await pressButton('Save');
+
+  await waitFor(async () => expect((await getSavedBoard()).board.title).toBe('Tea trike'));
+});
+
+it('leaves the board from the header while a tool is active', async () => {
+  const { boardId } = await openBoard([]);
+  await pressButton('Pen');
+  await screen.findByLabelText('Pen palette');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(openCanvases.has(boardId)).toBe(false));
+});

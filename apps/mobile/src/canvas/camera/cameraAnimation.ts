@@ -4,12 +4,12 @@ import type { SharedState } from '../sharedState';
 import { panCamera, type Camera } from './camera';
 
 const FLIGHT_DURATION_MS = 420;
-const MOMENTUM_DURATION_MS = 900;
+const MOMENTUM_DURATION_MS = 750;
 /** Screen points per second. */
 const MIN_MOMENTUM_SPEED = 200;
 const MAX_MOMENTUM_SPEED = 5000;
-/** A quartic ease-out starts at this multiple of its average speed. */
-const EASING_EXPONENT = 4;
+/** A cubic ease-out starts at this multiple of its average speed. */
+const EASING_EXPONENT = 3;
 
 function animateCamera(state: SharedState, target: Camera, duration: number): void {
   'worklet';

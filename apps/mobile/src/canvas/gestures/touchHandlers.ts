@@ -48,19 +48,19 @@ function beginPointerInteraction(state: SharedState, touch: Touch, isStylus: boo
   'worklet';
   const { tool, canEdit, isStylusOnly } = state.settings.value;
   const isInkTool = canEdit && (tool === 'pen' || tool === 'eraser');
-  const isStoppingCamera = state.isCameraAnimating.value && !isInkTool;
+  // A touch that stops the moving camera is not meant for the card that happens to be under it.
+  const isNavigation = isInkTool ? isStylusOnly && !isStylus : state.isCameraAnimating.value;
   stopCameraAnimation(state);
-  if (isInkTool && isStylusOnly && !isStylus) {
+  if (isNavigation) {
     beginNavigation(state, [touch]);
     return;
   }
 
   const camera = state.camera.value;
   const startPoint = toBoardPoint(camera, touch);
-  const target =
-    isInkTool || isStoppingCamera
-      ? null
-      : findHitTarget(state.frame.value.hitTargets, startPoint, camera.zoom);
+  const target = isInkTool
+    ? null
+    : findHitTarget(state.frame.value.hitTargets, startPoint, camera.zoom);
   const inkMode = tool === 'pen' ? 'draw' : 'erase';
   state.sequenceNumber.value += 1;
   const interaction: PointerInteraction = {

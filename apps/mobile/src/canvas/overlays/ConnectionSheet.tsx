@@ -52,7 +52,12 @@ function ConnectionForm({
       footer={
         <>
           <Button label="Done" onPress={closeSheet} />
-          <Button label="Delete connection" variant="danger" onPress={deleteConnection} />
+          <Button
+            label="Delete connection"
+            variant="secondary"
+            icon="trash-can-outline"
+            onPress={deleteConnection}
+          />
         </>
       }
       onClose={closeSheet}

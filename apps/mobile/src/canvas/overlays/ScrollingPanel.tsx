@@ -6,18 +6,19 @@ import { FloatingPanel } from './FloatingPanel';
 
 interface ScrollingPanelProps {
   label: string;
+  gap?: number;
   children: ReactNode;
 }
 
 /** Spreads its buttons evenly, and scrolls when a narrow phone cannot fit them. */
-export function ScrollingPanel({ label, children }: ScrollingPanelProps) {
+export function ScrollingPanel({ label, gap, children }: ScrollingPanelProps) {
   return (
     <FloatingPanel role="toolbar" aria-label={label} style={styles.panel}>
       <ScrollView
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { gap }]}
       >
         {children}
       </ScrollView>

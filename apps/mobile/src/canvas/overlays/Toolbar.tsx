@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { IconName } from '../../design/Icon';
 import { IconButton } from '../../design/IconButton';
 import { showToast } from '../../design/toast';
@@ -28,6 +30,10 @@ const TOOL_BUTTONS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'connect', label: 'Connect', icon: 'vector-polyline' },
 ];
 
+/** At 320 pt the edge would fall between two buttons; the gap cuts one, which shows that it scrolls. */
+const MIN_UNSPACED_WIDTH = 340;
+const NARROW_GAP = 3;
+
 interface ToolbarProps {
   boardId: string;
   onAddPhoto: () => void;
@@ -36,6 +42,7 @@ interface ToolbarProps {
 export function Toolbar({ boardId, onAddPhoto }: ToolbarProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
   const currentTool = useAppSelector(state => selectEditorState(state, boardId).tool);
   const isGravityOn = useAppSelector(state => selectBoard(state, boardId)?.gravityOn ?? false);
   const activeTool = currentTool === 'eraser' ? 'pen' : currentTool;
@@ -65,7 +72,7 @@ export function Toolbar({ boardId, onAddPhoto }: ToolbarProps) {
   }
 
   return (
-    <ScrollingPanel label="Tools">
+    <ScrollingPanel label="Tools" gap={width < MIN_UNSPACED_WIDTH ? NARROW_GAP : 0}>
       {CARD_BUTTONS.map(({ kind, label, icon }) => (
         <IconButton key={kind} icon={icon} label={label} onPress={() => addTextCard(kind)} />
       ))}
