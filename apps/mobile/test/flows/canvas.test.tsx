@@ -92,7 +92,7 @@ it('deletes a selected card and brings it back with undo', async () => {
 it('renames the board from its header', async () => {
   const { getSavedBoard } = await openBoard([]);
 
-  await pressButton(/^Coffee bike\s*Saved/);
+  await pressButton(/^Coffee bike/);
   await typeText('Board title', 'Tea trike');
   await pressButton('Save');
 
