@@ -36,7 +36,7 @@ export function RecipientMenu({
   const [removeRecipient] = useRemoveRecipientMutation();
   const { collection, id, name } = recipient;
   const isMember = collection === 'members';
-  const linkHint = recipient.isFromLink && 'Choose a role to keep them when the link is off.';
+  const roleNote = recipient.isFromLink ? ', even with the link off' : '';
   const removalLabel = isMember ? 'Remove from board' : 'Withdraw invitation';
 
   async function changeRole(role: AssignableRole) {
@@ -79,9 +79,9 @@ export function RecipientMenu({
     <MenuSheet
       isOpen
       title={name}
-      subtitle={[recipient.email, linkHint].filter(Boolean).join('\n') || undefined}
+      subtitle={recipient.email ?? undefined}
       items={[
-        ...buildRoleItems(recipient.role, changeRole),
+        ...buildRoleItems(recipient.role, changeRole, roleNote),
         {
           label: removalLabel,
           icon: 'account-remove-outline',

@@ -15,11 +15,12 @@ const ROLE_OPTIONS = [
 
 export function buildRoleItems(
   selectedRole: Schemas['Role'],
-  onSelect: (role: AssignableRole) => void
+  onSelect: (role: AssignableRole) => void,
+  descriptionSuffix = ''
 ): MenuItem[] {
   return ROLE_OPTIONS.map(({ role, icon, description }) => ({
     label: ROLE_LABELS[role],
-    description,
+    description: description + descriptionSuffix,
     icon,
     isSelected: role === selectedRole,
     onPress: () => onSelect(role),
