@@ -132,7 +132,7 @@ export function CoverageList({ records }: CoverageListProps) {
           <View style={styles.introduction}>
             <AssistantAvatar expression={isOnline ? 'sceptical' : 'asleep'} size={56} />
             <Text variant="assistant" color="textMuted" style={styles.fill}>
-              Here’s what nobody has poked at.{canAsk ? ' Tap a gap and I will.' : ''}
+              {canAsk ? 'Tap a gap and I’ll go poking.' : 'Here’s what nobody has poked at.'}
             </Text>
           </View>
           {canEdit && !isOnline && <OfflineBanner />}

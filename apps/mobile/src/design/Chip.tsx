@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { type ColorName, minTouchTarget, radii, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 const variants = {
   muted: { background: 'surfaceMuted', foreground: 'textMuted', border: 'transparent' },
@@ -36,11 +37,13 @@ export function Chip({
   ...props
 }: ChipProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { background, foreground, border } = variants[variant];
   const pill = (
     <View
       style={[
         styles.pill,
+        isNarrow && styles.narrow,
         variant === 'dashed' && styles.dashed,
         { backgroundColor: colors[background], borderColor: colors[border] },
       ]}
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  narrow: { paddingHorizontal: spacing.sm - 1 },
   dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

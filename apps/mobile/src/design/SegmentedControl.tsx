@@ -4,6 +4,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { minTouchTarget, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 export interface RadioGroupProps<Value extends string> {
   /** The accessible name of the group. */
@@ -22,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   disabled,
 }: RadioGroupProps<Value>) {
   const styles = useStyles();
+  const textVariant = useIsNarrow() ? 'captionMedium' : 'smallMedium';
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -37,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="smallMedium" color={isSelected ? 'text' : 'textMuted'}>
+              <Text variant={textVariant} color={isSelected ? 'text' : 'textMuted'}>
                 {option.label}
               </Text>
             </View>
