@@ -73,6 +73,7 @@ export function BoardGrid({ boards, emptyState, footer, onRefresh, ...handlers }
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={{ maxWidth: 2 * tileWidth + GAP }}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -51,7 +51,12 @@ export function Chip({
       {dotColor && <ColorDot color={dotColor} />}
       {icon && <Icon name={icon} size={18} color={foreground} />}
       {label !== undefined && (
-        <Text variant="smallMedium" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant={isNarrow ? 'captionMedium' : 'smallMedium'}
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexShrink: 1,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     minHeight: 36,
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
-  narrow: { paddingHorizontal: spacing.sm - 1 },
+  narrow: { paddingHorizontal: spacing.sm + 1 },
   dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectAccount } from '../auth/sessionSlice';
 import { AssistantAvatar } from '../design/AssistantAvatar';
@@ -12,12 +12,8 @@ import { usePreference } from '../state/preferences';
 import { selectBoardSummaries, selectIsOnline } from '../sync/selectors';
 import { REMINDER_OFFER_ANSWERED, useReminderSettings } from './useReminderSettings';
 
-interface ReminderOfferProps {
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Offers reminders once the user has a board, until they answer. */
-export function ReminderOffer({ style }: ReminderOfferProps) {
+export function ReminderOffer() {
   const [isAnswered, setIsAnswered] = usePreference(REMINDER_OFFER_ANSWERED);
   const { saveSettings, isSaving } = useReminderSettings();
   const isEligible = useAppSelector(
@@ -38,7 +34,7 @@ export function ReminderOffer({ style }: ReminderOfferProps) {
   }
 
   return (
-    <Panel isPadded style={[styles.panel, style]}>
+    <Panel isPadded style={styles.panel}>
       <View style={styles.message}>
         <AssistantAvatar expression="thinking" size={48} />
         <View style={styles.text}>

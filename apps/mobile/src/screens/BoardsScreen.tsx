@@ -12,7 +12,7 @@ import { EmptyState } from '../design/EmptyState';
 import { ErrorState } from '../design/ErrorState';
 import { Screen } from '../design/Screen';
 import { createThemedStyles } from '../design/theme';
-import { radii, readableWidth, screenPadding } from '../design/tokens';
+import { radii, screenPadding } from '../design/tokens';
 import type { ScreenProps } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
@@ -108,7 +108,7 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
         <BoardGrid
           boards={visibleBoards}
           emptyState={renderEmptyState()}
-          footer={isFiltered ? null : <ReminderOffer style={styles.reminderOffer} />}
+          footer={isFiltered ? null : <ReminderOffer />}
           onRefresh={refreshBoards}
           onOpen={openBoard}
           onOpenMenu={setMenuBoardId}
@@ -123,7 +123,6 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
 
 const useStyles = createThemedStyles(({ shadows }) =>
   StyleSheet.create({
-    reminderOffer: { maxWidth: readableWidth },
     floatingButton: {
       position: 'absolute',
       right: screenPadding,
