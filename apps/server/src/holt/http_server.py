@@ -10,6 +10,9 @@ from holt.limits import MAX_SOCKET_MESSAGE_BYTES
 from holt.settings import Settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# Longer than the 60 s for which proxies keep an idle connection. If the server closed it first, a
+# request sent at that moment would fail with a reset.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # While a worker thread runs an import or export, the event loop waits this long for the GIL after
 # each of its system calls. Python's default is 5 ms.
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
@@ -31,6 +34,7 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         ws="websockets-sansio",
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     return uvicorn.Server(config)
