@@ -45,20 +45,35 @@ class RedisManager(socketio.AsyncRedisManager):
         """Does nothing: `run_relay` listens from start-up, rather than from the first socket."""
 
     async def _publish(self, data: dict[str, Any]) -> None:
-        with suppress(asyncio.QueueFull):
-            self._outgoing_messages.put_nowait(data)
+        # The other methods address one socket, and each process manages only its own sockets.
+        if data["method"] == "emit":
+            with suppress(asyncio.QueueFull):
+                self._outgoing_messages.put_nowait(data)
 
     async def _publish_queued_messages(self) -> None:
+        """Publishes all that is waiting as one message, so a busy process keeps up."""
+        queue = self._outgoing_messages
         while True:
-            message = await self._outgoing_messages.get()
+            messages = [await queue.get()]
+            messages += [queue.get_nowait() for _ in range(queue.qsize())]
+            envelope = {"method": "emit", "host_id": self.host_id, "messages": messages}
             try:
                 async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-                    await super()._publish(message)
+                    await super()._publish(envelope)
             except TimeoutError:
-                logger.warning("redis_publish_timed_out")
+                logger.warning("redis_publish_timed_out", message_count=len(messages))
 
     async def _handle_emit(self, message: dict[str, Any]) -> None:
-        if message["namespace"] != CONTROL_NAMESPACE:
+        if message["host_id"] != self.host_id:
+            await self._handle_envelope(message["messages"])
+        elif message["namespace"] != CONTROL_NAMESPACE:
             await super()._handle_emit(message)
-        elif message["host_id"] != self.host_id:
-            await self._handle_control_event(*message["data"])
+
+    async def _handle_envelope(self, messages: list[dict[str, Any]]) -> None:
+        # Tasks start in order, and a revocation completes before any later message starts.
+        async with asyncio.TaskGroup() as tasks:
+            for message in messages:
+                if message["namespace"] == CONTROL_NAMESPACE:
+                    await self._handle_control_event(*message["data"])
+                else:
+                    tasks.create_task(super()._handle_emit(message))
