@@ -141,15 +141,17 @@ test('overwritten notes are offered as another version', async ({
 
 test('a swipe scrolls a long card, and closes it from the top', async ({ page, openNewCard }) => {
   await openNewCard({ notes: 'A line of notes\n'.repeat(22) });
-  const start = await getCenter(page.getByRole('radio', { name: 'Open' }));
+  // Measured on the fixed header, since measuring an element inside the content can scroll it.
+  const { y: headerY } = await getCenter(getButton(page, 'Close'));
   const composer = page.getByLabel('Add a comment');
   await expect(composer).not.toBeInViewport();
 
-  await swipe(page, start, { x: start.x, y: start.y - 400 });
+  await swipe(page, { x: 230, y: 700 }, { x: 230, y: 300 });
   await expect(composer).toBeInViewport();
-  await page.getByLabel('Title').scrollIntoViewIfNeeded();
-  const { y } = await getCenter(getButton(page, 'Close'));
-  await swipe(page, { x: 230, y }, { x: 230, y: y + 600 });
+  await closeSheet(page);
+  await openCard(page, TITLE);
+  await getButton(page, 'Close').tap({ trial: true });
+  await swipe(page, { x: 230, y: headerY }, { x: 230, y: headerY + 600 });
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
