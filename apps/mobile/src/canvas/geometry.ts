@@ -99,7 +99,14 @@ export function uniteRects(first: Rect, second: Rect): Rect {
 
 /** Requires at least one point. */
 export function getPointBounds(points: readonly Point[]): Rect {
-  return points.map(({ x, y }) => ({ x, y, width: 0, height: 0 })).reduce(uniteRects);
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 export function getDistanceToSegment(point: Point, start: Point, end: Point): number {

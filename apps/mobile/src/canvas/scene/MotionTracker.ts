@@ -7,6 +7,11 @@ import type { Motion } from './sceneFrame';
 /** A larger change, such as a refetch, appears at once. */
 const MAX_TRANSITION_COUNT = 150;
 
+/** Whether `next` is in effect another board, as after a refetch or an import. */
+export function isReplacement(previous: BoardRecords, next: BoardRecords): boolean {
+  return Math.abs(next.cards.size - previous.cards.size) > MAX_TRANSITION_COUNT;
+}
+
 export interface Motions {
   cards: Map<string, Motion>;
   suggestions: Map<string, Motion>;

@@ -10,12 +10,14 @@ import { getDetailLevel } from '../render/detailLevel';
 import type { SharedState } from '../sharedState';
 import type { BoardLayout } from './BoardLayout';
 import { buildFrame, type FrameOptions } from './buildFrame';
-import { MotionTracker } from './MotionTracker';
+import { isReplacement, MotionTracker } from './MotionTracker';
 import { PictureCache } from './PictureCache';
 import type { SceneFrame } from './sceneFrame';
 
 /** Screen points that a frame covers beyond each edge of the viewport. */
 const FRAME_MARGIN = 240;
+/** Leaves time to present a board's first frame before its margin is recorded. */
+const MARGIN_DELAY_MS = 150;
 const TRANSITION_TIMING = timings.slow;
 
 export type SceneOptions = Pick<
@@ -24,10 +26,15 @@ export type SceneOptions = Pick<
 >;
 
 /** Swaps the frame and restarts the transition in one step, so that no item jumps in between. */
-function showFrame(state: SharedState, frame: SceneFrame, hasNewTransitions: boolean): void {
+function showFrame(
+  state: SharedState,
+  frame: SceneFrame,
+  hasNewTransitions: boolean,
+  isMarginPending: boolean
+): void {
   'worklet';
   state.frame.value = frame;
-  state.isRegionRequested.value = false;
+  state.isRegionRequested.value = isMarginPending;
   if (hasNewTransitions) {
     state.transitionProgress.value = 0;
     state.transitionProgress.value = withTiming(1, TRANSITION_TIMING);
@@ -44,6 +51,9 @@ export class ScenePublisher {
   strokeSequenceNumber = 0;
   private isScheduled = false;
   private isStopped = false;
+  /** The first frame has no margin, which holds most of a frame's items and their text layout. */
+  private isFirstFrame = true;
+  private marginTimer: ReturnType<typeof setTimeout> | undefined;
   private hasNewTransitions = false;
   private transitionTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -55,7 +65,10 @@ export class ScenePublisher {
   ) {}
 
   setRecords(records: BoardRecords): void {
-    if (this.motions.startTransitions(this.layout.records, records, this.getRegion())) {
+    const region = this.getRegion(FRAME_MARGIN);
+    if (isReplacement(this.layout.records, records)) {
+      this.isFirstFrame = true;
+    } else if (this.motions.startTransitions(this.layout.records, records, region)) {
       this.hasNewTransitions = true;
     }
     this.layout.index.update(records);
@@ -75,26 +88,32 @@ export class ScenePublisher {
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.transitionTimer);
+    clearTimeout(this.marginTimer);
     this.cache.clear();
   }
 
-  private getRegion(): Rect {
+  private getRegion(margin: number): Rect {
     const { camera, viewport } = this.cameraController;
-    return getVisibleRect(camera, viewport, FRAME_MARGIN);
+    return getVisibleRect(camera, viewport, margin);
   }
 
   private publishFrame(): void {
+    const { isFirstFrame } = this;
     const { zoom } = this.cameraController.camera;
     const frame = buildFrame(this.layout, this.cache, {
       ...this.getOptions(),
       zoom,
       detailLevel: getDetailLevel(zoom),
-      region: this.getRegion(),
+      region: this.getRegion(isFirstFrame ? 0 : FRAME_MARGIN),
       motions: this.motions.getMotions(),
       hiddenStrokeIds: this.hiddenStrokeIds,
       strokeSequenceNumber: this.strokeSequenceNumber,
     });
-    scheduleOnUI(showFrame, this.state, frame, this.hasNewTransitions);
+    scheduleOnUI(showFrame, this.state, frame, this.hasNewTransitions, isFirstFrame);
+
+    this.isFirstFrame = false;
+    clearTimeout(this.marginTimer);
+    if (isFirstFrame) this.marginTimer = setTimeout(() => this.requestFrame(), MARGIN_DELAY_MS);
 
     if (!this.hasNewTransitions) return;
     this.hasNewTransitions = false;
