@@ -1,6 +1,13 @@
+import fc from 'fast-check';
+
 import { containsRect } from '../../src/canvas/geometry';
 import { createFontStore } from '../../src/canvas/render/canvasFonts';
-import { drawText, isRightToLeft, layoutText } from '../../src/canvas/render/text';
+import {
+  drawText,
+  isRightToLeft,
+  layoutText,
+  measureTextHeight,
+} from '../../src/canvas/render/text';
 import type { RenderContext } from '../../src/canvas/render/renderContext';
 import { textStyles } from '../../src/canvas/render/textStyles';
 import { createFallbackFont, loadRenderContext, rasterize } from './renderSupport';
@@ -71,4 +78,21 @@ it('loads a fallback font only for text that needs it', async () => {
 
   await fonts.loadFallbackFonts('קפה');
   expect(fontStore.getFonts()?.fallbackFamilies).toEqual(['noto-sans-hebrew']);
+});
+
+it('measures the height that a layout has, also where it skips the layout', () => {
+  const repeatedGlyph = fc
+    .tuple(fc.string({ minLength: 1, maxLength: 1 }), fc.integer({ min: 8, max: 19 }))
+    .map(([glyph, count]) => glyph.repeat(count));
+  const lines = fc.array(fc.oneof(repeatedGlyph, fc.string()), { minLength: 1, maxLength: 4 });
+  const style = fc.constantFrom(textStyles.title, textStyles.notes, textStyles.sticky);
+  fc.assert(
+    fc.property(lines, style, (textLines, textStyle) => {
+      const [text, options] = [textLines.join('\n'), { ...OPTIONS, style: textStyle }];
+      return (
+        measureTextHeight(context, text, options) === layoutText(context, text, options).height
+      );
+    }),
+    { seed: 1, numRuns: 1500 }
+  );
 });

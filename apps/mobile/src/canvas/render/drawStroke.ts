@@ -2,18 +2,18 @@ import type { SkCanvas, SkPathBuilder } from '@shopify/react-native-skia';
 import { getStroke } from 'perfect-freehand';
 
 import type { Colors } from '../../design/tokens';
-import type { Stroke } from '../../records/types';
+import type { Stroke, StrokePoint } from '../../records/types';
 import type { DetailLevel } from './detailLevel';
 import {
   getDistance,
   getDistanceToSegment,
   getPointBounds,
   inflateRect,
-  type Point,
   type Rect,
 } from '../geometry';
-import { getFillPaint, getStrokePaint } from './paints';
-import { addPolyline, drawPath } from './primitives';
+import { drawStrokeMesh } from './drawStrokeMesh';
+import { getFillPaint } from './paints';
+import { drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
 
 export type StrokeContent = Pick<Stroke, 'points' | 'color' | 'width'>;
@@ -21,12 +21,14 @@ export type StrokeContent = Pick<Stroke, 'points' | 'color' | 'width'>;
 /** The stored colour of strokes that follow the theme. */
 export const THEME_STROKE_COLOR = 'ink';
 
+/** How much further than its radius a simplified stroke can reach at a corner. */
+const MAX_MITER_RATIO = 1.25;
 const THINNING = 0.6;
 /** Lighter pressure is raised to this, so that the stroke stays visible. */
 const MIN_PRESSURE = 0.15;
-/** In board units. Both are about one pixel at the minimum zoom. */
+/** In board units. At the minimum zoom, both are less than a point. */
 const MIN_SIMPLIFIED_WIDTH = 2.5;
-const SIMPLIFICATION_TOLERANCE = 1.2;
+const SIMPLIFICATION_TOLERANCE = 0.9;
 
 export function resolveStrokeColor(colors: Colors, color: string): string {
   return color === THEME_STROKE_COLOR ? colors.text : color;
@@ -39,12 +41,12 @@ export function getStrokeRadius(width: number, pressure: number): number {
 }
 
 export function getStrokeBounds({ points, width }: Omit<StrokeContent, 'color'>): Rect {
-  const margin = Math.max(getStrokeRadius(width, 1), MIN_SIMPLIFIED_WIDTH);
+  const margin = getStrokeRadius(width, 1) * MAX_MITER_RATIO + MIN_SIMPLIFIED_WIDTH;
   return inflateRect(getPointBounds(points), margin);
 }
 
 /** Ramer–Douglas–Peucker: keeps the points that deviate from a line by more than the tolerance. */
-function simplifyPolyline(points: readonly Point[]): readonly Point[] {
+function simplifyPolyline(points: readonly StrokePoint[]): readonly StrokePoint[] {
   const [first, last] = [points[0], points[points.length - 1]];
   if (!first || !last || points.length < 3) {
     return points;
@@ -82,7 +84,7 @@ function addOutline(builder: SkPathBuilder, { points, width }: StrokeContent): v
   builder.close();
 }
 
-/** At the title detail level, draws a simplified line of constant width. */
+/** At the title detail level, draws a simplified line. */
 export function drawStroke(
   canvas: SkCanvas,
   context: RenderContext,
@@ -102,8 +104,12 @@ export function drawStroke(
     const dotRadius = Math.max(radius, stroke.width / 2, MIN_SIMPLIFIED_WIDTH / 2);
     canvas.drawCircle(first.x, first.y, dotRadius, getFillPaint(context, color));
   } else if (detailLevel === 'title') {
-    const paint = getStrokePaint(context, color, Math.max(2 * radius, MIN_SIMPLIFIED_WIDTH));
-    drawPath(canvas, paint, builder => addPolyline(builder, simplifyPolyline(points)));
+    const meshPoints = simplifyPolyline(points).map(({ x, y, pressure }) => ({
+      x,
+      y,
+      radius: Math.max(getStrokeRadius(stroke.width, pressure), MIN_SIMPLIFIED_WIDTH / 2),
+    }));
+    drawStrokeMesh(canvas, context, meshPoints, color);
   } else {
     drawPath(canvas, getFillPaint(context, color), builder => addOutline(builder, stroke));
   }

@@ -17,6 +17,7 @@ import {
   type ChecklistRow,
   getTitleOptions,
   getTitleText,
+  type PositionedText,
   type TextCardLayout,
 } from './textCardLayout';
 import { textStyles } from './textStyles';
@@ -77,6 +78,15 @@ function drawHeaderLabels(
   }
 }
 
+function drawPositionedText(
+  canvas: SkCanvas,
+  context: RenderContext,
+  { text, options, y }: PositionedText,
+  x: number
+): void {
+  drawText(canvas, layoutText(context, text, options), x, y);
+}
+
 function drawBody(
   canvas: SkCanvas,
   context: RenderContext,
@@ -98,12 +108,12 @@ function drawBody(
   drawHeaderLabels(canvas, context, content, layout);
   for (const text of [title, notes, hiddenItemsLabel]) {
     if (text) {
-      drawText(canvas, text.block, CARD_PADDING, text.y);
+      drawPositionedText(canvas, context, text, CARD_PADDING);
     }
   }
   for (const row of checklistRows) {
     drawCheckbox(canvas, context, row);
-    drawText(canvas, row.block, CARD_PADDING + CHECKLIST_TEXT_INSET, row.y);
+    drawPositionedText(canvas, context, row, CARD_PADDING + CHECKLIST_TEXT_INSET);
   }
   if (chipsY !== null) {
     const origin = { x: CARD_PADDING, y: chipsY };

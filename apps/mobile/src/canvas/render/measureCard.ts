@@ -4,7 +4,12 @@ import { createCenteredRect, type Point, type Rect, type Size } from '../geometr
 import type { CardContent } from './cardContent';
 import { layoutClusterCard, MAX_CLUSTER_SIZE } from './drawClusterCard';
 import type { RenderContext } from './renderContext';
-import { layoutTextCard, MAX_CHECKLIST_HEIGHT, MAX_TEXT_CARD_HEIGHT } from './textCardLayout';
+import {
+  CHECKLIST_ROW_PADDING,
+  layoutTextCard,
+  MAX_CHECKLIST_HEIGHT,
+  MAX_TEXT_CARD_HEIGHT,
+} from './textCardLayout';
 
 /** Rectangles are touch targets, relative to the card's top-left corner. */
 export interface CardMeasurement extends Size {
@@ -52,9 +57,14 @@ export function measureCard(context: RenderContext, content: CardContent): CardM
       return createMeasurement(getMaxCardSize(content.card));
     default: {
       const layout = layoutTextCard(context, content);
-      const checkboxes = layout.checklistRows.map(({ item, block, y, height }) => ({
+      const checkboxes = layout.checklistRows.map(({ item, y, height }) => ({
         itemId: item.id,
-        rect: { x: 0, y: y - (height - block.height) / 2, width: minTouchTarget, height },
+        rect: {
+          x: 0,
+          y: y - CHECKLIST_ROW_PADDING,
+          width: minTouchTarget,
+          height: height + 2 * CHECKLIST_ROW_PADDING,
+        },
       }));
       return createMeasurement(layout, checkboxes);
     }

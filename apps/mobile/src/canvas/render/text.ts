@@ -42,6 +42,11 @@ export interface TextBlock {
 }
 
 const MIN_GLYPH_WIDTH_EM = 0.2;
+/** Upper bounds for printable ASCII in the bundled fonts. */
+const MAX_GLYPH_WIDTH_EM = 1.1;
+const MAX_NARROW_GLYPH_WIDTH_EM = 0.68;
+const NARROW_GLYPHS = /[a-ln-vx-z0-9 .,]/g;
+const PLAIN_TEXT = /^[ -~]*$/;
 const RIGHT_TO_LEFT_START =
   /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
 const EMOJI_SELECTOR = '\uFE0F';
@@ -127,6 +132,31 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
   const height = Math.min(Math.max(1, lineCount), options.maxLines) * style.lineHeight;
   const alignment = isCentered ? 0.5 : Number(isReversed);
   return { paragraph, width, height, offsetX: (maxWidth - width) * alignment };
+}
+
+function getMaxWidthEm(plainText: string): number {
+  const wideCount = plainText.replace(NARROW_GLYPHS, '').length;
+  return (
+    wideCount * MAX_GLYPH_WIDTH_EM + (plainText.length - wideCount) * MAX_NARROW_GLYPH_WIDTH_EM
+  );
+}
+
+/**
+ * The height that `layoutText` gives. Short lines of plain text fit whatever their glyphs, and so
+ * need no shaping; a zoomed-out card is measured without its notes ever being drawn.
+ */
+export function measureTextHeight(
+  context: RenderContext,
+  text: string,
+  options: TextOptions
+): number {
+  const { style, maxWidth, maxLines } = options;
+  const lines = text.trim().split('\n', maxLines);
+  const isFitting = (line: string) =>
+    PLAIN_TEXT.test(line) && getMaxWidthEm(line) * style.fontSize <= maxWidth;
+  return lines.every(isFitting)
+    ? lines.length * style.lineHeight
+    : layoutText(context, text, options).height;
 }
 
 /** Wraps `text` and truncates it with an ellipsis. Results are cached. */

@@ -3,17 +3,18 @@ import type { Size } from '../geometry';
 import type { CardContent } from './cardContent';
 import { CHIP_HEIGHT, hasChips } from './drawChips';
 import type { RenderContext } from './renderContext';
-import { layoutText, type TextBlock, type TextOptions } from './text';
+import { measureTextHeight, type TextOptions } from './text';
 import { textStyles } from './textStyles';
 
 export interface PositionedText {
-  block: TextBlock;
+  text: string;
+  options: TextOptions;
   y: number;
+  height: number;
 }
 
 export interface ChecklistRow extends PositionedText {
   item: ChecklistItem;
-  height: number;
 }
 
 /** The layout of an idea, a checklist or a sticky at the full detail level. */
@@ -31,7 +32,7 @@ export const CHECKLIST_TEXT_INSET = 24;
 const CATEGORY_ROW_HEIGHT = 22;
 const PROGRESS_LABEL_WIDTH = 40;
 const SECTION_GAP = 4;
-const CHECKLIST_ROW_PADDING = 3.5;
+export const CHECKLIST_ROW_PADDING = 3.5;
 const CHIPS_GAP = 8;
 const MAX_TITLE_LINES = 4;
 const MAX_STICKY_TITLE_LINES = 7;
@@ -82,8 +83,13 @@ export function layoutTextCard(context: RenderContext, content: CardContent): Te
   let bottom = CARD_PADDING + (hasCategoryRow ? CATEGORY_ROW_HEIGHT : 0);
 
   function appendText(text: string, gap: number, options: TextOptions): PositionedText {
-    const positionedText = { block: layoutText(context, text, options), y: bottom + gap };
-    bottom += gap + positionedText.block.height;
+    const positionedText = {
+      text,
+      options,
+      y: bottom + gap,
+      height: measureTextHeight(context, text, options),
+    };
+    bottom += gap + positionedText.height;
     return positionedText;
   }
 
@@ -110,7 +116,7 @@ export function layoutTextCard(context: RenderContext, content: CardContent): Te
       isStruckThrough: item.done,
     });
     bottom += CHECKLIST_ROW_PADDING;
-    return { ...row, item, height: row.block.height + 2 * CHECKLIST_ROW_PADDING };
+    return { ...row, item };
   });
   const hiddenItemCount = checklistItems.length - checklistRows.length;
   const hiddenItemsLabel =
@@ -126,12 +132,12 @@ export function layoutTextCard(context: RenderContext, content: CardContent): Te
   const chipsY = hasChips(card) ? bottom + CHIPS_GAP : null;
   const contentHeight = (chipsY === null ? bottom : chipsY + CHIP_HEIGHT) + CARD_PADDING;
   const height = Math.max(contentHeight, isSticky ? MIN_STICKY_HEIGHT : MIN_HEIGHT);
-  const isTitleOnly = contentHeight === title.block.height + 2 * CARD_PADDING;
+  const isTitleOnly = contentHeight === title.height + 2 * CARD_PADDING;
   return {
     width: card.w,
     height,
     categoryY: hasCategoryRow ? CARD_PADDING : null,
-    title: isTitleOnly ? { ...title, y: (height - title.block.height) / 2 } : title,
+    title: isTitleOnly ? { ...title, y: (height - title.height) / 2 } : title,
     notes,
     checklistRows,
     hiddenItemsLabel,
