@@ -1,4 +1,12 @@
-import { BlendMode, type SkCanvas, Skia, VertexMode } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  type SkCanvas,
+  Skia,
+  type SkPaint,
+  TileMode,
+  VertexMode,
+} from '@shopify/react-native-skia';
+import QuickLRU from 'quick-lru';
 import { PixelRatio } from 'react-native';
 
 import { applyOpacity } from '../../design/color';
@@ -19,6 +27,31 @@ const MIN_JOIN_COSINE = 0.3;
 /** Board units. A thinner stroke's round ends would be too small to see. */
 const MIN_CAP_RADIUS = 3;
 const VERTICES_PER_ROW = 4;
+
+const meshPaints = new QuickLRU<string, SkPaint>({
+  maxSize: 32,
+  onEviction: (_color, paint) => paint.dispose(),
+});
+
+/** A gradient across a row of vertices, which fades at both edges. */
+function getMeshPaint(color: string): SkPaint {
+  let paint = meshPaints.get(color);
+  if (!paint) {
+    const [opaque, faded] = [parseColor(color), parseColor(applyOpacity(color, 0))];
+    const shader = Skia.Shader.MakeLinearGradient(
+      { x: 0, y: 0 },
+      { x: VERTICES_PER_ROW - 1, y: 0 },
+      [faded, opaque, opaque, faded],
+      null,
+      TileMode.Clamp
+    );
+    paint = Skia.Paint();
+    paint.setShader(shader);
+    shader.dispose();
+    meshPaints.set(color, paint);
+  }
+  return paint;
+}
 
 function getDirection(from: Point, to: Point): Point {
   const distance = getDistance(from, to) || 1;
@@ -80,16 +113,23 @@ export function drawStrokeMesh(
   color: string
 ): void {
   const { vertices, capPoints } = buildRows(points);
-  const [opaque, faded] = [parseColor(color), parseColor(applyOpacity(color, 0))];
-  const colors = vertices.map((_, index) => ((index + 1) % VERTICES_PER_ROW < 2 ? faded : opaque));
+  const textureCoordinates = vertices.map((_, index) => ({
+    x: index % VERTICES_PER_ROW,
+    y: Math.floor(index / VERTICES_PER_ROW),
+  }));
   const indices = listTriangleIndices(vertices.length);
-  const mesh = Skia.MakeVertices(VertexMode.Triangles, vertices, undefined, colors, indices);
-  const paint = getFillPaint(context, color);
-  canvas.drawVertices(mesh, BlendMode.Dst, paint);
+  const mesh = Skia.MakeVertices(
+    VertexMode.Triangles,
+    vertices,
+    textureCoordinates,
+    undefined,
+    indices
+  );
+  canvas.drawVertices(mesh, BlendMode.Src, getMeshPaint(color));
   mesh.dispose();
   for (const { x, y, radius } of capPoints) {
     if (radius >= MIN_CAP_RADIUS) {
-      canvas.drawCircle(x, y, radius, paint);
+      canvas.drawCircle(x, y, radius, getFillPaint(context, color));
     }
   }
 }

@@ -47,8 +47,8 @@ const MAX_GLYPH_WIDTH_EM = 1.1;
 const MAX_NARROW_GLYPH_WIDTH_EM = 0.68;
 const NARROW_GLYPHS = /[a-ln-vx-z0-9 .,]/g;
 const PLAIN_TEXT = /^[ -~]*$/;
-const RIGHT_TO_LEFT_START =
-  /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF]/;
+const FIRST_LETTER = /\p{Letter}/u;
+const RIGHT_TO_LEFT_LETTER = /[\u05D0-\u08C9\uFB1D-\uFDFB\uFE70-\uFEFC]/;
 const EMOJI_SELECTOR = '\uFE0F';
 const EMOJI_FAMILIES = ['Apple Color Emoji', 'Noto Color Emoji'];
 const NON_LATIN = /[^ -\u024F]/;
@@ -70,7 +70,7 @@ function getFontsId(fonts: CanvasFonts): number {
 }
 
 export function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_START.test(text);
+  return RIGHT_TO_LEFT_LETTER.test(text.match(FIRST_LETTER)?.[0] ?? '');
 }
 
 function getBuilder(
@@ -134,6 +134,28 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
   return { paragraph, width, height, offsetX: (maxWidth - width) * alignment };
 }
 
+/** Wraps `text` and truncates it with an ellipsis. Results are cached. */
+export function layoutText(context: RenderContext, text: string, options: TextOptions): TextBlock {
+  const { style, maxLines, isCentered, isStruckThrough } = options;
+  const maxWidth = Math.max(1, options.maxWidth);
+  // Shaping costs time per character, including characters that the ellipsis replaces.
+  const maxLength = Math.ceil((maxLines * maxWidth) / (style.fontSize * MIN_GLYPH_WIDTH_EM));
+  const visibleText = truncateText(text.trim(), maxLength);
+  const color = resolveColor(context, options.color);
+  const key = `${getFontsId(context.fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxWidth} ${maxLines} ${isCentered} ${isStruckThrough} ${visibleText}`;
+
+  let block = textBlocks.get(key);
+  if (!block) {
+    if (NON_LATIN.test(visibleText)) {
+      // Without its fallback font, text is drawn with placeholder glyphs.
+      context.fonts.loadFallbackFonts(visibleText).catch(() => undefined);
+    }
+    block = buildTextBlock(context.fonts, visibleText, { ...options, color, maxWidth });
+    textBlocks.set(key, block);
+  }
+  return block;
+}
+
 function getMaxWidthEm(plainText: string): number {
   const wideCount = plainText.replace(NARROW_GLYPHS, '').length;
   return (
@@ -157,28 +179,6 @@ export function measureTextHeight(
   return lines.every(isFitting)
     ? lines.length * style.lineHeight
     : layoutText(context, text, options).height;
-}
-
-/** Wraps `text` and truncates it with an ellipsis. Results are cached. */
-export function layoutText(context: RenderContext, text: string, options: TextOptions): TextBlock {
-  const { style, maxLines, isCentered, isStruckThrough } = options;
-  const maxWidth = Math.max(1, options.maxWidth);
-  // Shaping costs time per character, including characters that the ellipsis replaces.
-  const maxLength = Math.ceil((maxLines * maxWidth) / (style.fontSize * MIN_GLYPH_WIDTH_EM));
-  const visibleText = truncateText(text.trim(), maxLength);
-  const color = resolveColor(context, options.color);
-  const key = `${getFontsId(context.fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxWidth} ${maxLines} ${isCentered} ${isStruckThrough} ${visibleText}`;
-
-  let block = textBlocks.get(key);
-  if (!block) {
-    if (NON_LATIN.test(visibleText)) {
-      // Without its fallback font, text is drawn with placeholder glyphs.
-      context.fonts.loadFallbackFonts(visibleText).catch(() => undefined);
-    }
-    block = buildTextBlock(context.fonts, visibleText, { ...options, color, maxWidth });
-    textBlocks.set(key, block);
-  }
-  return block;
 }
 
 /** `x` is the left of the layout box, within which the text is aligned. */
