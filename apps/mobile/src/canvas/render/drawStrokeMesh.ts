@@ -3,13 +3,11 @@ import {
   type SkCanvas,
   Skia,
   type SkPaint,
-  TileMode,
   VertexMode,
 } from '@shopify/react-native-skia';
 import QuickLRU from 'quick-lru';
 import { PixelRatio } from 'react-native';
 
-import { applyOpacity } from '../../design/color';
 import { getDistance, type Point } from '../geometry';
 import { getFillPaint, parseColor } from './paints';
 import type { RenderContext } from './renderContext';
@@ -28,23 +26,27 @@ const MIN_JOIN_COSINE = 0.3;
 const MIN_CAP_RADIUS = 3;
 const VERTICES_PER_ROW = 4;
 
+/** `position.x` is the index within a row of vertices, so the outer thirds fade. */
+const EDGE_SHADER = `
+uniform half4 color;
+
+half4 main(float2 position) {
+  return color * saturate(min(position.x, 3.0 - position.x));
+}`;
+
+const edgeEffect = Skia.RuntimeEffect.Make(EDGE_SHADER);
 const meshPaints = new QuickLRU<string, SkPaint>({
   maxSize: 32,
   onEviction: (_color, paint) => paint.dispose(),
 });
 
-/** A gradient across a row of vertices, which fades at both edges. */
 function getMeshPaint(color: string): SkPaint {
   let paint = meshPaints.get(color);
   if (!paint) {
-    const [opaque, faded] = [parseColor(color), parseColor(applyOpacity(color, 0))];
-    const shader = Skia.Shader.MakeLinearGradient(
-      { x: 0, y: 0 },
-      { x: VERTICES_PER_ROW - 1, y: 0 },
-      [faded, opaque, opaque, faded],
-      null,
-      TileMode.Clamp
-    );
+    if (!edgeEffect) {
+      throw new Error('EDGE_SHADER failed to compile');
+    }
+    const shader = edgeEffect.makeShader(Array.from(parseColor(color)));
     paint = Skia.Paint();
     paint.setShader(shader);
     shader.dispose();
