@@ -1,4 +1,3 @@
-import type { ApiError } from '../api/errors';
 import { getFontStore } from '../canvas/render/renderContext';
 import { renderBoardImage } from '../canvas/renderBoardImage';
 import type { Colors } from '../design/tokens';
@@ -6,7 +5,7 @@ import { truncateText } from '../design/unicode';
 import { loadThumbnail } from '../photos/thumbnails';
 import type { BoardRecords } from '../records/types';
 import type { AppThunk } from '../state/store';
-import { flushBoard } from '../sync/openBoard';
+import { ensureBoardSynced } from '../sync/openBoard';
 
 const TEXT_FORMATS = {
   markdown: { extension: 'md', mimeType: 'text/markdown' },
@@ -45,12 +44,7 @@ export function shareBoardText(
   format: TextFormat
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, apiClient }) => {
-    if (!(await dispatch(flushBoard(board.id)))) {
-      throw {
-        code: 'network',
-        message: `Board ${board.id} has unsent operations.`,
-      } satisfies ApiError;
-    }
+    await dispatch(ensureBoardSynced(board.id));
     const response = await apiClient.get<string | object>(`/boards/${board.id}/export`, {
       params: { format },
     });

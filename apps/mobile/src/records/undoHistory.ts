@@ -11,8 +11,8 @@ export interface UndoHistory {
   redoSteps: readonly UndoStep[];
 }
 
-/** `step` starts an undo step, `merge` extends the latest one, and `none` cannot be undone. */
-export type UndoMode = 'step' | 'merge' | 'none';
+/** `step` starts an undo step, and `merge` extends the latest one. */
+export type UndoMode = 'step' | 'merge';
 
 export const EMPTY_HISTORY: UndoHistory = { undoSteps: [], redoSteps: [] };
 
@@ -26,7 +26,7 @@ export function recordEdit(
   mode: UndoMode
 ): UndoHistory {
   const step = operations.filter(isUndoable);
-  if (mode === 'none' || step.length === 0) {
+  if (step.length === 0) {
     return history;
   }
   const { undoSteps } = history;

@@ -2,8 +2,10 @@ import { createBoardState } from '../records/boardState';
 import { buildBoardCopy } from '../records/operations/boardCopy';
 import { buildBoardUpdate } from '../records/operations/boardOperations';
 import { buildCardRestore } from '../records/operations/cardOperations';
+import { prepareOperations } from '../records/prepareOperations';
 import { listRecords } from '../records/recordTable';
 import type { OperationDraft } from '../records/types';
+import { EMPTY_HISTORY } from '../records/undoHistory';
 import type { AppThunk } from '../state/store';
 import { syncAccount } from './accountSync';
 import { fetchBoardList, updateLocalSummary } from './boardList';
@@ -15,10 +17,11 @@ import {
   runWithBoard,
 } from './boardMemory';
 import { getRecoveryCache, removeLocalBoard } from './boardRemoval';
-import { refreshBoard, syncBoard } from './boardSync';
+import { refreshBoard } from './boardSync';
 import { sendRequest } from './connectivity';
-import { submitOutbox } from './editQueue';
+import { enqueueOperations, getOperationContext, submitOutbox } from './editQueue';
 import { applyEdit } from './edits';
+import { ensureBoardSynced } from './openBoard';
 import { persistOutbox, persistSyncState, trackWrite } from './persistence';
 import { StorageError } from './storage/jsonStorage';
 import { getLoadedBoard, getTimestamp, type SyncHandle, type SyncSession } from './syncSession';
@@ -31,21 +34,26 @@ function requireSession({ session }: SyncHandle): SyncSession {
   return session;
 }
 
-/** Works offline. Returns the new board's id; `drafts` are its first content. */
+/**
+ * Works offline. Returns the new board's id. `drafts` are its first content; limits are left to the
+ * server, which refuses only the excess, so that a copy of a full board is never empty.
+ */
 export function createBoard(
   title: string,
   drafts: readonly OperationDraft[] = []
 ): AppThunk<string> {
-  return (dispatch, _getState, { sync }) => {
+  return (_dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
     const boardId = session.generateId();
     const creation = { kind: 'createBoard', title, createdAt: getTimestamp(session) } as const;
+    const snapshot = buildLocalSnapshot(session, boardId, creation);
+    const state = createBoardState(session.userId, snapshot, []);
+    const operations = prepareOperations(state, drafts, getOperationContext(session));
     session.outbox.addEntry(boardId, creation);
     markBoardRecent(session, boardId);
-    loadSnapshot(session, buildLocalSnapshot(session, boardId, creation));
-    dispatch(applyEdit(boardId, drafts, { undo: 'none' }));
+    loadSnapshot(session, snapshot);
+    enqueueOperations(session, boardId, operations, EMPTY_HISTORY);
     updateLocalSummary(session, boardId);
-    submitOutbox(session, boardId);
     return boardId;
   };
 }
@@ -115,7 +123,7 @@ export function duplicateBoard(boardId: string, title: string): AppThunk<Promise
       }
     }
     const copyId = session.generateId();
-    await syncBoard(session, boardId);
+    await dispatch(ensureBoardSynced(boardId));
     await sendRequest(session, () => session.transport.duplicateBoard(boardId, copyId, title));
     await dispatch(refreshBoardList());
     return copyId;

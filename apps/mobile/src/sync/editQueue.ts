@@ -1,10 +1,15 @@
 import { isCreation } from '../records/patches';
+import type { OperationContext } from '../records/prepareOperations';
 import { operationsAdded } from '../records/recordsSlice';
 import type { Operation } from '../records/types';
 import { EMPTY_HISTORY, recordEdit, type UndoHistory } from '../records/undoHistory';
 import { syncBoard } from './boardSync';
 import { persistOutbox, publishUnsentCount } from './persistence';
-import { getBoardRuntime, type SyncSession } from './syncSession';
+import { getBoardRuntime, getTimestamp, type SyncSession } from './syncSession';
+
+export function getOperationContext(session: SyncSession): OperationContext {
+  return { editedAt: getTimestamp(session), generateId: session.generateId };
+}
 
 export function getUndoHistory(session: SyncSession, boardId: string): UndoHistory {
   return session.getState().records[boardId]?.history ?? EMPTY_HISTORY;

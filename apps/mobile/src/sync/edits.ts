@@ -5,11 +5,7 @@ import { getCardComments, getChecklistItems } from '../records/lookups';
 import { buildCardDelete } from '../records/operations/cardOperations';
 import { isAllowedForViewer } from '../records/operationTypes';
 import { isCreation } from '../records/patches';
-import {
-  prepareOperations,
-  stageOperation,
-  type OperationContext,
-} from '../records/prepareOperations';
+import { prepareOperations, stageOperation } from '../records/prepareOperations';
 import { getRecord } from '../records/recordTable';
 import { selectCanEdit } from '../records/selectors';
 import type { BoardRecords, Operation, OperationDraft } from '../records/types';
@@ -21,13 +17,14 @@ import {
   type UndoMode,
 } from '../records/undoHistory';
 import type { AppThunk } from '../state/store';
-import { enqueueOperations, flushTextBuffer, getUndoHistory } from './editQueue';
-import { getLoadedBoard, getTimestamp, type SyncSession } from './syncSession';
+import {
+  enqueueOperations,
+  flushTextBuffer,
+  getOperationContext,
+  getUndoHistory,
+} from './editQueue';
+import { getLoadedBoard, type SyncSession } from './syncSession';
 import { noticeAdded } from './syncSlice';
-
-function getContext(session: SyncSession): OperationContext {
-  return { editedAt: getTimestamp(session), generateId: session.generateId };
-}
 
 /** Tells the user when a limit is the reason for a refusal. */
 function checkOperations(
@@ -65,7 +62,7 @@ export function applyEdit(
     }
     flushTextBuffer(session);
     const state = getLoadedBoard(session, boardId);
-    const operations = state ? prepareOperations(state, drafts, getContext(session)) : [];
+    const operations = state ? prepareOperations(state, drafts, getOperationContext(session)) : [];
     if (!state || !checkOperations(session, state.visible.records, operations)) {
       return false;
     }
@@ -89,7 +86,7 @@ function reverseStep(boardId: string, direction: 'undo' | 'redo'): AppThunk {
     if (!state || !step) {
       return;
     }
-    const operations = prepareInverseOperations(state, step, getContext(session));
+    const operations = prepareInverseOperations(state, step, getOperationContext(session));
     if (checkOperations(session, state.visible.records, operations)) {
       const recordStep = direction === 'undo' ? recordUndo : recordRedo;
       enqueueOperations(session, boardId, operations, recordStep(history, operations));
@@ -140,7 +137,7 @@ export function discardEmptyCard(boardId: string, cardId: string): AppThunk {
       history.undoSteps.find(step =>
         step.some(item => item.recordId === cardId && isCreation(item))
       ) ?? [];
-    const context = getContext(session);
+    const context = getOperationContext(session);
     const sideEffects = creationStep.filter(({ recordId }) => !recordIds.has(recordId));
     const deletion = stageOperation(
       beginTransaction(state),

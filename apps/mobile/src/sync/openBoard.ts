@@ -1,3 +1,4 @@
+import type { ApiError } from '../api/errors';
 import type { ChangeSet } from '../records/types';
 import type { AppThunk } from '../state/store';
 import { updateLocalSummary } from './boardList';
@@ -68,7 +69,7 @@ export function applyChanges(changes: ChangeSet): AppThunk {
   };
 }
 
-/** Resolves to whether the server now has every edit, as a request that reads the board needs. */
+/** Resolves to whether the server now has every edit. */
 export function flushBoard(boardId: string): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, { sync: { session } }) => {
     if (!session) {
@@ -76,6 +77,15 @@ export function flushBoard(boardId: string): AppThunk<Promise<boolean>> {
     }
     flushTextBuffer(session);
     return syncBoard(session, boardId);
+  };
+}
+
+/** For a request that reads the server's copy of the board. Rejects while that lacks an edit. */
+export function ensureBoardSynced(boardId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (!(await dispatch(flushBoard(boardId)))) {
+      throw { code: 'network', message: `board ${boardId} has unsent edits` } satisfies ApiError;
+    }
   };
 }
 

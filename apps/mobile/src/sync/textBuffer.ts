@@ -30,13 +30,15 @@ export function updateTextBuffer(
     if (bufferedOperation && !isSameField(bufferedOperation, draft)) {
       flushTextBuffer(session);
     }
-    const previousFields = outbox.getTextBuffer()?.operation.previousFields ?? displayedFields;
+    const previousOperation = outbox.getTextBuffer()?.operation;
+    const previousFields = previousOperation?.previousFields ?? displayedFields;
     const isChanged = Object.entries(draft.fields).some(
       ([name, text]) => text !== previousFields[name]
     );
     const operation = {
       ...draft,
-      id: session.generateId(),
+      // One id for all keystrokes lets a restart see that a stored buffer has become an entry.
+      id: previousOperation?.id ?? session.generateId(),
       editedAt: getTimestamp(session),
       previousFields,
       isUndo: false,

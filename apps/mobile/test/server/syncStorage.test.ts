@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { TestAccount } from '../../../../scripts/testAccount';
 import { buildCardCreate, buildCardUpdate } from '../../src/records/operations/cardOperations';
+import { buildCategoryCreate } from '../../src/records/operations/categoryOperations';
+import { createBoard } from '../../src/sync/boardCommands';
 import { selectSyncStatus } from '../../src/sync/selectors';
 import { commitTextBuffer, updateTextBuffer } from '../../src/sync/textBuffer';
 import {
@@ -9,6 +12,7 @@ import {
   getClientCard,
   getServerTitles,
   openOnDevice,
+  startClient,
   stopClients,
 } from '../sync/serverFixtures';
 import { waitUntil } from '../sync/syncClient';
@@ -102,4 +106,37 @@ it('fetches a board again when a chunk is unreadable, and keeps its unsent edits
 
   await expectConvergence(owner, boardId, [client]);
   expect(await getServerTitles(owner, boardId)).toEqual(['Permit', 'Unsent']);
+});
+
+it('does not replay an older keystroke over the committed text after a restart', async () => {
+  const { owner, boardId, cardId } = await createSharedBoard();
+  const client = await openOnDevice(owner, boardId);
+  const typeNotes = (notes: string) =>
+    client.store.dispatch(
+      updateTextBuffer(boardId, buildCardUpdate(cardId, { notes }), { notes: '' })
+    );
+  client.setConnected(false);
+  typeNotes('Typ');
+  await client.flushWrites();
+  jest.spyOn(client.services.keyValueStorage, 'removeMany').mockRejectedValue(DISK_FULL_ERROR);
+
+  typeNotes('Typed');
+  client.store.dispatch(commitTextBuffer());
+  await client.flushWrites();
+  await client.restart();
+
+  await client.openBoard(boardId);
+  expect(getClientCard(client, boardId, cardId)?.notes).toBe('Typed');
+});
+
+it('keeps the content of a new board that exceeds a limit', async () => {
+  const client = await startClient(await TestAccount.create());
+  client.setConnected(false);
+  const categories = Array.from({ length: 201 }, (_, order) =>
+    buildCategoryCreate(randomUUID(), { name: 'Money', color: '#3E8FB8', order })
+  );
+
+  const boardId = client.store.dispatch(createBoard('My version', categories));
+
+  expect(client.getRecords(boardId).categories.size).toBe(201);
 });
