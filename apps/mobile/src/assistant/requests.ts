@@ -1,10 +1,10 @@
 import { assistantApi, type ChatMessage } from '../api/assistantApi';
-import type { ApiError } from '../api/errors';
 import { LIMITS } from '../api/generated/limits';
 import type { Schemas } from '../api/types';
+import { selectUserId } from '../records/selectors';
 import type { AppThunk } from '../state/store';
 import { refreshBoardList } from '../sync/boardCommands';
-import { applyChanges, flushBoard } from '../sync/openBoard';
+import { applyChanges, ensureBoardSynced } from '../sync/openBoard';
 
 export interface Attempt {
   /** The same for every retry of one input, so that the server charges once. */
@@ -20,9 +20,15 @@ function postRequest<Result>(
   body: object,
   { requestId, signal }: Attempt
 ): AppThunk<Promise<Result>> {
-  return async (_dispatch, _getState, { apiClient }) => {
+  return async (_dispatch, getState, { apiClient }) => {
+    const userId = selectUserId(getState());
     const config = { signal, timeout: REQUEST_TIMEOUT_MS };
-    return (await apiClient.post<Result>(url, { ...body, requestId }, config)).data;
+    const { data } = await apiClient.post<Result>(url, { ...body, requestId }, config);
+    // A request outlives its screen, and its reply must not reach the next account's store.
+    if (selectUserId(getState()) !== userId) {
+      throw new Error(`the session of user ${userId} ended before ${url} replied`);
+    }
+    return data;
   };
 }
 
@@ -34,9 +40,7 @@ function postBoardRequest<Result>(
   attempt: Attempt
 ): AppThunk<Promise<Result>> {
   return async dispatch => {
-    if (!(await dispatch(flushBoard(boardId)))) {
-      throw { code: 'network', message: `board ${boardId} has unsent edits` } satisfies ApiError;
-    }
+    await dispatch(ensureBoardSynced(boardId));
     return dispatch(postRequest<Result>(`/boards/${boardId}/${path}`, body, attempt));
   };
 }

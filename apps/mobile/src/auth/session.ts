@@ -32,18 +32,21 @@ export function endSession(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, credentials }) => {
     credentials.setToken(null);
-    try {
-      await dispatch(stopSync());
-      await services.tokenStorage.deleteToken();
-      await services.notifications.cancelNotifications();
-      await deleteCachedAccount(services.keyValueStorage);
-      if (erasedUserId !== null) {
-        await deleteAccountStorage(services, erasedUserId);
+    await dispatch(stopSync());
+    // One failure must not leave the token, reminders or boards on the device with it.
+    const results = await Promise.allSettled([
+      services.tokenStorage.deleteToken(),
+      services.notifications.cancelNotifications(),
+      deleteCachedAccount(services.keyValueStorage),
+      erasedUserId !== null && deleteAccountStorage(services, erasedUserId),
+    ]);
+    for (const result of results) {
+      if (result.status === 'rejected') {
+        console.warn('session data was not deleted', result.reason);
       }
-    } finally {
-      dispatch(sessionEnded(reason));
-      dispatch(baseApi.util.resetApiState());
     }
+    dispatch(sessionEnded(reason));
+    dispatch(baseApi.util.resetApiState());
   };
 }
 

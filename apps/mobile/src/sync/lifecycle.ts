@@ -133,9 +133,8 @@ export function startSync(userId: string, options: SyncOptions = {}): AppThunk<P
       () => void checkRevisions(session, session.openBoardIds.length === 0),
       timing.revisionCheckIntervalMs
     );
-    sync.stopSession = async () => {
+    async function closeSession(): Promise<void> {
       sync.session = null;
-      sync.stopSession = null;
       session.isStopped = true;
       unsubscribe();
       clearInterval(revisionTimer);
@@ -144,7 +143,10 @@ export function startSync(userId: string, options: SyncOptions = {}): AppThunk<P
       session.presence.close();
       await persistOutbox(session);
       await session.storage.close();
-    };
+    }
+    // A second caller waits for the first one's writes, since it may go on to erase the account.
+    let closing: Promise<void> | undefined;
+    sync.stopSession = () => (closing ??= closeSession());
     void persistOutbox(session);
   };
 }

@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { TestAccount } from '../../../../scripts/testAccount';
 import { pressButton, renderApp } from '../support/renderApp';
+import { signOut } from '../support/session';
 
 it('shows what is left of the free quota', async () => {
   await renderApp({ account: await TestAccount.create() });
@@ -42,4 +44,40 @@ it('deletes the account and its cache', async () => {
 
   await screen.findByText('Your account has been deleted.');
   expect(await services.keyValueStorage.getAllKeys()).toEqual([]);
+});
+
+it('erases the device and revokes the token even when the keychain fails', async () => {
+  const account = await TestAccount.create();
+  await account.createBoard('Coffee bike');
+  const services = await renderApp({ account });
+  await screen.findByText('Coffee bike');
+  jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValue(new Error('keystore failed'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+  await signOut();
+
+  expect(await services.keyValueStorage.getAllKeys()).toEqual([]);
+  await waitFor(() => expect(account.api.get('/account')).rejects.toMatchObject({ status: 401 }));
+});
+
+it('upgrades to the paid plan', async () => {
+  await renderApp({ account: await TestAccount.create() });
+
+  await pressButton('Settings');
+  await pressButton('Upgrade');
+  await pressButton(/^Subscribe for/);
+
+  expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
+});
+
+it('restores a subscription', async () => {
+  const { billing } = await renderApp({ account: await TestAccount.create() });
+  await pressButton('Settings');
+  await pressButton('Restore');
+  await screen.findByText('No subscription to restore.');
+
+  billing.receipt = `sandbox:yearly:${randomUUID()}`;
+  await pressButton('Restore');
+
+  expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
 });

@@ -2,15 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TestAccount } from '../../../../scripts/testAccount';
-import { getSignInMessage } from '../../../../scripts/testInbox';
+import { createFakeServices } from '../fakes/fakeServices';
 import { pressButton, renderApp, typeText } from '../support/renderApp';
-
-async function requestSignInEmail(email: string) {
-  await typeText('Email address', email);
-  await pressButton('Email me a sign-in link');
-  await screen.findByText('Check your email');
-  return getSignInMessage(email);
-}
+import { requestSignInEmail, signInWithCode } from '../support/session';
 
 it('signs a new user in with the code and asks for a name', async () => {
   await renderApp();
@@ -53,8 +47,26 @@ it('sends unsent changes after a refused token and a new sign-in', async () => {
   await account.api.post('/auth/sign-out');
   act(() => services.network.setConnected(true));
   await screen.findByText(/You were signed out/);
-  await typeText('Six-digit code', (await requestSignInEmail(account.email)).code);
+  await signInWithCode(account.email);
 
   const { api } = await TestAccount.create('Owner', account.email);
   await waitFor(async () => expect((await api.get('/boards')).data.boards).toHaveLength(1));
+});
+
+it('opens a join link after a restart, a first sign-in and the name question', async () => {
+  const owner = await TestAccount.create();
+  const boardId = await owner.createBoard('Coffee bike');
+  const { data } = await owner.api.put(`/boards/${boardId}/sharing/link`, { linkAccess: 'view' });
+  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  services.links.openLink(new URL(data.linkUrl).pathname);
+  await renderApp({ services });
+  await waitFor(() => expect(services.keyValueStorage.entries.size).toBe(1));
+  screen.unmount();
+
+  await renderApp({ services });
+  await signInWithCode(`${randomUUID()}@example.com`);
+  await typeText('Your name', 'Viewer');
+  await pressButton('Continue');
+
+  expect(await screen.findByText(/^View only/)).toBeOnTheScreen();
 });
