@@ -16,6 +16,16 @@ export interface PhotoUpload extends PhotoReference {
 /** The photos that the server does not have yet, by key, oldest first. */
 type PhotoUploadsState = Record<string, PhotoUpload>;
 
+/** The server would give the same answer again, so only the user or a restart retries these. */
+const FINAL_ERROR_CODES: readonly ErrorCode[] = [
+  'forbidden',
+  'invalid_image',
+  'invalid_request',
+  'limit_exceeded',
+  'not_found',
+  'payload_too_large',
+];
+
 const initialState: PhotoUploadsState = {};
 
 export const photoUploadsSlice = createSlice({
@@ -47,9 +57,13 @@ export function selectPhotoUploads(state: RootState): PhotoUpload[] {
   return Object.values(state.photoUploads);
 }
 
-/** The photos of a board that are waiting or uploading. A failed one says so on its card. */
+export function isUploadRefused({ state }: PhotoUpload): boolean {
+  return state.status === 'failed' && FINAL_ERROR_CODES.includes(state.errorCode);
+}
+
+/** The photos of a board that are still on their way. A refused one says so on its card. */
 export function selectPendingPhotoCount(state: RootState, boardId: string): number {
   return selectPhotoUploads(state).filter(
-    upload => upload.boardId === boardId && upload.state.status !== 'failed'
+    upload => upload.boardId === boardId && !isUploadRefused(upload)
   ).length;
 }

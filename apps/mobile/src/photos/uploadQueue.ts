@@ -1,4 +1,3 @@
-import type { ErrorCode } from '../api/errorMessages';
 import { getErrorCode } from '../api/errors';
 import { type PhotoReference, uploadPhoto } from '../api/photoApi';
 import type { AppStore, AppThunk, RootState } from '../state/store';
@@ -6,25 +5,16 @@ import { RetryTimer } from '../sync/retryTimer';
 import { selectBoardSummary, selectBoardUnsentCount, selectIsOnline } from '../sync/selectors';
 import { selectPhotoDirectory, selectPhotoPath } from './photoFiles';
 import {
-  type PhotoUpload,
+  isUploadRefused,
   selectPhotoUploads,
   uploadQueued,
   uploadRemoved,
-  type UploadState,
   uploadStateChanged,
+  type PhotoUpload,
+  type UploadState,
 } from './photoUploadsSlice';
 
 const RETRY_DELAYS = { minRetryDelayMs: 2_000, maxRetryDelayMs: 60_000 };
-
-/** The server would give the same answer again, so only the user or a restart retries these. */
-const FINAL_ERROR_CODES: readonly ErrorCode[] = [
-  'forbidden',
-  'invalid_image',
-  'invalid_request',
-  'limit_exceeded',
-  'not_found',
-  'payload_too_large',
-];
 
 /** Copies the file at `sourceUri`. The queue entry is stored last, so it never lacks its file. */
 export function enqueueUpload(photo: PhotoReference, sourceUri: string): AppThunk<Promise<void>> {
@@ -98,7 +88,7 @@ function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Pro
 function requeueFailedUploads(): AppThunk {
   return (dispatch, getState) => {
     for (const upload of selectPhotoUploads(getState())) {
-      if (upload.state.status === 'failed' && !FINAL_ERROR_CODES.includes(upload.state.errorCode)) {
+      if (upload.state.status === 'failed' && !isUploadRefused(upload)) {
         dispatch(uploadQueued(upload));
       }
     }

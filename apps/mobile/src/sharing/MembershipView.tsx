@@ -5,6 +5,7 @@ import { Panel } from '../design/Panel';
 import { Row } from '../design/Row';
 import { showToast } from '../design/toast';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { selectPendingPhotoCount } from '../photos/photoUploadsSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { forgetBoard } from '../sync/boardCommands';
 import { useIsOnline } from '../sync/hooks';
@@ -24,7 +25,9 @@ export function MembershipView({ board }: MembershipViewProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const hasUnsentChanges = useAppSelector(state => selectBoardUnsentCount(state, board.id) > 0);
+  const hasUnsentChanges = useAppSelector(
+    state => selectBoardUnsentCount(state, board.id) + selectPendingPhotoCount(state, board.id) > 0
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const ownerName = board.members.find(member => member.role === 'owner')?.displayName;
   const consequence = hasUnsentChanges

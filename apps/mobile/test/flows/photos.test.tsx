@@ -65,3 +65,18 @@ it('leads to the system settings when the camera permission is denied', async ()
 
   expect(openAppSettings).toHaveBeenCalledTimes(1);
 });
+
+it('does not say Saved while a failed upload waits for its retry', async () => {
+  const { services } = await openBoard();
+  services.photoPicker.result = { status: 'picked', photo: createPickedPhoto() };
+  jest.spyOn(services.fileStorage, 'createFormData').mockRejectedValue(new Error('read failed'));
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await activateCanvasElement(/^Photo: /);
+  await screen.findByText(/^Not uploaded/);
+  await pressButton('Close');
+  await screen.findByRole('button', { name: 'Add photo' });
+
+  expect(screen.getByText('Saving')).toBeOnTheScreen();
+});
