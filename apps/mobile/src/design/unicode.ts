@@ -68,12 +68,20 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+/** The server refuses text with NUL or an unpaired surrogate, either of which a paste can bring. */
+function removeInvalidCodePoints(text: string): string {
+  return text
+    .replaceAll('\0', '')
+    .replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
+}
+
 /**
  * Applies a text field's edit within `maxLength` code points. Only the inserted part is shortened,
  * so text after the caret is never pushed out.
  */
-export function limitTextEdit(previousText: string, nextText: string, maxLength: number): string {
-  if (countCodePoints(nextText) <= maxLength) {
+export function limitTextEdit(previousText: string, typedText: string, maxLength: number): string {
+  const nextText = removeInvalidCodePoints(typedText);
+  if (nextText.length <= maxLength || countCodePoints(nextText) <= maxLength) {
     return nextText;
   }
   const previous = [...splitGraphemes(previousText)];

@@ -39,3 +39,7 @@ describe('limitTextEdit', () => {
     expect(limitTextEdit(previousText, nextText, 5)).toBe(expectedText);
   });
 });
+
+it('removes NUL and unpaired surrogates from pasted text, and keeps emoji', () => {
+  expect(limitTextEdit('', 'a\0b\ud83d 🦦\udc00', 10)).toBe('ab 🦦');
+});
