@@ -216,3 +216,16 @@ it('says when the store has no products', async () => {
 
   expect(await screen.findByText(/^Subscriptions aren’t available/)).toBeTruthy();
 });
+
+it('shows an editor the suggestion that the owner asks for, live', async () => {
+  const { boardId, cardId } = await createStationBoard(account);
+  const editor = await TestAccount.create('Editor');
+  await account.addMember(boardId, editor, 'editor');
+  await renderApp({ account: editor });
+  await pressButton(/^Coffee bike/);
+  await screen.findByText('Saved');
+
+  await requestSuggestion(account, boardId, cardId);
+
+  expect(await screen.findByRole('button', { name: SUGGESTION })).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildCard, TestAccount, type TestOperation } from '../../../../scripts/testAccount';
 import {
@@ -106,5 +107,21 @@ it('leaves the board from the header while a tool is active', async () => {
 
   await pressButton('Back');
 
+  await waitFor(() => expect(openCanvases.has(boardId)).toBe(false));
+});
+
+it('leaves the tool, then the board, on the system’s back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () =>
+    act(() => void addListener.mock.calls.at(-1)?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  const { boardId } = await openBoard([]);
+  await pressButton('Pen');
+  await screen.findByLabelText('Pen palette');
+
+  pressBack();
+  await waitFor(() => expect(screen.queryByLabelText('Pen palette')).toBeNull());
+  expect(openCanvases.has(boardId)).toBe(true);
+
+  pressBack();
   await waitFor(() => expect(openCanvases.has(boardId)).toBe(false));
 });
