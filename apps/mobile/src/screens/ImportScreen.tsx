@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ERROR_MESSAGES } from '../api/errorMessages';
@@ -7,6 +7,7 @@ import { LIMITS } from '../api/generated/limits';
 import { useRequest } from '../api/useRequest';
 import { Banner } from '../design/Banner';
 import { Button } from '../design/Button';
+import { DiscardSheet } from '../design/DiscardSheet';
 import { EmptyState } from '../design/EmptyState';
 import { IconTile } from '../design/IconTile';
 import { Panel } from '../design/Panel';
@@ -17,6 +18,7 @@ import { TextField } from '../design/TextField';
 import { importFile, importText, type ImportResult } from '../imports/importBoard';
 import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useAppDispatch } from '../state/hooks';
 import { useIsOnline } from '../sync/hooks';
 
@@ -33,14 +35,13 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { runRequest, clearError, isLoading, error } = useRequest();
   const [text, setText] = useState('');
   const [result, setResult] = useState<ImportResult | null>(null);
+  const discardProps = useDiscardGuard(result === null && text.trim() !== '');
 
-  function finishImport(importResult: ImportResult) {
-    if (importResult.warnings.length > 0) {
-      setResult(importResult);
-    } else if (navigation.isFocused()) {
-      navigation.replace('Board', { boardId: importResult.boardId });
+  useEffect(() => {
+    if (result?.warnings.length === 0) {
+      navigation.replace('Board', { boardId: result.boardId });
     }
-  }
+  }, [navigation, result]);
 
   async function chooseFile() {
     const selection = await filePicker.pickFile();
@@ -50,10 +51,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     if ((selection.file.byteCount ?? 0) > LIMITS.maxImportBytes) {
       throw TOO_LARGE_ERROR;
     }
-    finishImport(await dispatch(importFile(selection.file)));
+    setResult(await dispatch(importFile(selection.file)));
   }
 
-  if (result) {
+  if (result?.warnings.length) {
     return (
       <Screen
         title="Import"
@@ -89,7 +90,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
             label="Import as a new board"
             disabled={!isOnline || (text.trim() === '' && !isLoading)}
             isLoading={isLoading}
-            onPress={() => runRequest(async () => finishImport(await dispatch(importText(text))))}
+            onPress={() => runRequest(async () => setResult(await dispatch(importText(text))))}
           />
         </>
       }
@@ -117,6 +118,11 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           clearError();
           setText(nextText);
         }}
+      />
+      <DiscardSheet
+        {...discardProps}
+        title="Discard this list?"
+        message="It hasn’t been imported yet."
       />
     </Screen>
   );

@@ -14,14 +14,14 @@ import { useIsOnline } from '../sync/hooks';
 
 export function PerspectivesScreen() {
   const isOnline = useIsOnline();
-  const [editor, setEditor] = useState<{ perspective: CustomPerspective; isOpen: boolean }>();
+  const [editedPerspective, setEditedPerspective] = useState<CustomPerspective | null>(null);
   return (
     <Screen title="Perspectives">
       {!isOnline && <OfflineBanner />}
       <Text variant="assistant" color="textMuted">
         Tell me who to be. The harder they are to please, the better.
       </Text>
-      <CustomPerspectiveList onSelect={perspective => setEditor({ perspective, isOpen: true })} />
+      <CustomPerspectiveList onSelect={setEditedPerspective} />
       <SectionHeader title="Built in" />
       <Panel>
         {BUILT_IN_PERSPECTIVES.map(perspective => (
@@ -33,11 +33,10 @@ export function PerspectivesScreen() {
           />
         ))}
       </Panel>
-      {editor && (
+      {editedPerspective && (
         <PerspectiveEditorSheet
-          key={editor.perspective.id}
-          {...editor}
-          onClose={() => setEditor({ ...editor, isOpen: false })}
+          perspective={editedPerspective}
+          onClose={() => setEditedPerspective(null)}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
@@ -6,6 +6,7 @@ import { LIMITS } from '../api/generated/limits';
 import { useSendReportMutation } from '../api/reportsApi';
 import { Banner } from '../design/Banner';
 import { Button } from '../design/Button';
+import { DiscardSheet } from '../design/DiscardSheet';
 import { Icon } from '../design/Icon';
 import { Panel } from '../design/Panel';
 import { RouteSheet } from '../design/RouteSheet';
@@ -13,6 +14,7 @@ import { Row } from '../design/Row';
 import { TextField } from '../design/TextField';
 import { showToast } from '../design/toast';
 import type { ScreenProps } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { REPORT_OPTIONS } from '../reports/reportOptions';
 
 /** Leaves room for the reason, which shares the request's one text field with the details. */
@@ -22,15 +24,19 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   const { title, reasons } = REPORT_OPTIONS[route.params.targetType];
   const [selectedReason, setSelectedReason] = useState<string | null>(null);
   const [details, setDetails] = useState('');
-  const [sendReport, { isLoading, error }] = useSendReportMutation();
+  const [sendReport, { isLoading, isSuccess, error }] = useSendReportMutation();
+  const discardProps = useDiscardGuard(!isSuccess && details.trim() !== '');
+
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
 
   async function submitReport() {
     const reason = `${selectedReason}\n\n${details}`.trim();
     if (!(await sendReport({ ...route.params, reason })).error) {
       showToast({ message: 'Report sent. Thank you.' });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
     }
   }
 
@@ -80,6 +86,11 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
         maxLength={MAX_DETAILS_LENGTH}
         multiline
         onChangeText={setDetails}
+      />
+      <DiscardSheet
+        {...discardProps}
+        title="Discard this report?"
+        message="It hasn’t been sent yet."
       />
     </RouteSheet>
   );

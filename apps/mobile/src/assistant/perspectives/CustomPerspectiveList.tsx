@@ -57,7 +57,7 @@ export function CustomPerspectiveList({
           />
         </Panel>
       )}
-      <PerspectiveEditorSheet isOpen={isCreating} onClose={() => setIsCreating(false)} />
+      {isCreating && <PerspectiveEditorSheet onClose={() => setIsCreating(false)} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '../../api/perspectivesApi';
 import { Banner } from '../../design/Banner';
 import { Button } from '../../design/Button';
+import { DiscardSheet } from '../../design/DiscardSheet';
 import { Sheet } from '../../design/Sheet';
 import { TextField } from '../../design/TextField';
 import { showToast } from '../../design/toast';
@@ -17,36 +18,29 @@ import { useAppDispatch } from '../../state/hooks';
 import { generateRecordId } from '../../sync/edits';
 
 interface PerspectiveEditorSheetProps {
-  isOpen: boolean;
-  /** Omit it to create one. Key the sheet by its id. */
+  /** Omit it to create one. */
   perspective?: CustomPerspective;
   onClose: () => void;
 }
 
-/** Typed text survives closing the sheet, for as long as the component stays mounted. */
-export function PerspectiveEditorSheet({
-  isOpen,
-  perspective,
-  onClose,
-}: PerspectiveEditorSheetProps) {
+export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEditorSheetProps) {
   const dispatch = useAppDispatch();
-  const createForm = () =>
-    perspective ?? { id: dispatch(generateRecordId()), name: '', instruction: '' };
-  const [form, setForm] = useState(createForm);
+  const [initialForm] = useState(
+    () => perspective ?? { id: dispatch(generateRecordId()), name: '', instruction: '' }
+  );
+  const [form, setForm] = useState(initialForm);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isValidated, setIsValidated] = useState(false);
   const [savePerspective, saving] = useSavePerspectiveMutation();
   const [deletePerspective, deletion] = useDeletePerspectiveMutation();
   const name = form.name.trim();
   const instruction = form.instruction.trim();
+  const isChanged = name !== initialForm.name || instruction !== initialForm.instruction;
   const error = saving.error ?? deletion.error;
 
   async function submitForm() {
     setIsValidated(true);
     if (name && instruction && !(await savePerspective({ ...form, name, instruction })).error) {
-      setIsValidated(false);
-      if (perspective === undefined) {
-        setForm(createForm());
-      }
       onClose();
     }
   }
@@ -68,9 +62,9 @@ export function PerspectiveEditorSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title={perspective ? 'Edit perspective' : 'New perspective'}
-      onClose={onClose}
+      onClose={isChanged ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         <>
           {error && <Banner tone="danger" message={getErrorMessage(error)} />}
@@ -110,6 +104,13 @@ export function PerspectiveEditorSheet({
           onPress={() => deleteWithUndo(perspective)}
         />
       )}
+      <DiscardSheet
+        isOpen={isConfirmingDiscard}
+        title="Discard your changes?"
+        message="They haven’t been saved yet."
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }
