@@ -39,7 +39,7 @@ export function BoardsHeader({
     <View style={styles.header}>
       {query === null ? (
         <View style={styles.titleRow}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.fill}>
+          <Text role="heading" variant="display" style={styles.fill}>
             Boards
           </Text>
           {hasBoards && (

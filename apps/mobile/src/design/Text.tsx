@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
-import { maxFontScale, type TextVariant, textVariants } from './typography';
+import { getMaxFontScale, type TextVariant, textVariants } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

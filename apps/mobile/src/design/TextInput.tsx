@@ -8,7 +8,7 @@ import {
 import { InputFocusContext } from './InputFocusContext';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
-import { maxFontScale, type TextVariant, textVariants } from './typography';
+import { getMaxFontScale, type TextVariant, textVariants } from './typography';
 import { limitTextEdit } from './unicode';
 
 export type TextInputHandle = NativeTextInput;
@@ -59,7 +59,7 @@ export function TextInput({
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         textVariants[variant],
         styles.input,

@@ -26,4 +26,13 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-export const maxFontScale = 2;
+/** Headings start large and grow less, as the system's own do, so that their words stay whole. */
+const headingMaxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  heading: 1.45,
+  title: 1.6,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return headingMaxFontScales[variant] ?? 2;
+}
