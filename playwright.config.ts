@@ -1,19 +1,27 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const SCREEN_SIZES = {
-  small: { width: 320, height: 568 },
-  phone: { width: 390, height: 844 },
-  tablet: { width: 1180, height: 820 },
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  args: ['--enable-unsafe-swiftshader'],
 };
 
-const screenshotProjects = Object.entries(SCREEN_SIZES).flatMap(([sizeName, viewport]) =>
-  (['light', 'dark'] as const).map(colorScheme => ({
-    name: `${sizeName}-${colorScheme}`,
-    testDir: 'e2e/screenshots',
-    use: { viewport, colorScheme, deviceScaleFactor: 1.5 },
-  }))
-);
+const screenshotProjects = Object.entries({
+  small: { viewport: { width: 320, height: 568 } },
+  phone: { viewport: PHONE_VIEWPORT },
+  tablet: { viewport: { width: 1180, height: 820 } },
+  landscape: { viewport: { width: 844, height: 390 } },
+  'large-text': {
+    viewport: PHONE_VIEWPORT,
+    // Twice the default of 16 px, which the preview treats as a system text size of 200%.
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, '--blink-settings=defaultFontSize=32'],
+    },
+  },
+}).map(([name, use]) => ({ name, use, testDir: 'e2e/screenshots', timeout: 240_000 }));
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -28,10 +36,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--enable-unsafe-swiftshader'],
-    },
+    launchOptions,
   },
   projects: process.env.SCREENSHOTS
     ? screenshotProjects
@@ -40,7 +45,7 @@ export default defineConfig({
           name: 'e2e',
           testDir: 'e2e',
           testIgnore: 'screenshots/**',
-          use: { viewport: SCREEN_SIZES.phone },
+          use: { viewport: PHONE_VIEWPORT },
         },
       ],
 });

@@ -1,6 +1,7 @@
 import { TestAccount } from '../../scripts/testAccount';
-import { getButton } from '../support/canvas';
+import { chooseMenuItem, getButton, openBoard } from '../support/canvas';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/network';
 import { captureScreen } from '../support/screenshot';
 import { openShare } from '../support/sharing';
 
@@ -31,6 +32,18 @@ test('share as the owner', async ({ page, context, account, openApp }) => {
   await context.setOffline(true);
   await expect(getButton(page, 'Send invitation')).toBeDisabled();
   await captureScreen(page, 'share-offline');
+});
+
+test('share while loading and failed', async ({ page, account, openApp }) => {
+  await account.createBoard('Coffee bike');
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+  const request = await holdRequests(page, '**/api/v1/**/sharing');
+  await chooseMenuItem(page, 'Share');
+  await captureScreen(page, 'share-loading');
+  request.release(route => route.fulfill({ status: 500 }));
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'share-error');
 });
 
 test('people and joining as a member', async ({ openDevice }) => {

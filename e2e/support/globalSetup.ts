@@ -1,3 +1,5 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import { startTestServer } from '../../scripts/testServer';
@@ -11,11 +13,13 @@ export default async function setUp() {
     // A development build keeps React's warnings, which fail a test.
     process.env.NODE_ENV = 'development';
     const { build, preview } = await import('vite');
+    // One directory per run, so that runs can overlap.
+    const outDir = await mkdtemp(path.join(tmpdir(), 'holt-preview-'));
     const config = {
       configFile: path.resolve('apps/mobile/dev/vite.config.mts'),
       mode: 'development',
       logLevel: 'error' as const,
-      build: { outDir: path.resolve('.cache/e2e-preview'), emptyOutDir: true, minify: false },
+      build: { outDir, emptyOutDir: false, minify: false },
       preview: { port: await getPort() },
     };
     await build(config);
@@ -23,6 +27,7 @@ export default async function setUp() {
     process.env.TEST_PREVIEW_URL = previewServer.resolvedUrls.local[0];
     return async () => {
       await previewServer.close();
+      await rm(outDir, { recursive: true });
       await server.stop();
     };
   } catch (error) {

@@ -38,6 +38,8 @@ body,
 
 #root {
   display: flex;
+  /* Unlike `hidden`, it cannot be scrolled by focusing an element near the edge. */
+  overflow: clip;
 }
 
 /* Fields draw their own focus state, as they do on a phone. */
