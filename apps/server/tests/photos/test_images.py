@@ -1,3 +1,4 @@
+import random
 from io import BytesIO
 
 import pytest
@@ -52,6 +53,41 @@ def test_location_and_other_metadata_are_removed():
     result = process_bytes(content)
 
     assert b"private" not in result.full_content + result.thumbnail_content
+
+
+def test_very_narrow_image_keeps_one_row():
+    result = process_bytes(encode_image(Image.new("RGB", (5000, 1)), "PNG"))
+
+    assert decode_image(result.thumbnail_content).size == (512, 1)
+
+
+def test_16_bit_greyscale_keeps_its_brightness():
+    result = process_bytes(encode_image(Image.new("I;16", (8, 8), 32_768), "PNG"))
+
+    assert decode_image(result.full_content).getpixel((0, 0))[0] == pytest.approx(128, abs=2)
+
+
+# Pillow warns about the corrupt tags that it skips.
+@pytest.mark.filterwarnings("ignore:::PIL")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "GIF"])
+def test_mutated_file_is_processed_or_refused(image_format):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (1.0, 2.0, 3.0)
+    original = encode_image(Image.new("RGB", (8, 6)), image_format, exif=exif.tobytes())
+    generator = random.Random(1)
+    error_codes = set()
+
+    for _ in range(300):
+        content = bytearray(original)
+        content[generator.randrange(min(len(content), 200))] = generator.randrange(12)
+        try:
+            process_bytes(content)
+            error_codes.add(None)
+        except ApiError as error:
+            error_codes.add(error.code)
+
+    assert error_codes == {None, "invalid_image"}
 
 
 def test_transparency_is_kept():
