@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from holt.jobs import run_cleanup
+from holt.models.assistant import AssistantAttempt
 from holt.models.auth import SignInChallenge, UserSession
 
 
@@ -15,3 +16,13 @@ async def test_cleanup_deletes_only_expired_tokens(context, session, client, clo
 
     assert (await session.scalars(select(UserSession.user_id))).all() == [editor.id]
     assert (await session.scalars(select(SignInChallenge.email))).all() == ["late@example.com"]
+
+
+async def test_cleanup_deletes_assistant_attempts_after_a_day(context, session, clock, owner):
+    await owner.client.post("/interview/questions", json={"sentence": "A coffee bike."})
+    clock.advance_time(hours=25)
+    await owner.client.post("/interview/questions", json={"sentence": "A coffee bike."})
+
+    await run_cleanup(context)
+
+    assert (await session.scalars(select(AssistantAttempt.created_at))).all() == [clock.now]

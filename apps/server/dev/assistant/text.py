@@ -1,9 +1,11 @@
 import re
 
+from holt.text import collapse_whitespace
+
 
 def shorten_text(text: str, max_length: int) -> str:
     """Collapse white space and cut at a word boundary, where the text has one."""
-    collapsed = " ".join(text.split())
+    collapsed = collapse_whitespace(text)
     if len(collapsed) <= max_length:
         return collapsed
     prefix = collapsed[: max_length - 1]

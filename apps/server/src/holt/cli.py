@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from holt.billing.service import grant_plan
 from holt.database import create_database_engine, create_session_factory, migrate_database
 from holt.errors import ApiError
+from holt.mail.addresses import normalize_email
 from holt.main import run_server
 from holt.production_settings import ProductionSettings
 from holt.sync.epoch import rotate_epoch
@@ -82,7 +83,7 @@ def start_new_epoch() -> None:
 
 
 @main.command("grant-plan")
-@click.argument("email")
+@click.argument("email", type=normalize_email)
 @click.option("--until", required=True, type=click.DateTime(["%Y-%m-%d"]), help="A UTC date.")
 def grant_paid_plan(email: str, until: datetime) -> None:
     """Give the account of EMAIL the paid plan. A past date ends the plan."""

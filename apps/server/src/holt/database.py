@@ -1,9 +1,11 @@
+from collections.abc import Sequence
 from importlib.resources import files
+from typing import Any
 
 import orjson
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Connection, NullPool, func, make_url, select
+from sqlalchemy import URL, Connection, Executable, NullPool, Row, func, make_url, select
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -14,9 +16,11 @@ from sqlalchemy.ext.asyncio import (
 from holt.settings import Settings
 
 SessionFactory = async_sessionmaker[AsyncSession]
+Rows = Sequence[Row[*tuple[Any, ...]]]
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+FETCH_ROW_COUNT = 500
 # An arbitrary key in PostgreSQL's namespace of advisory locks.
 MIGRATION_LOCK_KEY = 4_658_000
 
@@ -51,6 +55,12 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def fetch_rows(session: AsyncSession, query: Executable) -> Rows:
+    """Fetches in batches, because decoding a large board at once would block the event loop."""
+    result = await session.stream(query)
+    return [row async for rows in result.partitions(FETCH_ROW_COUNT) for row in rows]
 
 
 async def migrate_database(database_url: str) -> None:

@@ -7,7 +7,9 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete, func, select
 
+from holt.assistant.attempts import ATTEMPT_RETENTION
 from holt.context import AppContext
+from holt.models.assistant import AssistantAttempt
 from holt.models.auth import SignInChallenge, UserSession
 from holt.models.reminder import IssuedReminder
 from holt.models.user import User
@@ -23,6 +25,9 @@ async def delete_expired_rows(context: AppContext) -> None:
     async with context.session_factory.begin() as session:
         await session.execute(delete(SignInChallenge).where(SignInChallenge.expires_at <= now))
         await session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+        await session.execute(
+            delete(AssistantAttempt).where(AssistantAttempt.created_at < now - ATTEMPT_RETENTION)
+        )
         # A reminder from before the last visit no longer affects the schedule.
         await session.execute(
             delete(IssuedReminder).where(

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import Text, cast, column, select
 
 from holt.models.metadata import load_metadata
+from holt.sync.members import list_user_board_ids
 from tests.assistant.helpers import ask_question, request_plan, request_suggestion
 from tests.support.accounts import create_account
 from tests.support.identity_provider import sign_in_with_provider
@@ -118,3 +119,12 @@ async def test_deletion_ends_sessions_and_sockets(account, board_id, open_socket
 
     await socket.wait_for_disconnect()
     assert (await account.client.get("/account")).status_code == 401
+
+
+async def test_deletion_locks_board_that_only_has_cards_of_former_member(
+    session, account, board_id
+):
+    await create_record(account, board_id, build_card())
+    await account.client.post(f"/boards/{board_id}/leave")
+
+    assert await list_user_board_ids(session, account.id) == [board_id]

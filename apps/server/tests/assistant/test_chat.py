@@ -1,11 +1,19 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 
+from holt.assistant import chat_service
+from holt.assistant.inputs import BoardContent
 from holt.assistant.outputs import AnswerOutput, CitationOutput
-from tests.assistant.helpers import add_card, apply_edit, ask_question
+from holt.context import AppContext
+from tests.assistant.helpers import add_card, ask_question
 from tests.support.accounts import Account
 from tests.support.fake_assistant import FakeAssistant
+from tests.support.operations import (
+    build_stroke,
+    create_record,
+)
+from tests.support.queries import count_used_connections
 
 
 def build_answer(card: str, quote: str) -> AnswerOutput:
@@ -47,8 +55,7 @@ async def test_card_outside_the_budget_is_counted_and_cannot_be_cited(
 
 
 async def test_answer_says_when_the_board_has_strokes(owner: Account, board_id: UUID) -> None:
-    points = [{"x": 0, "y": 0, "pressure": 1}]
-    await apply_edit(owner, board_id, "stroke:append", uuid4(), points=points, color="ink", width=2)
+    await create_record(owner, board_id, build_stroke())
 
     assert (await ask_question(owner, board_id)).json()["hasImages"] is True
 
@@ -80,3 +87,20 @@ async def test_viewer_cannot_ask(viewer: Account, board_id: UUID) -> None:
 
 async def test_non_member_cannot_read_history(non_member: Account, board_id: UUID) -> None:
     assert (await non_member.client.get(f"/boards/{board_id}/chat")).status_code == 404
+
+
+@pytest.mark.usefixtures("card_id")
+async def test_no_connection_is_held_while_cards_are_ranked(
+    context: AppContext, owner: Account, board_id: UUID, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    connection_counts = []
+
+    def select_all_cards(board: BoardContent, *_arguments: object) -> BoardContent:
+        connection_counts.append(count_used_connections(context))
+        return board
+
+    monkeypatch.setattr(chat_service, "select_question_content", select_all_cards)
+
+    await ask_question(owner, board_id)
+
+    assert connection_counts == [0]

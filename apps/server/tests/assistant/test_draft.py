@@ -5,16 +5,19 @@ from uuid import uuid4
 import pytest
 
 from holt.layout.geometry import Rectangle
-from tests.assistant.helpers import SENTENCE, fetch_board, fetch_remaining, request_draft
+from tests.assistant.helpers import SENTENCE, fetch_remaining_count, request_draft
 from tests.support.accounts import Account
 from tests.support.fake_assistant import QUESTIONS, FakeAssistant
+from tests.support.operations import (
+    get_changes,
+)
 
 
 async def test_interview_returns_two_questions_and_uses_no_quota(owner: Account) -> None:
     response = await owner.client.post("/interview/questions", json={"sentence": SENTENCE})
 
     assert response.json() == {"questions": QUESTIONS}
-    assert await fetch_remaining(owner, "drafts") == 1
+    assert await fetch_remaining_count(owner, "drafts") == 1
 
 
 async def test_interview_needs_a_draft_left(owner: Account) -> None:
@@ -33,7 +36,7 @@ async def test_invalid_sentence_is_refused(owner: Account, sentence: str) -> Non
 
 
 async def test_draft_has_clusters_ideas_questions_and_categories(owner: Account) -> None:
-    board = await fetch_board(owner, (await request_draft(owner)).json()["boardId"])
+    board = await get_changes(owner, (await request_draft(owner)).json()["boardId"])
 
     assert Counter(card["kind"] for card in board["cards"]) == {
         "cluster": 3,
@@ -46,7 +49,7 @@ async def test_draft_has_clusters_ideas_questions_and_categories(owner: Account)
 
 
 async def test_draft_cards_do_not_overlap(owner: Account) -> None:
-    board = await fetch_board(owner, (await request_draft(owner)).json()["boardId"])
+    board = await get_changes(owner, (await request_draft(owner)).json()["boardId"])
 
     bounds = [Rectangle(card["x"], card["y"], card["w"], card["h"]) for card in board["cards"]]
     assert not any(first.intersects(second) for first, second in combinations(bounds, 2))

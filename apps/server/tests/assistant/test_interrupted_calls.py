@@ -14,11 +14,11 @@ import pytest
 
 from holt.clock import get_system_time
 from holt.context import AppContext
-from tests.assistant.helpers import ask_question, fetch_remaining, request_draft, update_user
+from tests.assistant.helpers import ask_question, fetch_remaining_count, request_draft, update_user
 from tests.support.accounts import Account
 from tests.support.clock import FakeClock
 from tests.support.model_server import ModelServer
-from tests.support.processes import find_free_port, wait_until_successful
+from tests.support.processes import find_free_port, start_process, wait_until_successful
 
 
 @pytest.fixture
@@ -44,19 +44,14 @@ async def server_process(
         "DATA_DIRECTORY": str(tmp_path),
         "SERVER_PORT": str(port),
     }
-    process = await asyncio.create_subprocess_exec(
-        sys.executable, "-m", "dev", env=os.environ | environment
-    )
-    try:
-        async with httpx.AsyncClient(
+    async with (
+        start_process(sys.executable, "-m", "dev", env=os.environ | environment) as process,
+        httpx.AsyncClient(
             base_url=f"http://127.0.0.1:{port}/api/v1", headers=owner.client.headers, timeout=60
-        ) as client:
-            await wait_until_successful(lambda: client.get("/account"), httpx.ConnectError)
-            yield process, replace(owner, client=client)
-    finally:
-        if process.returncode is None:
-            process.kill()
-            await process.wait()
+        ) as client,
+    ):
+        await wait_until_successful(lambda: client.get("/account"), httpx.ConnectError)
+        yield process, replace(owner, client=client)
 
 
 async def test_server_killed_mid_call_uses_no_quota_and_its_reservation_expires(
@@ -79,7 +74,7 @@ async def test_server_killed_mid_call_uses_no_quota_and_its_reservation_expires(
     with pytest.raises(httpx.TransportError):
         await request
 
-    assert await fetch_remaining(owner, "questions") == 1
+    assert await fetch_remaining_count(owner, "questions") == 1
     clock.now = get_system_time()
     clock.advance_time(seconds=46)
     assert (await ask_question(owner, board_id, requestId=request_id)).status_code == 200

@@ -10,15 +10,19 @@ from holt.assistant.model_client import ModelClient
 from holt.context import AppContext
 from tests.assistant.helpers import (
     add_card,
-    apply_edit,
     ask_question,
-    connect_cards,
-    fetch_remaining,
+    fetch_remaining_count,
     request_draft,
 )
 from tests.support.accounts import Account
 from tests.support.fake_assistant import DRAFT
 from tests.support.model_server import ModelServer, build_completion
+from tests.support.operations import (
+    build_comment,
+    build_connection,
+    build_operation,
+    create_record,
+)
 
 ANSWER = '{"citations": [], "answer": "Pricing is missing.", "gaps": []}'
 
@@ -58,7 +62,7 @@ async def test_unusable_reply_is_an_error_that_uses_no_quota(
     model_server.status, model_server.reply = status, reply
 
     assert (await ask_question(owner, board_id)).json()["code"] == expected_code
-    assert await fetch_remaining(owner, "questions") == 5
+    assert await fetch_remaining_count(owner, "questions") == 5
 
 
 async def test_timeout_uses_no_quota(
@@ -68,7 +72,7 @@ async def test_timeout_uses_no_quota(
     model_server.is_hung = True
 
     assert (await ask_question(owner, board_id)).json()["code"] == "assistant_timeout"
-    assert await fetch_remaining(owner, "questions") == 5
+    assert await fetch_remaining_count(owner, "questions") == 5
 
 
 @pytest.mark.parametrize(
@@ -80,19 +84,25 @@ async def test_wrapped_reply_is_accepted_and_charged_once(
     model_server.reply = build_completion(content)
 
     assert (await ask_question(owner, board_id)).json()["text"] == "Pricing is missing."
-    assert await fetch_remaining(owner, "questions") == 4
+    assert await fetch_remaining_count(owner, "questions") == 4
 
 
 async def test_request_holds_only_the_question_and_board_content(
     owner: Account, board_id: UUID, card_id: str, model_server: ModelServer
 ) -> None:
     permits_id = await add_card(owner, board_id, "Permits", kind="checklist", y=300)
-    await apply_edit(
-        owner, board_id, "checklistItem:upsert", uuid4(), cardId=permits_id, text="Insurance"
+    await create_record(
+        owner,
+        board_id,
+        build_operation(
+            "checklistItem:upsert", uuid4(), {"cardId": permits_id, "text": "Insurance"}
+        ),
     )
-    await connect_cards(owner, board_id, card_id, permits_id)
-    await apply_edit(owner, board_id, "comment:add", uuid4(), cardId=card_id, text="A comment")
-    await apply_edit(owner, board_id, "card:delete", await add_card(owner, board_id, "Deleted"))
+    await create_record(owner, board_id, build_connection(card_id, permits_id))
+    await create_record(owner, board_id, build_comment(card_id, "A comment"))
+    await create_record(
+        owner, board_id, build_operation("card:delete", await add_card(owner, board_id, "Deleted"))
+    )
     other_board_id = uuid4()
     await owner.client.post("/boards", json={"id": str(other_board_id), "title": "Other board"})
     await add_card(owner, other_board_id, "Other card")

@@ -1,8 +1,11 @@
 from uuid import UUID, uuid4
 
 from holt.perspectives.built_ins import BuiltInPerspectiveId
-from tests.assistant.helpers import fetch_board, request_suggestion
+from tests.assistant.helpers import request_suggestion
 from tests.support.accounts import Account
+from tests.support.operations import (
+    get_changes,
+)
 
 INSPECTOR = {"name": "Health inspector", "instruction": "Look for hygiene risks"}
 
@@ -66,6 +69,6 @@ async def test_deleting_keeps_past_suggestions_readable(
 
     await owner.client.delete(f"/perspectives/{perspective_id}")
 
-    suggestions = (await fetch_board(owner, board_id))["suggestions"]
+    suggestions = (await get_changes(owner, board_id))["suggestions"]
     assert suggestions[0]["perspectiveName"] == "Health inspector"
     assert await list_names(owner, "custom") == []

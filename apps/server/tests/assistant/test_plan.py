@@ -4,9 +4,12 @@ import pytest
 
 from holt.assistant.inputs import BoardContent
 from holt.assistant.outputs import PlanOutput, SectionOutput
-from tests.assistant.helpers import add_card, fetch_board, request_plan
+from tests.assistant.helpers import add_card, request_plan
 from tests.support.accounts import Account
 from tests.support.fake_assistant import FakeAssistant
+from tests.support.operations import (
+    get_changes,
+)
 
 
 @pytest.mark.usefixtures("card_id")
@@ -59,7 +62,7 @@ async def test_viewer_reads_the_latest_plan(
     plan = (await viewer.client.get(f"/boards/{board_id}/plan")).json()["plan"]
 
     assert plan["readCardCount"] == 2
-    assert plan["boardRevision"] == (await fetch_board(viewer, board_id))["revision"]
+    assert plan["boardRevision"] == (await get_changes(viewer, board_id))["revision"]
 
 
 async def test_empty_board_has_nothing_to_plan(subscriber: Account, board_id: UUID) -> None:

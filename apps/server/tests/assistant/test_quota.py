@@ -11,14 +11,16 @@ from holt.context import AppContext
 from holt.models.user import Plan
 from tests.assistant.helpers import (
     ask_question,
-    fetch_board,
-    fetch_remaining,
+    fetch_remaining_count,
     request_suggestion,
     update_user,
 )
 from tests.support.accounts import Account
 from tests.support.clock import FakeClock
 from tests.support.fake_assistant import FakeAssistant
+from tests.support.operations import (
+    get_changes,
+)
 
 
 async def test_twenty_parallel_requests_with_one_suggestion_left_yield_one(
@@ -31,8 +33,8 @@ async def test_twenty_parallel_requests_with_one_suggestion_left_yield_one(
     )
 
     assert Counter(response.status_code for response in responses) == {200: 1, 402: 19}
-    assert len((await fetch_board(owner, board_id))["suggestions"]) == 1
-    assert await fetch_remaining(owner, "suggestions") == 0
+    assert len((await get_changes(owner, board_id))["suggestions"]) == 1
+    assert await fetch_remaining_count(owner, "suggestions") == 0
 
 
 async def test_sixth_question_gets_paywall(owner: Account, board_id: UUID) -> None:
@@ -44,8 +46,8 @@ async def test_sixth_question_gets_paywall(owner: Account, board_id: UUID) -> No
 async def test_editor_uses_their_own_quota(owner: Account, editor: Account, board_id: UUID) -> None:
     await ask_question(editor, board_id)
 
-    assert await fetch_remaining(editor, "questions") == 4
-    assert await fetch_remaining(owner, "questions") == 5
+    assert await fetch_remaining_count(editor, "questions") == 4
+    assert await fetch_remaining_count(owner, "questions") == 5
 
 
 async def test_parallel_retries_share_one_call_and_one_charge(
@@ -59,7 +61,7 @@ async def test_parallel_retries_share_one_call_and_one_charge(
 
     assert len({response.json()["id"] for response in responses}) == 1
     assert len(assistant.inputs) == 1
-    assert await fetch_remaining(owner, "questions") == 4
+    assert await fetch_remaining_count(owner, "questions") == 4
 
 
 async def test_retry_after_a_failure_calls_the_assistant_again(
@@ -132,7 +134,7 @@ async def test_failed_calls_use_no_quota_but_are_rate_limited(
     codes = [(await ask_question(owner, board_id)).json()["code"] for _ in range(21)]
 
     assert codes == ["assistant_failed"] * 20 + ["rate_limited"]
-    assert await fetch_remaining(owner, "questions") == 5
+    assert await fetch_remaining_count(owner, "questions") == 5
 
 
 async def test_free_quota_is_untouched_while_subscribed_and_applies_after_the_plan_lapses(

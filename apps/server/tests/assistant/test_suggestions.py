@@ -7,14 +7,17 @@ from holt.layout.card_size import SUGGESTION_SIZE
 from holt.layout.geometry import Rectangle
 from tests.assistant.helpers import (
     add_card,
-    apply_edit,
-    connect_cards,
-    fetch_board,
-    fetch_remaining,
+    fetch_remaining_count,
     request_suggestion,
 )
 from tests.support.accounts import Account
 from tests.support.fake_assistant import FakeAssistant
+from tests.support.operations import (
+    build_connection,
+    build_operation,
+    create_record,
+    get_changes,
+)
 
 
 async def test_suggestion_is_pending_for_every_member_and_adds_no_card(
@@ -22,7 +25,7 @@ async def test_suggestion_is_pending_for_every_member_and_adds_no_card(
 ) -> None:
     await request_suggestion(owner, board_id, card_id)
 
-    board = await fetch_board(viewer, board_id)
+    board = await get_changes(viewer, board_id)
     assert [(item["state"], item["perspectiveName"]) for item in board["suggestions"]] == [
         ("pending", "Sceptic")
     ]
@@ -36,7 +39,7 @@ async def test_simultaneous_suggestions_get_separate_free_space(
         *(request_suggestion(account, board_id, card_id) for account in (owner, editor, owner))
     )
 
-    suggestions = (await fetch_board(owner, board_id))["suggestions"]
+    suggestions = (await get_changes(owner, board_id))["suggestions"]
     bounds = [Rectangle(item["offsetX"], item["offsetY"], *SUGGESTION_SIZE) for item in suggestions]
     bounds.append(Rectangle(0, 0, 200, 110))
     assert len(bounds) == 4
@@ -46,10 +49,14 @@ async def test_simultaneous_suggestions_get_separate_free_space(
 async def test_assistant_sees_anchor_neighbours_and_earlier_suggestions(
     owner: Account, board_id: UUID, card_id: str, assistant: FakeAssistant
 ) -> None:
-    await connect_cards(owner, board_id, await add_card(owner, board_id, "Where"), card_id)
+    await create_record(
+        owner, board_id, build_connection(await add_card(owner, board_id, "Where"), card_id)
+    )
     await add_card(owner, board_id, "Unconnected")
     first = await request_suggestion(owner, board_id, card_id)
-    await apply_edit(owner, board_id, "suggestion:dismiss", first.json()["suggestionId"])
+    await create_record(
+        owner, board_id, build_operation("suggestion:dismiss", first.json()["suggestionId"])
+    )
 
     await request_suggestion(owner, board_id, card_id)
 
@@ -69,7 +76,7 @@ async def test_repeated_suggestion_is_refused_and_uses_no_quota(
     response = await request_suggestion(owner, board_id, card_id)
 
     assert response.json()["code"] == "assistant_failed"
-    assert await fetch_remaining(owner, "suggestions") == 9
+    assert await fetch_remaining_count(owner, "suggestions") == 9
 
 
 async def test_anchor_deleted_during_the_call_uses_no_quota(
@@ -78,11 +85,11 @@ async def test_anchor_deleted_during_the_call_uses_no_quota(
     assistant.can_reply.clear()
     request = asyncio.create_task(request_suggestion(owner, board_id, card_id))
     await assistant.was_called.wait()
-    await apply_edit(owner, board_id, "card:delete", card_id)
+    await create_record(owner, board_id, build_operation("card:delete", card_id))
     assistant.can_reply.set()
 
     assert (await request).json()["code"] == "not_found"
-    assert await fetch_remaining(owner, "suggestions") == 10
+    assert await fetch_remaining_count(owner, "suggestions") == 10
 
 
 async def test_card_without_text_is_refused(owner: Account, board_id: UUID) -> None:

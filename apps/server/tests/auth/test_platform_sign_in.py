@@ -106,3 +106,10 @@ async def test_unconfigured_provider_is_hidden_and_refused(client, settings):
 
     assert providers == {"isAppleEnabled": True, "googleClientId": None}
     assert (await sign_in_with_provider(client, "google")).status_code == 404
+
+
+@pytest.mark.usefixtures("identity_provider")
+async def test_name_from_provider_is_put_on_one_line(client):
+    response = await sign_in_with_provider(client, "apple", body={"displayName": " New\nOwner "})
+
+    assert response.json()["account"]["displayName"] == "New Owner"

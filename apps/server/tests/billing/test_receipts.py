@@ -42,7 +42,7 @@ async def test_one_receipt_serves_one_account(owner: Account, non_member: Accoun
 async def test_granted_plan_lapses_at_its_expiry(
     session: AsyncSession, owner: Account, clock: FakeClock
 ) -> None:
-    await grant_plan(session, " Owner@Example.com ", clock.now + timedelta(minutes=5))
+    await grant_plan(session, owner.email, clock.now + timedelta(minutes=5))
     plan_before = await fetch_plan(owner)
     clock.advance_time(minutes=5)
 

@@ -11,7 +11,12 @@ from holt.sync.builders import (
     build_checklist_item_upsert,
     build_connection_upsert,
 )
-from tests.imports.support import get_board, import_content
+from tests.imports.support import import_content
+from tests.support.operations import (
+    build_card,
+    create_record,
+    get_changes,
+)
 
 WORDS = ["tea", "# 咖啡", "**قهوة**", "👨‍👩‍👧", "<b>", "\n", " ", "- [x]", "&nbsp;", "\\"]
 CARD_FIELDS = ("kind", "title", "notes", "status", "tags", "x", "y", "w", "h")
@@ -86,8 +91,8 @@ async def test_export_then_import_keeps_the_board(context, session, owner, seed)
     exported = await owner.client.get(f"/boards/{board_id}/export?format=canvas")
     copy_id = (await import_content(owner, exported.content, "board.canvas")).json()["boardId"]
 
-    assert describe_board(await get_board(owner, copy_id)) == describe_board(
-        await get_board(owner, board_id)
+    assert describe_board(await get_changes(owner, copy_id)) == describe_board(
+        await get_changes(owner, board_id)
     )
 
 
@@ -99,5 +104,15 @@ async def test_text_edited_in_another_app_wins(context, session, owner):
     copy_id = (await import_content(owner, json.dumps(document), "board.canvas")).json()["boardId"]
 
     assert "Edited elsewhere" in [
-        card["title"] for card in (await get_board(owner, copy_id))["cards"]
+        card["title"] for card in (await get_changes(owner, copy_id))["cards"]
     ]
+
+
+async def test_card_at_the_coordinate_limit_is_kept(owner, board_id):
+    await create_record(owner, board_id, build_card(x=-10_000_000, y=10_000_000))
+
+    exported = await owner.client.get(f"/boards/{board_id}/export?format=canvas")
+    copy_id = (await import_content(owner, exported.content, "board.canvas")).json()["boardId"]
+
+    (card,) = (await get_changes(owner, copy_id))["cards"]
+    assert (card["x"], card["y"]) == (-10_000_000, 10_000_000)

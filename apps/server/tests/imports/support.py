@@ -23,7 +23,3 @@ def build_node(node_id, **fields):
 
 async def import_content(account, content, file_name):
     return await account.client.post("/boards/import", files={"file": (file_name, content)})
-
-
-async def get_board(account, board_id):
-    return (await account.client.get(f"/boards/{board_id}/changes?sinceRevision=0")).json()

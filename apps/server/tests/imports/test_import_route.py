@@ -1,11 +1,17 @@
+import asyncio
 import json
 import random
 from itertools import combinations
 
 import pytest
 
+from holt.boards.service import create_board_with_operations
+from holt.imports import router
 from holt.layout.geometry import Rectangle
-from tests.imports.support import build_node, build_opml, get_board, import_content
+from tests.imports.support import build_node, build_opml, import_content
+from tests.support.operations import (
+    get_changes,
+)
 
 OUTLINE = "# Café\n## Menu\n- Tea\n  - Green\n- Cake\n## Rent\n- Deposit\n  Three months"
 CANVAS = json.dumps(
@@ -34,7 +40,7 @@ FUZZ_FRAGMENTS = [
 async def test_outline_becomes_connected_cards(owner):
     result = (await import_content(owner, OUTLINE, "cafe.md")).json()
 
-    board = await get_board(owner, result["boardId"])
+    board = await get_changes(owner, result["boardId"])
     assert (board["board"]["title"], len(board["cards"]), len(board["connections"])) == (
         "Café",
         7,
@@ -45,7 +51,7 @@ async def test_outline_becomes_connected_cards(owner):
 async def test_outline_cards_do_not_overlap(owner):
     result = (await import_content(owner, OUTLINE, "cafe.md")).json()
 
-    cards = (await get_board(owner, result["boardId"]))["cards"]
+    cards = (await get_changes(owner, result["boardId"]))["cards"]
     bounds = [Rectangle(card["x"], card["y"], card["w"], card["h"]) for card in cards]
     assert not any(first.intersects(second) for first, second in combinations(bounds, 2))
 
@@ -53,7 +59,7 @@ async def test_outline_cards_do_not_overlap(owner):
 async def test_percent_encoded_nul_in_a_link_stays_encoded(owner):
     result = (await import_content(owner, "- [Menu](a%00b)", "cafe.md")).json()
 
-    assert (await get_board(owner, result["boardId"]))["cards"][0]["title"] == "Menu (a%00b)"
+    assert (await get_changes(owner, result["boardId"]))["cards"][0]["title"] == "Menu (a%00b)"
 
 
 async def test_file_over_5_mb_is_refused(owner):
@@ -63,6 +69,24 @@ async def test_file_over_5_mb_is_refused(owner):
         "code": "import_refused",
         "message": "This is larger than the 5 MB that Holt can import.",
     }
+
+
+async def test_at_most_two_imports_run_at_once(owner, monkeypatch):
+    running_ids = set()
+    running_counts = []
+
+    async def create_board_and_count(context, session, board_id, *arguments):
+        running_ids.add(board_id)
+        running_counts.append(len(running_ids))
+        await create_board_with_operations(context, session, board_id, *arguments)
+        running_ids.remove(board_id)
+
+    monkeypatch.setattr(router, "create_board_with_operations", create_board_and_count)
+
+    await asyncio.gather(*(import_content(owner, OUTLINE, "cafe.md") for _ in range(6)))
+
+    assert len(running_counts) == 6
+    assert max(running_counts) <= 2
 
 
 async def test_refused_import_creates_no_board(owner):

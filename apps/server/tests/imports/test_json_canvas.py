@@ -4,7 +4,7 @@ from itertools import combinations
 import pytest
 
 from holt.imports.document import ImportRefusedError
-from holt.imports.placement import place_cards
+from holt.imports.placement import compute_card_bounds
 from tests.imports.support import build_node, get_nesting, parse_text
 
 
@@ -74,7 +74,8 @@ def test_cards_taller_than_their_nodes_do_not_overlap():
     )
 
     assert not any(
-        first.intersects(second) for first, second in combinations(place_cards(board.cards), 2)
+        first.intersects(second)
+        for first, second in combinations(compute_card_bounds(board.cards), 2)
     )
 
 
@@ -93,3 +94,17 @@ def test_cards_taller_than_their_nodes_do_not_overlap():
 def test_invalid_document_is_refused_with_its_cause(text, cause):
     with pytest.raises(ImportRefusedError, match=cause):
         parse_text(text, "plan.canvas")
+
+
+def test_validation_stops_at_the_first_invalid_node():
+    with pytest.raises(ImportRefusedError) as refusal:
+        parse_canvas([{}] * 1_000)
+
+    assert refusal.value.__cause__.error_count() == 5
+
+
+def test_separated_cards_stay_within_the_coordinate_limit():
+    nodes = [build_node(index, y=10_000_000) for index in range(2)]
+    board = parse_canvas([*nodes, build_node("group", type="group", y=-10_000_000)])
+
+    assert [bounds.y for bounds in compute_card_bounds(board.cards)] == [1e7, 1e7, -1e7]

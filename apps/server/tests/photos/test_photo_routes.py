@@ -7,6 +7,7 @@ from PIL import Image
 
 from holt.models.photo import Photo
 from holt.photos.cleanup import delete_orphaned_photos
+from holt.photos.disk_store import DiskPhotoStore
 from tests.support.operations import (
     build_card,
     build_operation,
@@ -15,6 +16,7 @@ from tests.support.operations import (
     send_operations,
 )
 from tests.support.photos import SMALL_JPEG, encode_image, upload_photo
+from tests.support.queries import count_used_connections
 
 
 def list_paths(services):
@@ -110,6 +112,34 @@ async def test_duplicate_keeps_its_photos_after_source_is_deleted(owner, board_i
 
     assert list_paths(services) == [f"{copy_id}/key.full.webp", f"{copy_id}/key.thumbnail.webp"]
     assert (await owner.client.get(f"/boards/{copy_id}/photos/key")).status_code == 200
+
+
+async def test_duplicate_holds_no_connection_while_it_copies_photos(
+    context, owner, board_id, monkeypatch
+):
+    await create_record(owner, board_id, build_card(kind="photo", photoKey="key"))
+    await upload_photo(owner, board_id, key="key")
+    connection_counts = []
+    monkeypatch.setattr(
+        DiskPhotoStore,
+        "write_object",
+        lambda *_arguments: connection_counts.append(count_used_connections(context)),
+    )
+
+    await owner.client.post(f"/boards/{board_id}/duplicate")
+
+    assert connection_counts == [0, 0]
+
+
+async def test_duplicate_writes_no_photo_into_another_board(owner, non_member, board_id, services):
+    await create_record(owner, board_id, build_card(kind="photo", photoKey="key"))
+    await upload_photo(owner, board_id, key="key")
+    other_id = await create_board(non_member)
+
+    response = await owner.client.post(f"/boards/{board_id}/duplicate", json={"id": str(other_id)})
+
+    assert response.status_code == 404
+    assert list_paths(services) == [f"{board_id}/key.full.webp", f"{board_id}/key.thumbnail.webp"]
 
 
 async def test_cleanup_deletes_only_old_orphans(owner, board_id, context, services, clock):

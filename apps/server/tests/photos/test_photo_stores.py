@@ -10,7 +10,7 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from holt.photos.disk_store import DiskPhotoStore
 from holt.photos.s3_store import S3PhotoStore
-from tests.support.processes import find_free_port, wait_until_successful
+from tests.support.processes import find_free_port, start_process, wait_until_successful
 
 ACCESS_KEY_ID = "test-access-key"
 SECRET_ACCESS_KEY = "test-secret-key"
@@ -38,14 +38,13 @@ async def s3_endpoint_url(tmp_path_factory):
     identity = {"name": "holt", "credentials": credentials, "actions": ["Admin", "Read", "Write"]}
     (directory / "s3.json").write_text(json.dumps({"identities": [identity]}))
     ports = {option: find_free_port() for option in PORT_OPTIONS}
-    process = await asyncio.create_subprocess_exec(
+    async with start_process(
         *("weed", "server", "-s3", "-s3.config=s3.json", "-dir=.", "-ip=127.0.0.1"),
         *("-ip.bind=127.0.0.1", "-master.volumeSizeLimitMB=16", "-volume.max=20"),
         *("-master.telemetry=false", "-s3.port.iceberg=0"),
         *(f"{option}={port}" for option, port in ports.items()),
         cwd=directory,
-    )
-    try:
+    ):
         endpoint_url = f"http://127.0.0.1:{ports['-s3.port']}"
         client = boto3.client(
             "s3",
@@ -60,9 +59,6 @@ async def s3_endpoint_url(tmp_path_factory):
             ClientError,
         )
         yield endpoint_url
-    finally:
-        process.kill()
-        await process.wait()
 
 
 @pytest.fixture(params=["disk", pytest.param("s3", marks=pytest.mark.integration)])

@@ -6,9 +6,9 @@ from uuid import uuid4
 import pytest
 
 from dev.databases import create_temporary_database
-from tests.support.deployment import run_successfully
 from tests.support.operations import build_card, build_request
 from tests.support.photos import SMALL_JPEG
+from tests.support.processes import run_successfully
 
 
 @pytest.mark.integration

@@ -1,6 +1,6 @@
 import sys
 
-from tests.support.deployment import run_program
+from tests.support.processes import run_program
 
 FAILING_PROGRAM = """
 import logging, structlog

@@ -7,8 +7,19 @@ from uuid import uuid4
 
 from holt.clock import get_system_time
 from tests.support.operations import build_card, build_request
+from tests.support.processes import start_process
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+
+
+def start_job_process(deployment):
+    return start_process(
+        *(sys.executable, "-m", "tests.support.reminder_process"),
+        cwd=SERVER_DIRECTORY,
+        env=deployment.environment,
+        stdin=PIPE,
+        stdout=PIPE,
+    )
 
 
 async def run_job(process, now):
@@ -27,27 +38,12 @@ async def test_two_processes_email_each_reminder_once(deployment):
     messages = deployment.smtp_server.messages
     messages.clear()
     start_time = get_system_time()
-    processes = [
-        await asyncio.create_subprocess_exec(
-            *(sys.executable, "-m", "tests.support.reminder_process"),
-            cwd=SERVER_DIRECTORY,
-            env=deployment.environment,
-            stdin=PIPE,
-            stdout=PIPE,
-        )
-        for _ in range(2)
-    ]
-
     message_counts = []
-    try:
+    async with start_job_process(deployment) as first, start_job_process(deployment) as second:
         for week in range(5):
             now = start_time + timedelta(weeks=week)
-            await asyncio.gather(*(run_job(process, now) for process in processes))
+            await asyncio.gather(run_job(first, now), run_job(second, now))
             message_counts.append(len(messages))
-    finally:
-        for process in processes:
-            process.stdin.close()
-            await process.wait()
 
     assert message_counts == [0, 1, 2, 3, 3]
     assert "“Who buys?”" in messages[0].get_body(["plain"]).get_content()

@@ -4,10 +4,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.deployment import run_successfully
 from tests.support.fake_assistant import DRAFT
 from tests.support.model_server import build_completion
-from tests.support.processes import wait_until_successful
+from tests.support.processes import run_successfully, wait_until_successful
 from tests.support.sockets import connect_socket
 
 SERVER_DIRECTORY = Path(__file__).parents[2]

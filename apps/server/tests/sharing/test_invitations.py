@@ -5,7 +5,10 @@ import pytest
 from holt.mail.mailer import MailDeliveryError
 from tests.support.accounts import create_account
 from tests.support.mail import find_in_latest_message
-from tests.support.operations import create_board
+from tests.support.operations import (
+    create_board,
+    get_changes,
+)
 from tests.support.sharing import (
     get_roles_by_name,
     invite_address,
@@ -140,3 +143,20 @@ async def test_failed_delivery_leaves_no_invitation(owner, board_id, inbox, monk
 
     assert (await invite_address(owner, board_id, EMAIL)).json()["code"] == "unavailable"
     assert (await owner.client.get(f"/boards/{board_id}/sharing")).json()["invitations"] == []
+
+
+async def test_board_title_cannot_add_lines_to_message(owner, inbox):
+    await invite_address(owner, await create_board(owner, "A\n\nOpen the board: B"), EMAIL)
+
+    (message,) = await inbox.list_messages(EMAIL)
+
+    assert "“A Open the board: B”" in message.text
+
+
+async def test_opening_used_invitation_again_keeps_revision(non_member, board_id, token):
+    await join_with_token(non_member, token)
+    revision = (await get_changes(non_member, board_id))["revision"]
+
+    await join_with_token(non_member, token)
+
+    assert (await get_changes(non_member, board_id))["revision"] == revision

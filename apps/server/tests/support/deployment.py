@@ -7,28 +7,15 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from subprocess import PIPE, STDOUT
+from signal import SIGTERM
+from subprocess import STDOUT
 from typing import Any
 
 from httpx import AsyncClient, TransportError
 
 from tests.support.model_server import ModelServer
-from tests.support.processes import wait_until_successful
+from tests.support.processes import run_program, start_process, wait_until_successful
 from tests.support.smtp_server import SmtpServer
-
-
-async def run_program(*arguments: str | Path, **options: Any) -> tuple[int, str]:
-    """Returns the exit code and the combined output."""
-    process = await asyncio.create_subprocess_exec(
-        *arguments, stdout=PIPE, stderr=STDOUT, **options
-    )
-    output, _ = await process.communicate()
-    return await process.wait(), output.decode()
-
-
-async def run_successfully(*arguments: str | Path, **options: Any) -> None:
-    exit_code, output = await run_program(*arguments, **options)
-    assert exit_code == 0, output
 
 
 @dataclass
@@ -47,18 +34,21 @@ class Deployment:
 
     @asynccontextmanager
     async def start_server(self) -> AsyncIterator[AsyncClient]:
-        with (self.directory / "server.log").open("ab") as log_file:
-            process = self.process = await asyncio.create_subprocess_exec(
-                *self.command,
-                "start",
-                cwd=self.directory,
-                env=self.environment,
-                stdout=log_file,
-                stderr=STDOUT,
-            )
         base_url = f"http://127.0.0.1:{self.environment['SERVER_PORT']}"
-        try:
-            async with AsyncClient(base_url=base_url, timeout=60, trust_env=False) as client:
+        with (self.directory / "server.log").open("ab") as log_file:
+            async with (
+                start_process(
+                    *self.command,
+                    "start",
+                    stop_signal=SIGTERM,
+                    cwd=self.directory,
+                    env=self.environment,
+                    stdout=log_file,
+                    stderr=STDOUT,
+                ) as process,
+                AsyncClient(base_url=base_url, timeout=60, trust_env=False) as client,
+            ):
+                self.process = process
 
                 async def check_readiness() -> None:
                     assert process.returncode is None, self.read_log()
@@ -66,10 +56,6 @@ class Deployment:
 
                 await wait_until_successful(check_readiness, TransportError)
                 yield client
-        finally:
-            if process.returncode is None:
-                process.terminate()
-            await process.wait()
 
     def read_log(self) -> str:
         return (self.directory / "server.log").read_text()

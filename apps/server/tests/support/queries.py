@@ -20,3 +20,7 @@ def record_statements(context: AppContext) -> Iterator[list[str]]:
         yield statements
     finally:
         event.remove(engine, "before_cursor_execute", record_statement)
+
+
+def count_used_connections(context: AppContext) -> int:
+    return context.session_factory.kw["bind"].pool.checkedout()

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.errors import ApiError, ErrorCode
+from holt.models.board import Board
 from holt.models.member import Member, Role
 
 
@@ -37,3 +38,19 @@ async def require_permission(
         raise build_board_not_found_error(board_id)
     check_permission(role, permission)
     return role
+
+
+async def lock_board(
+    session: AsyncSession, board_id: UUID, user_id: UUID, permission: Permission
+) -> Board:
+    """Checks the role once the lock is held, so that a concurrent removal counts."""
+    board = await session.scalar(
+        select(Board)
+        .where(Board.id == board_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if board is None:
+        raise build_board_not_found_error(board_id)
+    await require_permission(session, board_id, user_id, permission)
+    return board

@@ -5,10 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.accounts.plans import lock_user
 from holt.auth.apple_client import revoke_refresh_token
-from holt.boards.service import hash_board_id
+from holt.boards.service import delete_board_rows
 from holt.context import AppContext
 from holt.models.auth import Identity, SignInChallenge
-from holt.models.board import Board, DeletedBoard
+from holt.models.board import Board
 from holt.models.invitation import Invitation
 from holt.models.user import User
 from holt.photos.storage import delete_board_photos
@@ -29,14 +29,11 @@ async def delete_user(context: AppContext, session: AsyncSession, user: User) ->
     await _revoke_apple_tokens(context, session, user.id)
     # The user's row is locked before the boards, in the same order as an assistant request.
     await lock_user(session, user.id)
+    # Deleting the user clears author columns, which a concurrent edit would write back.
     board_ids = await list_user_board_ids(session, user.id)
     async with change_members(context, session, board_ids) as boards:
         await erase_user_content(session, boards, user.id, context.services.clock())
-        deleted = await session.scalars(
-            delete(Board).where(Board.owner_id == user.id).returning(Board.id)
-        )
-        owned_board_ids = deleted.all()
-        session.add_all(DeletedBoard(id_hash=hash_board_id(each)) for each in owned_board_ids)
+        owned_board_ids = await delete_board_rows(session, Board.owner_id == user.id)
         await session.execute(delete(Invitation).where(Invitation.email == user.email))
         await session.execute(delete(SignInChallenge).where(SignInChallenge.email == user.email))
         await session.execute(delete(User).where(User.id == user.id))

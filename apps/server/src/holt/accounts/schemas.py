@@ -6,18 +6,11 @@ from pydantic import AfterValidator, Field
 
 from holt.limits import MAX_DISPLAY_NAME_LENGTH, MAX_REMINDER_INTERVAL_DAYS
 from holt.models.user import Plan
-from holt.schemas import ApiModel, Text
-
-
-def normalize_display_name(display_name: str) -> str:
-    words = display_name.split()
-    if not words:
-        raise ValueError("displayName must not be blank")
-    return " ".join(words)
-
+from holt.schemas import ApiModel, NonBlankText, Text
+from holt.text import collapse_whitespace
 
 DisplayName = Annotated[
-    Text, Field(max_length=MAX_DISPLAY_NAME_LENGTH), AfterValidator(normalize_display_name)
+    NonBlankText, Field(max_length=MAX_DISPLAY_NAME_LENGTH), AfterValidator(collapse_whitespace)
 ]
 
 

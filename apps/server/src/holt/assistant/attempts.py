@@ -1,4 +1,4 @@
-"""The life of one assistant call: reserve quota, call the model, then charge or release.
+"""The lifecycle of one assistant call: reserve quota, call the model, then charge or release.
 
 A service reserves, and unless the reservation is a replay, does the rest inside
 `release_on_failure`. It charges in the transaction that stores the result.
@@ -13,7 +13,7 @@ from typing import TypeVar
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.accounts.plans import is_subscriber, lock_user
@@ -30,7 +30,7 @@ logger = structlog.get_logger()
 # Time beyond the model's timeout for reading the board and storing the result.
 _RESERVATION_MARGIN = timedelta(seconds=15)
 # How long a request id is remembered.
-_RETENTION = timedelta(days=1)
+ATTEMPT_RETENTION = timedelta(days=1)
 _POLL_INTERVAL_SECONDS = 0.25
 
 
@@ -86,13 +86,10 @@ async def _try_reserve_attempt(
 async def _load_recent_attempts(
     context: AppContext, session: AsyncSession, user_id: UUID
 ) -> Sequence[AssistantAttempt]:
-    """Delete old attempts, and release reservations that a stopped process left behind."""
+    """First releases the reservations that a stopped process left behind."""
     now = context.services.clock()
     is_own = AssistantAttempt.user_id == user_id
     timeout = timedelta(seconds=context.settings.assistant_timeout_seconds)
-    await session.execute(
-        delete(AssistantAttempt).where(is_own, AssistantAttempt.created_at < now - _RETENTION)
-    )
     await session.execute(
         update(AssistantAttempt)
         .where(
@@ -104,7 +101,7 @@ async def _load_recent_attempts(
     )
     attempts = await session.scalars(
         select(AssistantAttempt)
-        .where(is_own)
+        .where(is_own, AssistantAttempt.created_at >= now - ATTEMPT_RETENTION)
         .order_by(AssistantAttempt.created_at)
         .execution_options(populate_existing=True)
     )

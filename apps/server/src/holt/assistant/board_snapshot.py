@@ -1,5 +1,6 @@
 """Reads the parts of a board that a prompt may hold."""
 
+import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
@@ -9,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.access.permissions import build_board_not_found_error
 from holt.assistant.inputs import BoardContent, CardContent, ChecklistEntry, ConnectionContent
+from holt.database import Rows, fetch_rows
 from holt.models.board import Board
 from holt.models.card import Card, CardKind, ChecklistItem, Connection
 from holt.models.stroke import Stroke
@@ -26,7 +28,10 @@ class BoardSnapshot:
 async def load_board_snapshot(
     session: AsyncSession, board_id: UUID, card_filter: ColumnElement[bool] | None = None
 ) -> BoardSnapshot:
-    """Load the live cards that match `card_filter` and hold text, in reading order."""
+    """Load the live cards that match `card_filter` and hold text, in reading order.
+
+    Commits `session`, so that no connection is held while the content is processed.
+    """
     is_live_card = (Card.board_id == board_id) & Card.deleted_at.is_(None)
     is_selected = is_live_card & (true() if card_filter is None else card_filter)
     has_images = or_(
@@ -43,47 +48,51 @@ async def load_board_snapshot(
     if board is None:
         raise build_board_not_found_error(board_id)
 
-    checklists = await _load_checklists(session, board_id, is_selected)
-    rows = await session.execute(
+    card_rows = await fetch_rows(
+        session,
         select(Card.id, Card.kind, Card.title, Card.notes, Card.status)
         .where(is_selected)
-        .order_by(Card.y, Card.x, Card.id)
+        .order_by(Card.y, Card.x, Card.id),
     )
+    checklist_rows = await fetch_rows(
+        session,
+        select(ChecklistItem.card_id, ChecklistItem.text, ChecklistItem.is_done)
+        .join(Card, Card.id == ChecklistItem.card_id)
+        .where(ChecklistItem.board_id == board_id, ChecklistItem.deleted_at.is_(None), is_selected)
+        .order_by(ChecklistItem.sort_order, ChecklistItem.id),
+    )
+    connection_rows = await fetch_rows(
+        session,
+        select(Connection.from_card_id, Connection.to_card_id, Connection.label)
+        .join(Card, Card.id == Connection.from_card_id)
+        .where(Connection.board_id == board_id, Connection.deleted_at.is_(None), is_selected),
+    )
+    await session.commit()
+
+    content, card_ids = await asyncio.to_thread(
+        _build_content, board.title, card_rows, checklist_rows, connection_rows
+    )
+    return BoardSnapshot(content, card_ids, board.revision, board.has_images)
+
+
+def _build_content(
+    board_title: str, card_rows: Rows, checklist_rows: Rows, connection_rows: Rows
+) -> tuple[BoardContent, dict[str, UUID]]:
+    checklists = defaultdict(list)
+    for card_id, text, is_done in checklist_rows:
+        checklists[card_id].append(ChecklistEntry(text, is_done))
+
     cards: dict[UUID, CardContent] = {}
-    for card_id, kind, title, notes, status in rows:
+    for card_id, kind, title, notes, status in card_rows:
         checklist = tuple(checklists.get(card_id, ()))
         if title.strip() or notes.strip() or checklist:
             reference = f"c{len(cards) + 1}"
             cards[card_id] = CardContent(reference, kind, title, notes, status, checklist)
 
-    connection_rows = await session.execute(
-        select(Connection.from_card_id, Connection.to_card_id, Connection.label)
-        .join(Card, Card.id == Connection.from_card_id)
-        .where(Connection.board_id == board_id, Connection.deleted_at.is_(None), is_selected)
-    )
     connections = tuple(
         ConnectionContent(cards[from_id].reference, cards[to_id].reference, label or "")
         for from_id, to_id, label in connection_rows
         if from_id in cards and to_id in cards
     )
-    return BoardSnapshot(
-        content=BoardContent(board.title, tuple(cards.values()), connections),
-        card_ids={card.reference: card_id for card_id, card in cards.items()},
-        revision=board.revision,
-        has_images=board.has_images,
-    )
-
-
-async def _load_checklists(
-    session: AsyncSession, board_id: UUID, is_selected: ColumnElement[bool]
-) -> dict[UUID, list[ChecklistEntry]]:
-    rows = await session.execute(
-        select(ChecklistItem.card_id, ChecklistItem.text, ChecklistItem.is_done)
-        .join(Card, Card.id == ChecklistItem.card_id)
-        .where(ChecklistItem.board_id == board_id, ChecklistItem.deleted_at.is_(None), is_selected)
-        .order_by(ChecklistItem.sort_order, ChecklistItem.id)
-    )
-    checklists = defaultdict(list)
-    for card_id, text, is_done in rows:
-        checklists[card_id].append(ChecklistEntry(text, is_done))
-    return checklists
+    card_ids = {card.reference: card_id for card_id, card in cards.items()}
+    return BoardContent(board_title, tuple(cards.values()), connections), card_ids

@@ -21,7 +21,7 @@ from holt.assistant.serialization import (
 )
 from holt.assistant.text_matching import extract_terms
 
-_NEIGHBOUR_WEIGHT = 0.5
+_NEIGHBOR_WEIGHT = 0.5
 _MIN_CARD_TOKEN_COUNT = 16
 _STATUS_PRIORITY = {"decided": 2, "exploring": 1, "open": 0, "dropped": -1}
 
@@ -29,14 +29,14 @@ _STATUS_PRIORITY = {"decided": 2, "exploring": 1, "open": 0, "dropped": -1}
 def select_question_content(board: BoardContent, question: str, token_budget: int) -> BoardContent:
     """Prefer cards that share rare words with `question`, then the cards connected to them."""
     scores = _score_relevance(board.cards, question)
-    neighbour_scores: dict[str, float] = defaultdict(float)
+    neighbor_scores: dict[str, float] = defaultdict(float)
     for reference, connections in _index_connections(board).items():
-        neighbour_scores[reference] = _NEIGHBOUR_WEIGHT * max(
-            scores[_get_other_end(connection, reference)] for connection in connections
+        neighbor_scores[reference] = _NEIGHBOR_WEIGHT * max(
+            scores[_get_opposite_endpoint(connection, reference)] for connection in connections
         )
     ranked_cards = sorted(
         _rank_by_importance(board),
-        key=lambda card: -(scores[card.reference] + neighbour_scores[card.reference]),
+        key=lambda card: -(scores[card.reference] + neighbor_scores[card.reference]),
     )
     return _fill_budget(board, ranked_cards, token_budget - estimate_token_count(question))
 
@@ -54,24 +54,24 @@ def select_suggestion_content(
     token_budget: int,
 ) -> SuggestionContext:
     """Fit the anchor, then `previous_suggestions` (newest first), then the other cards."""
-    remaining_count = token_budget - estimate_token_count(asdict(perspective))
-    included_anchor = _shorten_card(anchor, remaining_count // 2)
-    remaining_count -= estimate_token_count(serialize_card(included_anchor))
+    remaining_token_count = token_budget - estimate_token_count(asdict(perspective))
+    included_anchor = _shorten_card(anchor, remaining_token_count // 2)
+    remaining_token_count -= estimate_token_count(serialize_card(included_anchor))
 
-    neighbour_reserve = remaining_count // 3
+    reserved_token_count = remaining_token_count // 3
     included_suggestions = []
     for suggestion in previous_suggestions:
         token_count = estimate_token_count(asdict(suggestion))
-        if remaining_count - token_count < neighbour_reserve:
+        if remaining_token_count - token_count < reserved_token_count:
             break
-        remaining_count -= token_count
+        remaining_token_count -= token_count
         included_suggestions.append(suggestion)
 
-    neighbours = [card for card in _rank_by_importance(board) if card is not anchor]
+    neighbors = [card for card in _rank_by_importance(board) if card is not anchor]
     return SuggestionContext(
         perspective,
         included_anchor,
-        _fill_budget(board, neighbours, remaining_count),
+        _fill_budget(board, neighbors, remaining_token_count),
         tuple(included_suggestions),
     )
 
@@ -108,7 +108,7 @@ def _index_connections(board: BoardContent) -> dict[str, list[ConnectionContent]
     return connections
 
 
-def _get_other_end(connection: ConnectionContent, reference: str) -> str:
+def _get_opposite_endpoint(connection: ConnectionContent, reference: str) -> str:
     is_source = connection.from_reference == reference
     return connection.to_reference if is_source else connection.from_reference
 
@@ -117,28 +117,28 @@ def _fill_budget(
     board: BoardContent, ranked_cards: Sequence[CardContent], token_budget: int
 ) -> BoardContent:
     connections_by_card = _index_connections(board)
-    remaining_count = token_budget - estimate_token_count(
+    remaining_token_count = token_budget - estimate_token_count(
         serialize_board(BoardContent(board.title, (), unread_card_count=len(ranked_cards)))
     )
     cards: dict[str, CardContent] = {}
     connections: list[ConnectionContent] = []
     whole_card_count = 0
     for card in ranked_cards:
-        if remaining_count < _MIN_CARD_TOKEN_COUNT:
+        if remaining_token_count < _MIN_CARD_TOKEN_COUNT:
             break
-        included_card = _shorten_card(card, remaining_count)
+        included_card = _shorten_card(card, remaining_token_count)
         card_connections = [
             connection
             for connection in connections_by_card.get(card.reference, ())
-            if _get_other_end(connection, card.reference) in cards
+            if _get_opposite_endpoint(connection, card.reference) in cards
         ]
         token_count = estimate_token_count(serialize_card(included_card)) + sum(
             estimate_token_count(serialize_connection(connection))
             for connection in card_connections
         )
-        if token_count > remaining_count:
+        if token_count > remaining_token_count:
             break
-        remaining_count -= token_count
+        remaining_token_count -= token_count
         cards[card.reference] = included_card
         connections += card_connections
         whole_card_count += included_card is card

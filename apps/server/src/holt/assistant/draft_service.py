@@ -55,7 +55,9 @@ async def build_draft(
     answers = [InterviewAnswer(item.question, item.answer) for item in request.answers]
     async with release_on_failure(session, reservation):
         call = context.services.assistant.build_draft(request.sentence, answers)
-        draft = await call_assistant(context, session, _run_until(call, wait_for_cancellation()))
+        draft = await call_assistant(
+            context, session, _run_until_cancelled(call, wait_for_cancellation())
+        )
         operations = build_draft_operations(draft, request.sentence, context.services.clock())
         await charge_attempt(session, reservation)
         await create_board_with_operations(
@@ -64,7 +66,9 @@ async def build_draft(
     return schemas.DraftResponse(board_id=board_id)
 
 
-async def _run_until(call: Awaitable[DraftOutput], cancellation: Awaitable[None]) -> DraftOutput:
+async def _run_until_cancelled(
+    call: Awaitable[DraftOutput], cancellation: Awaitable[None]
+) -> DraftOutput:
     """Stopping at once frees the reservation, so that the user can build again straight away."""
     call_task = asyncio.ensure_future(call)
     cancellation_task = asyncio.ensure_future(cancellation)

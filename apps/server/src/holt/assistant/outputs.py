@@ -5,9 +5,9 @@ from typing import Annotated
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 
 from holt import limits
+from holt.schemas import Text
 
-# PostgreSQL cannot store NUL.
-_Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+_Text = Annotated[Text, StringConstraints(strip_whitespace=True)]
 _Name = Annotated[_Text, Field(min_length=1, max_length=limits.MAX_CATEGORY_NAME_LENGTH)]
 _Title = Annotated[_Text, Field(min_length=1, max_length=limits.MAX_CARD_TITLE_LENGTH)]
 _Notes = Annotated[_Text, Field(max_length=1000)]

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.database import fetch_rows
 from holt.errors import ApiError, ErrorCode
 from holt.layout.card_size import SUGGESTION_SIZE, estimate_card_size
 from holt.layout.free_space import find_free_position
@@ -34,13 +35,14 @@ async def find_suggestion_offset(session: AsyncSession, board_id: UUID, card_id:
         .where(ChecklistItem.card_id == Card.id, ChecklistItem.deleted_at.is_(None))
         .scalar_subquery()
     )
-    card_rows = await session.execute(
+    card_rows = await fetch_rows(
+        session,
         select(Card, item_count).where(
             is_live,
             Card.x < anchor.x + anchor.width + _OBSTACLE_RANGE,
             Card.x + Card.width > anchor.x - _OBSTACLE_RANGE,
             Card.y + Card.height > anchor.y - _OBSTACLE_RANGE,
-        )
+        ),
     )
     suggestion_rows = await session.execute(
         select(Card.x + Suggestion.offset_x, Card.y + Suggestion.offset_y)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from holt.access.permissions import Permission, require_permission
+from holt.access.permissions import Permission, lock_board, require_permission
 from holt.assistant import schemas
 from holt.assistant.attempts import (
     call_assistant,
@@ -21,7 +21,6 @@ from holt.assistant.text_matching import normalize_text
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
 from holt.models.assistant import RequestKind
-from holt.models.board import Board
 from holt.models.card import Card, Connection
 from holt.models.suggestion import Suggestion
 from holt.perspectives.service import load_perspective_content
@@ -55,9 +54,7 @@ async def generate_suggestion(
 
         await charge_attempt(session, reservation)
         # The lock keeps simultaneous suggestions from choosing the same free space.
-        await session.execute(
-            select(Board.id).where(Board.id == board_id).with_for_update(key_share=True)
-        )
+        await lock_board(session, board_id, user_id, Permission.EDIT)
         offset = await find_suggestion_offset(session, board_id, request.card_id)
         fields = SuggestionFields(
             anchor_card_id=request.card_id,
@@ -84,7 +81,7 @@ async def _load_content(
 ) -> SuggestionContext:
     perspective = await load_perspective_content(session, user_id, request.perspective_id)
     await load_anchor(session, board_id, request.card_id)
-    snapshot = await load_board_snapshot(session, board_id, _filter_neighbourhood(request.card_id))
+    snapshot = await load_board_snapshot(session, board_id, _filter_neighborhood(request.card_id))
     anchor = next(
         (
             card
@@ -106,7 +103,7 @@ async def _load_content(
     )
 
 
-def _filter_neighbourhood(card_id: UUID) -> ColumnElement[bool]:
+def _filter_neighborhood(card_id: UUID) -> ColumnElement[bool]:
     is_live = Connection.deleted_at.is_(None)
     children = select(Connection.to_card_id).where(is_live, Connection.from_card_id == card_id)
     parents = select(Connection.from_card_id).where(is_live, Connection.to_card_id == card_id)

@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+from holt.text import collapse_whitespace
+
 _QUOTATION_MARKS = str.maketrans("‘’“”„", '\'\'"""')
 _LATIN_ACCENTS = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(r"\w+")
@@ -14,7 +16,7 @@ _TERM_LENGTH = 5
 
 def normalize_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", text.casefold().translate(_QUOTATION_MARKS))
-    return " ".join(_LATIN_ACCENTS.sub("", decomposed).split())
+    return collapse_whitespace(_LATIN_ACCENTS.sub("", decomposed))
 
 
 def extract_terms(text: str) -> set[str]:

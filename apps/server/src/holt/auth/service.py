@@ -12,6 +12,7 @@ from holt.limits import MAX_DISPLAY_NAME_LENGTH
 from holt.models.auth import Identity
 from holt.models.user import User
 from holt.sharing.joining import activate_invitations
+from holt.text import collapse_whitespace
 
 
 async def get_or_create_user(session: AsyncSession, now: datetime, email: str | None) -> User:
@@ -35,7 +36,7 @@ async def resolve_identity(
     user = await get_or_create_user(session, now, verified.trusted_email)
     # A longer name is left empty rather than cut, so the app asks for one.
     if not user.display_name and len(verified.display_name) <= MAX_DISPLAY_NAME_LENGTH:
-        user.display_name = verified.display_name.strip()
+        user.display_name = collapse_whitespace(verified.display_name)
     session.add(
         Identity(
             provider=verified.provider,

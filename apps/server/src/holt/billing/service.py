@@ -11,13 +11,13 @@ from holt.errors import ApiError, ErrorCode
 from holt.models.subscription import Subscription
 from holt.models.user import Plan, User
 
+RECEIPT_LIMIT = "30/hour"
+
 
 async def redeem_receipt(
     context: AppContext, session: AsyncSession, user_id: UUID, receipt: str
 ) -> User:
-    await context.rate_limiter.check_limit("30/hour", "receipt", str(user_id))
-    # No connection is held while the store answers.
-    await session.commit()
+    await context.rate_limiter.check_limit(RECEIPT_LIMIT, "receipt", user_id)
     verified = await context.services.receipt_verifier.verify_receipt(receipt)
     now = context.services.clock()
     if verified is None or verified.expires_at <= now:
@@ -33,7 +33,7 @@ async def redeem_receipt(
     if subscription.user_id != user_id:
         raise ApiError(ErrorCode.RECEIPT_IN_USE, "receipt belongs to another account")
     # A receipt never shortens a plan, such as one that an operator granted.
-    if not is_subscriber(user, max(now, verified.expires_at)):
+    if not is_subscriber(user, verified.expires_at):
         user.plan = Plan.PAID
         user.plan_expires_at = verified.expires_at
     await session.commit()
@@ -42,7 +42,7 @@ async def redeem_receipt(
 
 async def grant_plan(session: AsyncSession, email: str, expires_at: datetime) -> None:
     """Set the paid plan until `expires_at`. A past time ends it."""
-    user = await session.scalar(select(User).where(User.email == email.strip().lower()))
+    user = await session.scalar(select(User).where(User.email == email))
     if user is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no account has the email {email!r}")
     user.plan = Plan.PAID

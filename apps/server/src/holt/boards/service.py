@@ -2,23 +2,28 @@ import hashlib
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from holt.access.permissions import Permission, build_board_not_found_error, require_permission
+from holt.access.permissions import (
+    Permission,
+    build_board_not_found_error,
+    lock_board,
+    require_permission,
+)
 from holt.boards.record_copy import copy_records
 from holt.boards.schemas import DuplicateBoardRequest
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
 from holt.models.board import Board, DeletedBoard
 from holt.models.member import Member, Role
-from holt.photos.storage import copy_board_photos, delete_board_photos
+from holt.photos.storage import copy_live_photos, delete_board_photos
 from holt.sync.schemas.operations import Operation
 from holt.sync.submit import Submission, submit_operations
 
 
-def hash_board_id(board_id: UUID) -> bytes:
+def _hash_board_id(board_id: UUID) -> bytes:
     return hashlib.sha256(board_id.bytes).digest()
 
 
@@ -41,28 +46,12 @@ async def insert_board(
         .returning(Board)
     )
     # Read after the insert, which waits for a concurrent deletion to commit.
-    if await session.get(DeletedBoard, hash_board_id(board_id)):
+    if await session.get(DeletedBoard, _hash_board_id(board_id)):
         raise build_board_not_found_error(board_id)
     if board is None:
         await require_permission(session, board_id, owner_id, Permission.MANAGE)
     else:
         session.add(Member(board_id=board_id, user_id=owner_id, role=Role.OWNER))
-    return board
-
-
-async def lock_board(
-    session: AsyncSession, board_id: UUID, user_id: UUID, permission: Permission
-) -> Board:
-    """Checks the role once the lock is held, so that a concurrent removal counts."""
-    board = await session.scalar(
-        select(Board)
-        .where(Board.id == board_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    if board is None:
-        raise build_board_not_found_error(board_id)
-    await require_permission(session, board_id, user_id, permission)
     return board
 
 
@@ -87,22 +76,36 @@ async def duplicate_board(
     user_id: UUID,
     request: DuplicateBoardRequest,
 ) -> None:
-    source = await lock_board(session, board_id, user_id, Permission.MANAGE)
-    title = source.title if request.title is None else request.title
-    copy = await insert_board(context, session, request.id, user_id, title)
-    if copy is not None:
-        copy.gravity_on = source.gravity_on
-        await copy_records(session, source, copy)
-        await copy_board_photos(context.services.photo_store, session, source.id, copy.id)
-    await session.commit()
+    await require_permission(session, board_id, user_id, Permission.MANAGE)
+    # The caller chose `request.id`, and must not write into the photos of an existing board.
+    if await session.get(Board, request.id) is not None:
+        await require_permission(session, request.id, user_id, Permission.MANAGE)
+        return
+    photos = await copy_live_photos(context.services.photo_store, session, board_id, request.id)
+
+    async with context.bulk_semaphore:
+        source = await lock_board(session, board_id, user_id, Permission.MANAGE)
+        title = source.title if request.title is None else request.title
+        copy = await insert_board(context, session, request.id, user_id, title)
+        if copy is not None:
+            copy.gravity_on = source.gravity_on
+            await copy_records(session, source, copy)
+            session.add_all(photos)
+        await session.commit()
+
+
+async def delete_board_rows(session: AsyncSession, condition: ColumnElement[bool]) -> list[UUID]:
+    """Deletes the matching boards and retires their ids, which it returns. Does not commit."""
+    board_ids = list(await session.scalars(delete(Board).where(condition).returning(Board.id)))
+    session.add_all(DeletedBoard(id_hash=_hash_board_id(board_id)) for board_id in board_ids)
+    return board_ids
 
 
 async def delete_board(
     context: AppContext, session: AsyncSession, board_id: UUID, user_id: UUID
 ) -> None:
     await lock_board(session, board_id, user_id, Permission.MANAGE)
-    await session.execute(delete(Board).where(Board.id == board_id))
-    session.add(DeletedBoard(id_hash=hash_board_id(board_id)))
+    await delete_board_rows(session, Board.id == board_id)
     await session.commit()
     await context.broadcaster.recheck_board(board_id)
     await delete_board_photos(context.services.photo_store, [board_id])

@@ -1,8 +1,8 @@
 """JSON Canvas 1.0, with a `holt` key on the document and on nodes for what the format lacks."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import Field
+from pydantic import FailFast, Field
 
 from holt import limits
 from holt.models.card import CardKind, CardStatus, ShapeType
@@ -11,6 +11,10 @@ from holt.sync.schemas.fields import CardNotes, CardSize, CardTitle, Coordinate,
 
 # The format asks for integers; some apps write fractions.
 Number = int | float
+
+Item = TypeVar("Item")
+# A file of a million invalid items would otherwise produce gigabytes of error details.
+FailFastList = Annotated[list[Item], FailFast()]
 
 
 class CanvasCategory(ApiModel):
@@ -31,7 +35,7 @@ class CanvasCard(ApiModel):
     tags: Annotated[list[Tag], Field(max_length=limits.MAX_TAGS_PER_CARD)]
     category_index: Annotated[int, Field(ge=0)] | None = None
     shape_type: ShapeType | None = None
-    checklist: list[CanvasChecklistItem]
+    checklist: FailFastList[CanvasChecklistItem]
     x: Coordinate
     y: Coordinate
     width: CardSize
@@ -46,8 +50,8 @@ class CanvasCard(ApiModel):
 class CanvasNode(ApiModel):
     id: Text | int
     type: Text = "text"
-    x: Annotated[Number, Field(ge=-limits.MAX_COORDINATE / 2, le=limits.MAX_COORDINATE / 2)]
-    y: Annotated[Number, Field(ge=-limits.MAX_COORDINATE / 2, le=limits.MAX_COORDINATE / 2)]
+    x: Annotated[Number, Field(ge=-limits.MAX_COORDINATE, le=limits.MAX_COORDINATE)]
+    y: Annotated[Number, Field(ge=-limits.MAX_COORDINATE, le=limits.MAX_COORDINATE)]
     width: Annotated[Number, Field(ge=0, le=limits.MAX_COORDINATE)]
     height: Annotated[Number, Field(ge=0, le=limits.MAX_COORDINATE)]
     color: Text | int | None = None
@@ -68,10 +72,10 @@ class CanvasEdge(ApiModel):
 
 class CanvasBoard(ApiModel):
     title: Text
-    categories: list[CanvasCategory]
+    categories: FailFastList[CanvasCategory]
 
 
 class CanvasDocument(ApiModel):
-    nodes: list[CanvasNode] = Field(default_factory=list)
-    edges: list[CanvasEdge] = Field(default_factory=list)
+    nodes: FailFastList[CanvasNode] = Field(default_factory=list)
+    edges: FailFastList[CanvasEdge] = Field(default_factory=list)
     holt: CanvasBoard | None = None

@@ -8,6 +8,7 @@ from uuid import UUID
 from holt.exports.canvas_format import CanvasCard
 from holt.exports.snapshot import ExportedBoard
 from holt.models.card import CardKind, CardStatus
+from holt.text import collapse_whitespace
 
 _INLINE_SYNTAX = re.compile(r"[\\`*_\[\]<~]|&(?=#?\w+;)")
 _BLOCK_SYNTAX = re.compile(r"^(\d+(?=[.)](?:\s|$))|(?=[#>+=-]))")
@@ -16,7 +17,7 @@ _MAX_LIST_DEPTH = 20
 
 
 def _escape_line(text: str) -> str:
-    escaped = _INLINE_SYNTAX.sub(r"\\\g<0>", " ".join(text.split()))
+    escaped = _INLINE_SYNTAX.sub(r"\\\g<0>", collapse_whitespace(text))
     return _BLOCK_SYNTAX.sub(r"\1\\", escaped)
 
 

@@ -1,23 +1,18 @@
 """Reads the live records that an export holds."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.database import Rows, fetch_rows
 from holt.exports.canvas_format import CanvasCard, CanvasCategory, CanvasChecklistItem
-from holt.models.base import BoardRecord
 from holt.models.board import Board
 from holt.models.card import Card, Category, ChecklistItem, Connection
-
-Rows = Sequence[Row[Any]]
-
-# Decoding a large board in one fetch would hold the event loop.
-FETCH_ROW_COUNT = 500
+from holt.sync.tables import RecordModel, build_live_conditions
 
 
 @dataclass(frozen=True)
@@ -39,12 +34,9 @@ class ExportedBoard:
 
 
 async def load_board_rows(session: AsyncSession, board_id: UUID) -> BoardRows:
-    async def load_rows(model: type[BoardRecord], *order: Any) -> Rows:
-        query = select(model.__table__).where(
-            model.board_id == board_id, model.deleted_at.is_(None)
-        )
-        result = await session.stream(query.order_by(*order, model.id))
-        return [row async for rows in result.partitions(FETCH_ROW_COUNT) for row in rows]
+    async def load_rows(model: RecordModel, *order: Any) -> Rows:
+        query = select(model.__table__).where(*build_live_conditions(model, board_id))
+        return await fetch_rows(session, query.order_by(*order, model.id))
 
     return BoardRows(
         title=await session.scalar(select(Board.title).where(Board.id == board_id)) or "",

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from holt import limits
 from holt.imports.document import ImportedBoard, ImportedCard, check_count
-from holt.imports.placement import place_cards
+from holt.imports.placement import compute_card_bounds
 from holt.layout.geometry import Rectangle
 from holt.sync.builders import (
     build_card_upsert,
@@ -58,7 +58,9 @@ def build_operations(board: ImportedBoard, now: datetime) -> list[Operation]:
         )
         for index, category in enumerate(board.categories)
     ]
-    for card_id, card, bounds in zip(card_ids, board.cards, place_cards(board.cards), strict=True):
+    for card_id, card, bounds in zip(
+        card_ids, board.cards, compute_card_bounds(board.cards), strict=True
+    ):
         operations.append(
             build_card_upsert(card_id, _build_card_fields(card, bounds, category_ids), now)
         )

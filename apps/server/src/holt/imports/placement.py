@@ -4,6 +4,7 @@ from holt.imports.document import ImportedCard
 from holt.layout.card_size import estimate_card_size
 from holt.layout.geometry import Point, Rectangle, Size
 from holt.layout.tree_layout import TreeNode, layout_tree
+from holt.limits import MAX_COORDINATE
 from holt.models.card import CardStatus
 
 _COLUMN_WIDTH = 10
@@ -23,7 +24,7 @@ def _get_size(card: ImportedCard) -> Size:
 
 def _separate_vertically(cards: list[ImportedCard], bounds: list[Rectangle]) -> None:
     """Moves each card below those above it, since it can be taller than its node was."""
-    free_y_by_column: dict[int, float] = defaultdict(lambda: float("-inf"))
+    free_y_by_column: dict[int, float] = defaultdict(lambda: -MAX_COORDINATE)
     for index in sorted(range(len(cards)), key=lambda index: bounds[index].y):
         rectangle = bounds[index]
         if cards[index].exact_size:
@@ -32,11 +33,11 @@ def _separate_vertically(cards: list[ImportedCard], bounds: list[Rectangle]) -> 
             int(rectangle.x // _COLUMN_WIDTH), int((rectangle.right - 1) // _COLUMN_WIDTH) + 1
         )
         y = max(rectangle.y, *(free_y_by_column[column] for column in columns))
-        bounds[index] = rectangle._replace(y=y)
+        bounds[index] = rectangle._replace(y=min(y, MAX_COORDINATE))
         free_y_by_column.update(dict.fromkeys(columns, bounds[index].bottom + _CARD_GAP))
 
 
-def place_cards(cards: list[ImportedCard]) -> list[Rectangle]:
+def compute_card_bounds(cards: list[ImportedCard]) -> list[Rectangle]:
     """Returns each card's bounds: the file's positions if it has them, or else the tree layout."""
     sizes = [_get_size(card) for card in cards]
     positions: list[Point] = [card.position for card in cards if card.position]

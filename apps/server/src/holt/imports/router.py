@@ -12,7 +12,7 @@ from holt.imports.parser import parse_file
 from holt.limits import MAX_IMPORT_BYTES
 from holt.schemas import ApiModel
 
-IMPORT_RATE_LIMIT = "300/hour"
+IMPORT_LIMIT = "300/hour"
 
 router = APIRouter(tags=["imports"])
 
@@ -26,14 +26,16 @@ class ImportResult(ApiModel):
 async def import_board(
     file: UploadFile, user: CurrentUser, context: Context, session: DatabaseSession
 ) -> ImportResult:
-    await context.rate_limiter.check_limit(IMPORT_RATE_LIMIT, "imports", str(user.id))
-    content = await file.read(MAX_IMPORT_BYTES + 1)
-    if len(content) > MAX_IMPORT_BYTES:
+    await context.rate_limiter.check_limit(IMPORT_LIMIT, "imports", user.id)
+    if file.size is not None and file.size > MAX_IMPORT_BYTES:
         raise ImportRefusedError(
             f"This is larger than the {MAX_IMPORT_BYTES // 10**6} MB that Holt can import."
         )
-    board = await to_thread(parse_file, file.filename or "", content)
-    operations = await to_thread(build_operations, board, context.services.clock())
     board_id = uuid4()
-    await create_board_with_operations(context, session, board_id, user.id, board.title, operations)
+    async with context.bulk_semaphore:
+        board = await to_thread(parse_file, file.filename or "", await file.read())
+        operations = await to_thread(build_operations, board, context.services.clock())
+        await create_board_with_operations(
+            context, session, board_id, user.id, board.title, operations
+        )
     return ImportResult(board_id=board_id, warnings=board.warnings)

@@ -1,4 +1,4 @@
-"""Finds room for a new card beside an existing one."""
+"""Finds a free position for a new card beside an existing one."""
 
 from collections.abc import Sequence
 
@@ -15,11 +15,11 @@ _UPWARD_COST = 1.15
 
 def find_free_position(anchor: Rectangle, size: Size, obstacles: Sequence[Rectangle]) -> Point:
     """Return the top-left corner nearest to `anchor` at which `size` overlaps nothing."""
-    centre = Point(
+    center = Point(
         round(anchor.x + (anchor.width - size.width) / 2),
         round(anchor.y + (anchor.height - size.height) / 2),
     )
-    search_area = Rectangle(*centre, *size)
+    search_area = Rectangle(*center, *size)
     nearby_obstacles = [
         obstacle
         for obstacle in obstacles
@@ -27,7 +27,7 @@ def find_free_position(anchor: Rectangle, size: Size, obstacles: Sequence[Rectan
     ]
     steps = range(-_SEARCH_RADIUS, _SEARCH_RADIUS + 1, _SEARCH_STEP)
     for offset in sorted((Point(x, y) for x in steps for y in steps), key=_get_offset_cost):
-        candidate = Rectangle(centre.x + offset.x, centre.y + offset.y, *size)
+        candidate = Rectangle(center.x + offset.x, center.y + offset.y, *size)
         if not candidate.intersects(anchor, _ANCHOR_GAP) and not any(
             candidate.intersects(obstacle, _OBSTACLE_GAP) for obstacle in nearby_obstacles
         ):

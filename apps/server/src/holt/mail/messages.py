@@ -1,5 +1,6 @@
 from holt.mail.mailer import MailMessage
 from holt.templating import render_template
+from holt.text import collapse_whitespace
 
 
 def build_message(
@@ -15,7 +16,8 @@ def build_message(
 ) -> MailMessage:
     """Renders the plain-text and HTML parts of a message with one call to action."""
     values = {
-        "introduction": introduction,
+        # It quotes user text, whose line breaks could imitate the action line below it.
+        "introduction": collapse_whitespace(introduction),
         "action_label": action_label,
         "action_url": action_url,
         "footer": footer,

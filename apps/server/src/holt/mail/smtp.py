@@ -7,6 +7,7 @@ from typing import Literal
 import aiosmtplib
 
 from holt.mail.mailer import MailDeliveryError, MailMessage
+from holt.text import collapse_whitespace
 
 SMTP_TIMEOUT_SECONDS = 15
 # 998 is RFC 5322's hard limit. The default of 78 would encode a long List-Unsubscribe URL as
@@ -46,7 +47,7 @@ class SmtpMailer:
         mime_message["To"] = message.recipient
         # The subject can hold user text: a line break would start a new header, and "=?" an
         # encoded-word, which the header parser decodes and which may itself hold line breaks.
-        mime_message["Subject"] = " ".join(message.subject.split()).replace("=?", "= ?")
+        mime_message["Subject"] = collapse_whitespace(message.subject).replace("=?", "= ?")
         mime_message["Date"] = formatdate(usegmt=True)
         mime_message["Message-ID"] = make_msgid(domain=parseaddr(self.sender)[1].split("@")[-1])
         if message.unsubscribe_url is not None:

@@ -6,11 +6,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from holt.access.permissions import Permission, require_permission
+from holt.access.permissions import Permission, lock_board, require_permission
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
 from holt.limits import MAX_PHOTOS_PER_BOARD
-from holt.models.board import Board
 from holt.models.card import Card
 from holt.models.member import Member
 from holt.models.photo import Photo
@@ -39,11 +38,8 @@ async def _count_live_photos(session: AsyncSession, board_id: UUID) -> int:
     return counts.one()
 
 
-async def _check_upload(
-    session: AsyncSession, board_id: UUID, user_id: UUID, key: str
-) -> Photo | None:
-    """Raises unless the user may add a photo; returns the photo if `key` is already uploaded."""
-    await require_permission(session, board_id, user_id, Permission.EDIT)
+async def _check_upload(session: AsyncSession, board_id: UUID, key: str) -> Photo | None:
+    """Returns the photo if `key` is already uploaded, and otherwise raises on a full board."""
     photo = await session.get(Photo, (board_id, key))
     if photo is None and await _count_live_photos(session, board_id) >= MAX_PHOTOS_PER_BOARD:
         raise ApiError(
@@ -62,7 +58,8 @@ async def store_photo(
     file: BinaryIO,
 ) -> Photo:
     """Idempotent on `key`. No transaction is open while the image is processed and written."""
-    photo = await _check_upload(session, board_id, user_id, key)
+    await require_permission(session, board_id, user_id, Permission.EDIT)
+    photo = await _check_upload(session, board_id, key)
     await session.commit()
     if photo is not None:
         return photo
@@ -77,11 +74,9 @@ async def store_photo(
         await asyncio.to_thread(store.write_object, path, content)
 
     # Checked again under the board's lock, which serialises parallel uploads.
-    await session.execute(
-        select(Board.id).where(Board.id == board_id).with_for_update(key_share=True)
-    )
     try:
-        photo = await _check_upload(session, board_id, user_id, key)
+        await lock_board(session, board_id, user_id, Permission.EDIT)
+        photo = await _check_upload(session, board_id, key)
     except ApiError:
         is_stored = await session.get(Photo, (board_id, key)) is not None
         await session.commit()

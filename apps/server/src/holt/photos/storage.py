@@ -12,6 +12,7 @@ from holt.models.card import Card
 from holt.models.photo import Photo
 from holt.photos.schemas import PhotoVariant
 from holt.photos.store import PhotoStore
+from holt.sync.tables import build_live_conditions
 
 logger = structlog.get_logger()
 
@@ -34,25 +35,31 @@ async def delete_board_photos(store: PhotoStore, board_ids: Iterable[UUID]) -> N
         logger.warning("photo_deletion_deferred", exc_info=error)
 
 
-async def copy_board_photos(
+async def copy_live_photos(
     store: PhotoStore, session: AsyncSession, source_id: UUID, target_id: UUID
-) -> None:
-    """Copies the photos that the target's cards refer to. The caller commits."""
-    keys = select(Card.photo_key).where(Card.board_id == target_id)
+) -> list[Photo]:
+    """Copies the objects of the source's live cards, and returns the target's unsaved rows.
+
+    Commits `session` first, so that no lock or connection is held while the store works.
+    """
+    keys = select(Card.photo_key).where(*build_live_conditions(Card, source_id))
     photos = await session.scalars(
         select(Photo).where(Photo.board_id == source_id, Photo.key.in_(keys))
     )
-    for photo in photos:
-        await asyncio.to_thread(_copy_objects, store, source_id, target_id, photo.key)
-        session.add(
-            Photo(
-                board_id=target_id,
-                key=photo.key,
-                width=photo.width,
-                height=photo.height,
-                created_at=photo.created_at,
-            )
+    copies = [
+        Photo(
+            board_id=target_id,
+            key=photo.key,
+            width=photo.width,
+            height=photo.height,
+            created_at=photo.created_at,
         )
+        for photo in photos
+    ]
+    await session.commit()
+    for photo in copies:
+        await asyncio.to_thread(_copy_objects, store, source_id, target_id, photo.key)
+    return copies
 
 
 def _copy_objects(store: PhotoStore, source_id: UUID, target_id: UUID, key: str) -> None:

@@ -21,8 +21,8 @@ def _build_refusal() -> ApiError:
 
 async def _accept_invitations(
     session: AsyncSession, user_id: UUID, condition: ColumnElement[bool]
-) -> int:
-    """Returns how many were accepted. A role that the owner has assigned is kept."""
+) -> None:
+    """A role that the owner has assigned is kept."""
     accepted = await session.execute(
         update(Invitation)
         .where(condition, Invitation.accepted_by.is_(None))
@@ -39,7 +39,6 @@ async def _accept_invitations(
                 where=Member.is_from_link.is_(True),
             )
         )
-    return len(rows)
 
 
 async def activate_invitations(context: AppContext, session: AsyncSession, user: User) -> None:
@@ -98,10 +97,11 @@ async def _join_by_invitation(
     user_id: UUID,
     has_token: ColumnElement[bool],
 ) -> None:
+    member = await session.get(Member, (board_id, user_id))
+    # Someone with an assigned role, such as the owner, leaves the invitation to its recipient.
+    if member is not None and not member.is_from_link:
+        return
     async with change_members(context, session, [board_id]):
-        member = await session.get(Member, (board_id, user_id))
-        # Someone with an assigned role, such as the owner, leaves the invitation to its recipient.
-        if member is not None and not member.is_from_link:
-            return
-        if await _accept_invitations(session, user_id, has_token) == 0 and member is None:
+        await _accept_invitations(session, user_id, has_token)
+        if await session.get(Member, (board_id, user_id)) is None:
             raise _build_refusal()

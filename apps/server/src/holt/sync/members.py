@@ -10,8 +10,10 @@ from holt.context import AppContext
 from holt.models.board import Board
 from holt.models.comment import Comment, Reaction
 from holt.models.member import Member
+from holt.models.user import User
 from holt.sync.changes import load_change_sets
 from holt.sync.submit import CHANGES_EVENT
+from holt.sync.tables import RECORD_TABLES
 
 
 @asynccontextmanager
@@ -50,11 +52,15 @@ async def change_members(
 
 
 async def list_user_board_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
-    """The boards that hold the user as a member, or a comment or reaction of theirs."""
+    """The boards that have the user as a member, or a record that refers to the user."""
     statement = union(
         select(Member.board_id).where(Member.user_id == user_id),
-        select(Comment.board_id).where(Comment.user_id == user_id),
-        select(Reaction.board_id).where(Reaction.user_id == user_id),
+        *(
+            select(model.board_id).where(column == user_id)
+            for model in RECORD_TABLES
+            for column in model.__table__.c
+            if column.references(User.__table__.c.id)
+        ),
     )
     return list(await session.scalars(statement))
 
