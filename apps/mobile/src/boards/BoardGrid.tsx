@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../design/theme';
 import { formatRelativeTime } from '../design/time';
 import { screenPadding, spacing } from '../design/tokens';
+import { useFontScale } from '../design/useFontScale';
 import { useIsTablet } from '../design/useIsTablet';
 import type { BoardSummary } from '../sync/syncSlice';
 import { BoardTile, BoardTileSkeleton } from './BoardTile';
@@ -19,11 +20,12 @@ const CLOCK_INTERVAL_MS = 60_000;
 const BOTTOM_PADDING = 96;
 
 function useGridLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const contentWidth = width - insets.left - insets.right - 2 * screenPadding;
-  const minTileWidth = MIN_TILE_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.max(1, fontScale);
+  const minTileWidth = MIN_TILE_WIDTHS[isTablet ? 'tablet' : 'phone'] * fontScale;
   const fittingCount = Math.max(1, Math.floor((contentWidth + GAP) / (minTileWidth + GAP)));
   const columnCount = isTablet ? fittingCount : Math.min(fittingCount, MAX_PHONE_COLUMN_COUNT);
   return { columnCount, tileWidth: (contentWidth + GAP) / columnCount - GAP };

@@ -116,7 +116,7 @@ export function CoverageList({ records }: CoverageListProps) {
       <EmptyState
         expression="thinking"
         title="Nothing to check yet"
-        message="Add a cluster or a question, or decide something. Then I’ll show you what you skipped."
+        message="Once there’s a cluster, a question or a decision, I’ll show what got skipped."
       />
     );
   }

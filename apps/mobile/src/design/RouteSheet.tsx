@@ -181,7 +181,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
     headerContent: { flex: 1, alignItems: 'flex-start' },
     footer: {
       gap: spacing.sm,
-      paddingTop: spacing.xs,
+      paddingTop: spacing.sm,
       paddingHorizontal: screenPadding,
       paddingBottom: screenPadding,
     },

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type ColorName, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useFontScale } from './useFontScale';
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -31,16 +32,17 @@ export function Row({
   style,
   ...props
 }: RowProps) {
+  const maxLineCount = Math.ceil(3 * useFontScale());
   const content = (
     <>
       {icon && <Icon name={icon} color={color === 'text' ? 'textMuted' : color} />}
       {leading}
       <View style={styles.text}>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} numberOfLines={3}>
+        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textMuted" numberOfLines={3}>
+          <Text variant="small" color="textMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

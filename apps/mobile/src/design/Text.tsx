@@ -10,11 +10,18 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

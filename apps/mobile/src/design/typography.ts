@@ -33,6 +33,9 @@ const headingMaxFontScales: Partial<Record<TextVariant, number>> = {
   title: 1.6,
 };
 
+/** For labels in a fixed row of controls, which cannot wrap and must leave the canvas its room. */
+export const barMaxFontScale = 1.35;
+
 export function getMaxFontScale(variant: TextVariant): number {
   return headingMaxFontScales[variant] ?? 2;
 }

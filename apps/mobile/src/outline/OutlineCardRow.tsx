@@ -9,10 +9,14 @@ import { Text } from '../design/Text';
 import { useTheme } from '../design/theme';
 import { spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { useFontScale } from '../design/useFontScale';
 import { isOpenQuestion } from '../records/lookups';
 import { getRowIndentation } from './indentation';
 import type { CardRow } from './outlineRows';
 import type { OutlineActions } from './useOutlineActions';
+
+/** With less room for the title, the badge moves below it. */
+const MIN_TITLE_WIDTH = 130;
 
 interface OutlineCardRowProps {
   row: CardRow;
@@ -30,6 +34,7 @@ export function OutlineCardRow({
   onOpenMenu,
 }: OutlineCardRowProps) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const { card, depth, checklistItems } = row;
   const title = getCardTitle(card);
   const status = card.status === 'open' ? undefined : CARD_STATUSES[card.status];
@@ -55,8 +60,12 @@ export function OutlineCardRow({
           <Text
             variant={card.kind === 'sticky' ? 'assistant' : 'body'}
             color={isDropped ? 'textMuted' : 'text'}
-            numberOfLines={4}
-            style={[styles.title, isDropped && styles.droppedTitle]}
+            numberOfLines={Math.ceil(4 * fontScale)}
+            style={[
+              styles.title,
+              { flexBasis: MIN_TITLE_WIDTH * fontScale },
+              isDropped && styles.droppedTitle,
+            ]}
           >
             {title}
           </Text>
@@ -103,7 +112,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  title: { flexGrow: 1, flexShrink: 1 },
   droppedTitle: { textDecorationLine: 'line-through' },
   answer: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: spacing.sm },
 });

@@ -24,7 +24,7 @@ function describeEmptyResult(scope: BoardScope, query: string) {
   if (query.trim()) {
     return {
       title: 'No boards found',
-      message: 'I looked twice. Try another word from its title.',
+      message: 'I looked twice.\nTry another word from its title.',
     };
   }
   return scope === 'shared'

@@ -9,7 +9,7 @@ export function DisplayNameScreen() {
   return (
     <SignInLayout
       title="What should I call you?"
-      message={'I’m Quibble. People you share\na board with will see this name too.'}
+      message="I’m Quibble. People you share a board with will see this name too."
     >
       <DisplayNameForm submitLabel="Continue" />
       <Button

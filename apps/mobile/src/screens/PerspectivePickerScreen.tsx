@@ -53,18 +53,32 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
   });
   useEffect(() => askInitialPerspective(), []);
 
+  function renderNotice() {
+    if (!canEdit) {
+      return (
+        <Banner
+          tone="neutral"
+          icon="eye-outline"
+          message="Only editors can ask for a perspective."
+        />
+      );
+    }
+    if (!isOnline) {
+      return <OfflineBanner />;
+    }
+    return (
+      state.status === 'failed' && <RequestErrorBanner error={state.error} onRetry={retryRequest} />
+    );
+  }
+
   return (
     <RouteSheet
       title="Who should I be?"
       subtitle={formatRemainingCount(remainingCount, 'suggestion')}
       leading={<AssistantAvatar expression={loadingId ? 'thinking' : 'sceptical'} size={56} />}
+      footer={renderNotice()}
       onClose={navigation.goBack}
     >
-      {!isOnline && <OfflineBanner />}
-      {!canEdit && <Banner tone="neutral" message="Only editors can ask for a perspective." />}
-      {isAvailable && state.status === 'failed' && (
-        <RequestErrorBanner error={state.error} onRetry={retryRequest} />
-      )}
       <Panel>
         {BUILT_IN_PERSPECTIVES.map(perspective => (
           <PerspectiveRow

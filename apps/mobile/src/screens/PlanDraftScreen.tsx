@@ -90,10 +90,22 @@ export function PlanDraftScreen({ route }: ScreenProps<'PlanDraft'>) {
       );
     }
     if (state.status === 'failed') {
-      return <ErrorState message={getRequestErrorMessage(state.error)} onRetry={generatePlan} />;
+      return (
+        <ErrorState
+          title="Couldn’t draft the plan"
+          message={getRequestErrorMessage(state.error)}
+          onRetry={generatePlan}
+        />
+      );
     }
     if (query.error) {
-      return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
+      return (
+        <ErrorState
+          title="Couldn’t load the plan"
+          message={getErrorMessage(query.error)}
+          onRetry={query.refetch}
+        />
+      );
     }
     return <MissingPlanState canEdit={canEdit} hasCards={hasCards} onGenerate={generatePlan} />;
   }

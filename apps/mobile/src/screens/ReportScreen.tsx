@@ -80,6 +80,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
         </Panel>
       </View>
       <TextField
+        isRecessed
         label="Details"
         placeholder="Details (optional)"
         value={details}

@@ -42,7 +42,7 @@ export function InvitationForm({ boardId, disabled }: InvitationFormProps) {
     <>
       <TextField
         label="Email address"
-        placeholder="Email address"
+        placeholder="Their email"
         value={email}
         error={error && (REFUSAL_MESSAGES[getErrorCode(error)] ?? getErrorMessage(error))}
         inputMode="email"

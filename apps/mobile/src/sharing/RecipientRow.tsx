@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../design/Avatar';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { useFontScale } from '../design/useFontScale';
 import { selectUserId } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import type { Recipient } from './recipients';
 import { RoleChip } from './RoleChip';
 import { ROLE_LABELS } from './roles';
+
+/** With less room for the name, the role moves below it. */
+const MIN_TEXT_WIDTH = 100;
 
 interface RecipientRowProps {
   recipient: Recipient;
@@ -20,6 +24,7 @@ interface RecipientRowProps {
 export function RecipientRow({ recipient, disabled, onSelect }: RecipientRowProps) {
   const { id, name, email, role, collection, isFromLink } = recipient;
   const isCurrentUser = useAppSelector(selectUserId) === id;
+  const fontScale = useFontScale();
   const details = [
     email,
     isFromLink && 'Joined by link',
@@ -28,34 +33,36 @@ export function RecipientRow({ recipient, disabled, onSelect }: RecipientRowProp
   return (
     <View style={styles.row}>
       <Avatar userId={id} name={name} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-          {isCurrentUser ? `${name} (you)` : name}
-        </Text>
-        {details.filter(Boolean).map((detail, index) => (
-          <Text
-            key={index}
-            variant="small"
-            color="textMuted"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {detail}
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            {isCurrentUser ? `${name} (you)` : name}
           </Text>
-        ))}
-      </View>
-      {onSelect && role !== 'owner' ? (
-        <RoleChip
-          role={role}
-          subject={name}
-          disabled={disabled}
-          onPress={() => onSelect(recipient)}
-        />
-      ) : (
-        <Text variant="small" color="textMuted" style={styles.role}>
-          {ROLE_LABELS[role]}
-        </Text>
-      )}
+          {details.filter(Boolean).map((detail, index) => (
+            <Text
+              key={index}
+              variant="small"
+              color="textMuted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
+        {onSelect && role !== 'owner' ? (
+          <RoleChip
+            role={role}
+            subject={name}
+            disabled={disabled}
+            onPress={() => onSelect(recipient)}
+          />
+        ) : (
+          <Text variant="small" color="textMuted" style={styles.role}>
+            {ROLE_LABELS[role]}
+          </Text>
+        )}
+      </View>{' '}
     </View>
   );
 }
@@ -65,10 +72,18 @@ const styles = StyleSheet.create({
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  text: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: spacing.xs },
   role: { paddingRight: spacing.xs },
 });

@@ -11,6 +11,7 @@ import { MenuSheet } from '../design/MenuSheet';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { barMaxFontScale } from '../design/typography';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import {
   selectBoard,
@@ -141,7 +142,12 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
 
   const titleBlock = (
     <>
-      <Text role="heading" variant="subtitle" numberOfLines={1}>
+      <Text
+        role="heading"
+        variant="subtitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={barMaxFontScale}
+      >
         {title}
       </Text>
       <SyncStatusText boardId={boardId} />

@@ -53,8 +53,13 @@ export function BottomControls(props: BottomControlsProps) {
 
   const cornerButtons = hasCornerButtons && (
     <View style={[styles.cornerButtons, isWide && styles.wideCornerButtons]}>
-      <ZoomButton session={session} />
-      {canEdit && <AskButton onPress={onAsk} />}
+      <View style={[styles.corner, isWide && styles.wideCorner]}>
+        <ZoomButton session={session} />
+      </View>
+      {isWide && <View style={styles.toolbarSpace} />}
+      <View style={[styles.corner, styles.endCorner]}>
+        {canEdit && <AskButton onPress={onAsk} />}
+      </View>
     </View>
   );
 
@@ -79,11 +84,14 @@ const styles = StyleSheet.create({
   cornerButtons: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   wideCornerButtons: { position: 'absolute', left: 0, right: 0, bottom: 6 },
+  corner: { flexDirection: 'row', pointerEvents: 'box-none' },
+  wideCorner: { flex: 1 },
+  endCorner: { flex: 1, justifyContent: 'flex-end' },
+  toolbarSpace: { width: MAX_TOOLBAR_WIDTH, pointerEvents: 'none' },
   bars: {
     width: '100%',
     maxWidth: MAX_TOOLBAR_WIDTH,
@@ -92,5 +100,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   viewerBar: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  viewerText: { flexShrink: 1 },
+  viewerText: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { Text } from '../design/Text';
 import type { ColorName } from '../design/tokens';
+import { barMaxFontScale } from '../design/typography';
 import { selectPendingPhotoCount } from '../photos/photoUploadsSlice';
 import { useAppSelector } from '../state/hooks';
 import { useSyncStatus } from '../sync/hooks';
@@ -33,7 +34,7 @@ export function SyncStatusText({ boardId }: SyncStatusTextProps) {
     unsentCount: unsentCount + photoCount,
   });
   return (
-    <Text variant="caption" color={color} numberOfLines={1}>
+    <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={barMaxFontScale}>
       {text}
     </Text>
   );

@@ -73,6 +73,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
       }
     >
       <TextField
+        isRecessed
         label="Name"
         isLabelVisible
         placeholder="Health inspector"
@@ -83,6 +84,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
         onChangeText={text => setForm({ ...form, name: text })}
       />
       <TextField
+        isRecessed
         label="How should Quibble think?"
         isLabelVisible
         multiline

@@ -13,7 +13,7 @@ export function MissingPlanState({ canEdit, hasCards, onGenerate }: MissingPlanS
       <EmptyState
         isPlain
         title="No plan yet"
-        message="Once an editor drafts one, it appears here."
+        message="It appears here once an editor has asked Quibble to draft it."
       />
     );
   }
@@ -23,7 +23,10 @@ export function MissingPlanState({ canEdit, hasCards, onGenerate }: MissingPlanS
     );
   }
   return (
-    <EmptyState title="No plan yet" message="I’ll boil your board down to a page, gaps included.">
+    <EmptyState
+      title="No plan yet"
+      message="I’ll boil your board down to one page, and leave the gaps in plain sight."
+    >
       <Button label="Draft the plan" onPress={onGenerate} />
     </EmptyState>
   );

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../../design/Icon';
 import { Text } from '../../design/Text';
 import { radii, spacing, type ColorName } from '../../design/tokens';
 import { Touchable } from '../../design/Touchable';
+import { barMaxFontScale } from '../../design/typography';
 
 interface LabeledButtonProps {
   icon: IconName;
@@ -17,7 +18,12 @@ export function LabeledButton({ icon, label, color = 'text', onPress }: LabeledB
   return (
     <Touchable aria-label={label} feedback="highlight" style={styles.button} onPress={onPress}>
       <Icon name={icon} color={color} />
-      <Text variant="captionMedium" color={color} numberOfLines={1}>
+      <Text
+        variant="captionMedium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={barMaxFontScale}
+      >
         {label}
       </Text>
     </Touchable>
