@@ -10,6 +10,7 @@ import {
   choosePerspective,
   failNextRequest,
   giveConsent,
+  openInterview,
   openPerspectivePicker,
 } from '../support/assistant';
 import { chooseMenuItem, getButton, openBoard } from '../support/canvas';
@@ -97,6 +98,29 @@ test('plan draft while loading, failed and offline', async ({ page, account, ope
   await captureScreen(page, 'plan-error');
   await page.context().setOffline(true);
   await captureScreen(page, 'plan-offline');
+});
+
+test('perspectives, paywall and interview without a server', async ({ page, openApp }) => {
+  const request = await holdRequests(page, '**/api/v1/perspectives');
+  await openApp();
+  await getButton(page, 'Settings').tap();
+  await page.getByRole('button', { name: /^Your perspectives/ }).tap();
+  await captureScreen(page, 'perspectives-loading');
+  request.release(route => route.fulfill({ status: 500 }));
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'perspectives-error');
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, 'Upgrade').tap();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'paywall-offline');
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Back').tap();
+
+  await page.context().setOffline(false);
+  await openInterview(page);
+  await page.context().setOffline(true);
+  await captureScreen(page, 'interview-offline');
 });
 
 test('recovery from a render error', async ({ page, account, openApp, consoleProblems }) => {

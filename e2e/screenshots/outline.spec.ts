@@ -52,6 +52,9 @@ test('import', async ({ page, openApp }) => {
   await openApp();
   await openImport(page);
   await captureScreen(page, 'import');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'import-offline');
+  await page.context().setOffline(false);
   await chooseFile(page, 'plan.opml', '<opml><body>');
   await expect(page.getByText(/valid OPML/)).toBeVisible();
   await captureScreen(page, 'import-error');

@@ -54,7 +54,11 @@ test('people and joining as a member', async ({ openDevice }) => {
   await openShare(page, 'Coffee bike');
   await captureScreen(page, 'share-member');
 
+  const request = await holdRequests(page, '**/api/v1/join', 'POST');
   await page.goto('/join/unknown');
+  await expect(page.getByText('Opening the board')).toBeVisible();
+  await captureScreen(page, 'join-loading');
+  request.release(route => route.continue());
   await expect(page.getByText('This link no longer works')).toBeVisible();
   await captureScreen(page, 'join-refused');
   await getButton(page, 'Try another link').tap();

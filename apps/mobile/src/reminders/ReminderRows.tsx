@@ -81,7 +81,7 @@ export function ReminderRows({ account, disabled }: ReminderRowsProps) {
       <MenuSheet
         isOpen={isMenuOpen}
         title="How often"
-        subtitle="They pause if you miss three."
+        subtitle="Reminders pause if you miss three."
         items={FREQUENCIES.map(({ days, label }) => ({
           label,
           isSelected: days === reminderEveryDays,

@@ -65,7 +65,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           />
         }
       >
-        <EmptyState title="Your board is ready" message="It didn’t all fit as it was.">
+        <EmptyState title="Your board is ready" message="I had to adjust it to make it fit.">
           {result.warnings.map(warning => (
             <Banner key={warning} message={warning} />
           ))}

@@ -40,7 +40,7 @@ export function JoinProgress({ token, onCancel }: JoinProgressProps) {
     return (
       <ErrorState
         title="This link no longer works"
-        message="It was turned off or has already been used. Ask the board’s owner for a new one."
+        message="It was turned off or already used. Ask the board’s owner for a new one."
       >
         <Button label="Try another link" onPress={onCancel} />
       </ErrorState>
