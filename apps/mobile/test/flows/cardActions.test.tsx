@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildCard, buildConnection, TestAccount } from '../../../../scripts/testAccount';
+import { activateCanvasElement } from '../support/canvas';
+import { pressButton, renderApp, typeText } from '../support/renderApp';
+
+/** Opens "Permit", which is connected to "Market" and has an editor's comment. "Stall" is apart. */
+async function openCard(fields: Record<string, unknown> = {}) {
+  const [owner, editor] = [await TestAccount.create(), await TestAccount.create('Editor')];
+  const [cardId, marketId] = [randomUUID(), randomUUID()];
+  const boardId = await owner.createBoard('Coffee bike', [
+    buildCard({ title: 'Permit', ...fields }, cardId),
+    buildCard({ title: 'Market', y: 200 }, marketId),
+    buildCard({ title: 'Stall', y: 400 }),
+    buildConnection(cardId, marketId),
+  ]);
+  await owner.addMember(boardId, editor, 'editor');
+  await editor.applyOperations(boardId, [
+    { type: 'comment:add', fields: { cardId, text: 'Buy now' } },
+  ]);
+  await renderApp({ account: owner });
+  await pressButton(/^Coffee bike/);
+  await activateCanvasElement(/: Permit/);
+  const expectSavedRecord = (table: string, expected: object) =>
+    waitFor(async () =>
+      expect((await owner.getBoard(boardId))[table]).toContainEqual(
+        expect.objectContaining(expected)
+      )
+    );
+  return { cardId, expectSavedRecord };
+}
+
+it('answers a question with a connected idea, and marks it decided', async () => {
+  const { cardId, expectSavedRecord } = await openCard({ kind: 'sticky' });
+
+  await pressButton('Answer');
+  await screen.findByPlaceholderText('What’s the idea?');
+  await typeText('Title', 'Ask the council');
+  await pressButton('Close');
+
+  await expectSavedRecord('cards', { title: 'Ask the council' });
+  await expectSavedRecord('cards', { id: cardId, status: 'decided' });
+});
+
+it('connects the card to one that is then chosen on the canvas', async () => {
+  await openCard();
+
+  await pressButton('Connect');
+  await screen.findByText('Now tap the card to connect it to');
+  await activateCanvasElement('Idea: Stall');
+  await activateCanvasElement(/: Permit/);
+
+  expect(await screen.findByRole('button', { name: 'Connections, 2' })).toBeOnTheScreen();
+});
+
+it('disconnects a card', async () => {
+  const { expectSavedRecord } = await openCard();
+
+  await pressButton('Connections, 1');
+  await pressButton('Disconnect Market');
+
+  await screen.findByText('This card isn’t connected to any other.');
+  await expectSavedRecord('connections', { deletedAt: expect.any(String) });
+});
+
+it('removes a tag on the second tap', async () => {
+  const { cardId, expectSavedRecord } = await openCard({ tags: ['legal', 'urgent'] });
+
+  await pressButton('Tag legal');
+  await pressButton('Remove tag legal');
+
+  await expectSavedRecord('cards', { id: cardId, tags: ['urgent'] });
+});
+
+it('reports another person’s comment', async () => {
+  await openCard();
+
+  await pressButton('Options for comment by Editor');
+  await pressButton('Report comment');
+  await pressButton('Spam or a scam', 'radio');
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
+});
