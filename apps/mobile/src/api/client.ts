@@ -2,7 +2,7 @@ import axios, { HttpStatusCode, isAxiosError, type AxiosInstance } from 'axios';
 
 import type { Credentials } from './credentials';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 const BEARER_PREFIX = 'Bearer ';
 

@@ -2,6 +2,9 @@ import type { Schemas } from './types';
 
 export type ErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout' | 'unknown';
 
+/** Shown on or beside a control that cannot work offline. */
+export const OFFLINE_NOTICE = 'Needs a connection';
+
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   network: 'Needs a connection. Check yours and try again.',
   timeout: 'That took too long. Nothing was lost, so try again.',

@@ -5,8 +5,6 @@ import { getErrorMessage, type ApiError } from '../api/errors';
 import { formatClockTime } from '../design/time';
 import { formatCount } from '../design/unicode';
 
-export const OFFLINE_NOTICE = 'Needs a connection';
-
 type ReadCoverage = Pick<ChatMessage, 'readCardCount' | 'unreadCardCount' | 'hasImages'>;
 
 export function getRequestErrorMessage(error: ApiError): string {

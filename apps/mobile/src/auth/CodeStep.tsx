@@ -58,7 +58,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   return (
     <SignInLayout
       title="Check your email"
-      message={`Open the link sent to ${email}, or type its code here. Both last 15 minutes.`}
+      message={`Open the link sent to ${email}, or type its code here. Both last ${LIMITS.signInExpiryMinutes} minutes.`}
       messageVariant="body"
       expression="thinking"
     >

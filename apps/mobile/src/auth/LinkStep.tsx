@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 
 import { getErrorMessage } from '../api/errors';
+import { LIMITS } from '../api/generated/limits';
 import { useRequest } from '../api/useRequest';
 import { Button } from '../design/Button';
 import { useAppDispatch } from '../state/hooks';
@@ -29,7 +30,7 @@ export function LinkStep({ token, onCancel }: LinkStepProps) {
     return (
       <SignInLayout
         title="That link has expired"
-        message="A sign-in link works once, for 15 minutes."
+        message={`A sign-in link works once, for ${LIMITS.signInExpiryMinutes} minutes.`}
         messageVariant="body"
         expression="asleep"
       >

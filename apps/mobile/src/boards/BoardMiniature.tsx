@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { Schemas } from '../api/types';
+import { resolveStrokeColor } from '../canvas/render/drawStroke';
 import { mixColors } from '../design/color';
 import { DotGrid } from '../design/DotGrid';
 import { useTheme } from '../design/theme';
@@ -61,7 +62,7 @@ export const BoardMiniature = memo(function BoardMiniature({ miniature }: BoardM
               key={index}
               d={path}
               fill="none"
-              stroke={color === 'ink' ? colors.text : color}
+              stroke={resolveStrokeColor(colors, color)}
               strokeWidth={1.2}
               strokeLinecap="round"
               strokeLinejoin="round"

@@ -1,4 +1,4 @@
-import { OFFLINE_NOTICE } from '../assistant/messages';
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { IconTile } from '../design/IconTile';
 import { Panel } from '../design/Panel';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../design/unicode';
+import { getSearchTerms, normalizeSearchText } from '../search/searchText';
 import type { BoardSummary } from '../sync/syncSlice';
 
 export type BoardScope = 'all' | 'mine' | 'shared';
@@ -16,10 +16,10 @@ export function filterBoards<Board extends FilterableBoard>(
   scope: BoardScope,
   query: string
 ): Board[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = getSearchTerms(query);
   return boards.filter(
     board =>
       isInScope(board, scope) &&
-      words.every(word => normalizeSearchText(board.title).includes(word))
+      terms.every(term => normalizeSearchText(board.title).includes(term))
   );
 }

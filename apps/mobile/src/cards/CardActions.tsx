@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { useAddCard } from '../canvas/placement/useAddCard';
-import { OFFLINE_NOTICE } from '../assistant/messages';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Button } from '../design/Button';
 import { Icon, type IconName } from '../design/Icon';
@@ -11,12 +11,8 @@ import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { isOpenQuestion } from '../records/lookups';
-import {
-  buildCardDelete,
-  buildCardRestore,
-  buildCardUpdate,
-} from '../records/operations/cardOperations';
-import type { Card, OperationDraft } from '../records/types';
+import { buildCardDelete, buildCardRestore } from '../records/operations/cardOperations';
+import type { Card } from '../records/types';
 import { useApplyEdit } from '../sync/useApplyEdit';
 import { useIsOnline } from '../sync/hooks';
 
@@ -54,12 +50,8 @@ export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
   const isOnline = useIsOnline();
   const cardParams = { boardId, cardId: card.id };
 
-  function addConnectedIdea(extraOperations: OperationDraft[]) {
-    const cardId = addCard({
-      kind: 'idea',
-      parentCardId: card.id,
-      buildOperations: () => extraOperations,
-    });
+  function addConnectedIdea({ isAnswer }: { isAnswer: boolean }) {
+    const cardId = addCard({ kind: 'idea', parentCardId: card.id, isAnswer });
     if (cardId) {
       navigation.replace('IdeaCard', { boardId, cardId, isNew: true });
     }
@@ -81,7 +73,7 @@ export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
           label="Answer"
           disabled={isBlank}
           icon="reply-outline"
-          onPress={() => addConnectedIdea([buildCardUpdate(card.id, { status: 'decided' })])}
+          onPress={() => addConnectedIdea({ isAnswer: true })}
         />
       )}
       <Button
@@ -97,7 +89,7 @@ export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
           label="Add idea"
           disabled={isBlank}
           icon="plus-circle-outline"
-          onPress={() => addConnectedIdea([])}
+          onPress={() => addConnectedIdea({ isAnswer: false })}
         />
         <Action
           label="Connect"

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../design/Avatar';
@@ -7,18 +7,20 @@ import { Text } from '../design/Text';
 import { formatDayAndTime } from '../design/time';
 import { spacing } from '../design/tokens';
 import type { Comment } from '../records/types';
+import { CommentMenu } from './CommentMenu';
 
 interface CommentRowProps {
+  boardId: string;
   comment: Comment;
   authorName: string;
-  onOpenMenu: (comment: Comment) => void;
 }
 
 export const CommentRow = memo(function CommentRow({
+  boardId,
   comment,
   authorName,
-  onOpenMenu,
 }: CommentRowProps) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View style={styles.row}>
       <Avatar userId={comment.userId ?? ''} name={authorName} size={28} />
@@ -41,8 +43,11 @@ export const CommentRow = memo(function CommentRow({
         color="textMuted"
         label={`Options for comment by ${authorName}`}
         style={styles.menu}
-        onPress={() => onOpenMenu(comment)}
+        onPress={() => setIsMenuOpen(true)}
       />
+      {isMenuOpen && (
+        <CommentMenu boardId={boardId} comment={comment} onClose={() => setIsMenuOpen(false)} />
+      )}
     </View>
   );
 });

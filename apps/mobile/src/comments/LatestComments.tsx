@@ -1,11 +1,8 @@
-import { useState } from 'react';
-
 import { getMemberName } from '../cards/cardLabels';
 import { Button } from '../design/Button';
 import { formatCount } from '../design/unicode';
 import { getCardComments } from '../records/lookups';
-import type { BoardRecords, Comment } from '../records/types';
-import { CommentMenu } from './CommentMenu';
+import type { BoardRecords } from '../records/types';
 import { CommentRow } from './CommentRow';
 
 const LATEST_COMMENT_COUNT = 3;
@@ -17,7 +14,6 @@ interface LatestCommentsProps {
 }
 
 export function LatestComments({ records, cardId, onShowAll }: LatestCommentsProps) {
-  const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const comments = getCardComments(records, cardId);
   return (
     <>
@@ -32,18 +28,11 @@ export function LatestComments({ records, cardId, onShowAll }: LatestCommentsPro
       {comments.slice(-LATEST_COMMENT_COUNT).map(comment => (
         <CommentRow
           key={comment.id}
+          boardId={records.board.id}
           comment={comment}
           authorName={getMemberName(records, comment.userId)}
-          onOpenMenu={setMenuComment}
         />
       ))}
-      {menuComment && (
-        <CommentMenu
-          boardId={records.board.id}
-          comment={menuComment}
-          onClose={() => setMenuComment(null)}
-        />
-      )}
     </>
   );
 }

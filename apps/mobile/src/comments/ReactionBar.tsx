@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../design/Chip';
 import { buildReactionSet } from '../records/operations/commentOperations';
+import { countReactions } from '../records/reactionCounts';
 import { selectCardReactions, selectUserId } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import { useApplyEdit } from '../sync/useApplyEdit';
-import { countReactions } from './reactionCounts';
 
 const REACTION_EMOJIS = ['👍', '🔥', '💡', '🤔', '❤️', '👎'];
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -16,7 +17,7 @@ export function ErrorState({ title, message, onRetry, isOffline, children }: Err
   return (
     <EmptyState
       isPlain
-      title={title ?? (isOffline ? 'Needs a connection' : 'That didn’t work')}
+      title={title ?? (isOffline ? OFFLINE_NOTICE : 'That didn’t work')}
       message={message}
       expression={isOffline ? 'asleep' : 'thinking'}
     >

@@ -22,7 +22,7 @@ interface ScreenProps extends ScreenHeaderProps {
 }
 
 /** Leaves room for a footer button between the caret and the keyboard. */
-export const caretBottomOffset = 96;
+const caretBottomOffset = 96;
 
 const readableColumn = {
   width: '100%',

@@ -2,7 +2,7 @@ import { Easing } from 'react-native-reanimated';
 
 import { durationsMs, easingPoints } from './tokens';
 
-export const easing = Easing.bezier(...easingPoints);
+const easing = Easing.bezier(...easingPoints);
 
 /** Configurations for `withTiming`, which follows the system's "reduce motion" setting. */
 export const timings = {

@@ -17,8 +17,8 @@ function createTheme(isDark: boolean, colors: Colors): Theme {
   };
 }
 
-export const lightTheme = createTheme(false, lightColors);
-export const darkTheme = createTheme(true, darkColors);
+const lightTheme = createTheme(false, lightColors);
+const darkTheme = createTheme(true, darkColors);
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;

@@ -34,35 +34,6 @@ export function getInitial(name: string): string {
   return firstGrapheme.toUpperCase();
 }
 
-/** Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. */
-const COMBINING_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
-
-/** Characters that have no decomposition, with what people type in their place. */
-const SEARCH_EQUIVALENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
-const SEARCH_EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g');
-
-/** Removes case and accents, for comparison in searches. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(COMBINING_MARKS, '')
-    .toLowerCase()
-    .replace(SEARCH_EQUIVALENT_PATTERN, character => SEARCH_EQUIVALENTS[character] ?? character);
-}
-
 /** `formatCount(3, 'card')` is "3 cards". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;

@@ -8,3 +8,7 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }
+
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+}

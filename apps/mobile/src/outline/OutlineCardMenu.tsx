@@ -1,3 +1,4 @@
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { CARD_STATUSES, getCardTitle } from '../cards/cardLabels';
 import type { IconName } from '../design/Icon';
 import { MenuSheet, type MenuItem } from '../design/MenuSheet';
@@ -33,7 +34,7 @@ export function OutlineCardMenu({ card, canEdit, actions, onClose }: OutlineCard
     },
     {
       label: 'Get a perspective',
-      description: isOnline ? undefined : 'Needs a connection',
+      description: isOnline ? undefined : OFFLINE_NOTICE,
       icon: 'head-question-outline',
       disabled: !isOnline,
       onPress: () => actions.choosePerspective(card.id),

@@ -33,11 +33,7 @@ export function useOutlineActions(boardId: string) {
       navigation.navigate('Suggestion', { boardId, suggestionId }),
     setStatus: (cardId: string, status: CardStatus) =>
       applyEdit([buildCardUpdate(cardId, { status })]),
-    answerQuestion: (cardId: string) =>
-      addIdea({
-        parentCardId: cardId,
-        buildOperations: () => [buildCardUpdate(cardId, { status: 'decided' })],
-      }),
+    answerQuestion: (cardId: string) => addIdea({ parentCardId: cardId, isAnswer: true }),
     acceptSuggestion(suggestion: Suggestion, anchor: Card) {
       applyEdit([buildSuggestionAccept(suggestion, anchor)]);
       AccessibilityInfo.announceForAccessibility('Suggestion accepted');

@@ -1,5 +1,6 @@
 import { getErrorCode } from '../api/errors';
 import { type PhotoReference, uploadPhoto } from '../api/photoApi';
+import { listKeys } from '../native/keyValueStorage';
 import type { AppStore, AppThunk, RootState } from '../state/store';
 import { RetryTimer } from '../sync/retryTimer';
 import { selectBoardSummary, selectBoardUnsentCount, selectIsOnline } from '../sync/selectors';
@@ -38,7 +39,7 @@ export function removeUpload(photo: PhotoReference): AppThunk<Promise<void>> {
 function restoreUploads(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { keyValueStorage } }) => {
     const prefix = selectPhotoDirectory(getState(), 'original');
-    const keys = (await keyValueStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+    const keys = await listKeys(keyValueStorage, prefix);
     for (const value of Object.values(await keyValueStorage.getMany(keys))) {
       if (value !== null && !signal.aborted) {
         dispatch(uploadQueued(JSON.parse(value)));

@@ -19,7 +19,7 @@ export interface PhotoSource {
 
 const RETRY_DELAYS = { minRetryDelayMs: 1_000, maxRetryDelayMs: 15_000 };
 
-export function createPhotoSource(store: AppStore, boardId: string): PhotoSource {
+function createPhotoSource(store: AppStore, boardId: string): PhotoSource {
   // A picture that has drawn an image holds its own reference, so disposing the image is safe.
   const images = new QuickLRU<string, SkImage>({
     maxSize: LIMITS.maxPhotosPerBoard,

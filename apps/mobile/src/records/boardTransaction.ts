@@ -32,7 +32,7 @@ export interface ConfirmedState {
   tables: Tables;
 }
 
-export function getReferenceKey({ table, id }: RecordReference): string {
+function getReferenceKey({ table, id }: RecordReference): string {
   return `${table}:${id}`;
 }
 

@@ -35,11 +35,7 @@ export function selectSuggestion(
   return getRecord(selectBoardRecords(state, boardId)?.suggestions ?? EMPTY_TABLE, suggestionId);
 }
 
-export function selectMember(
-  state: RootState,
-  boardId: string,
-  userId: string
-): Member | undefined {
+function selectMember(state: RootState, boardId: string, userId: string): Member | undefined {
   return getRecord(selectBoardRecords(state, boardId)?.members ?? EMPTY_TABLE, userId);
 }
 

@@ -8,7 +8,6 @@ export type Category = Schemas['Category'];
 export type Card = Schemas['Card'];
 export type CardKind = Card['kind'];
 export type CardStatus = Card['status'];
-export type ShapeType = NonNullable<Card['shapeType']>;
 export type ChecklistItem = Schemas['ChecklistItem'];
 export type Connection = Schemas['Connection'];
 export type Stroke = Schemas['Stroke'];

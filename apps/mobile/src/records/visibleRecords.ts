@@ -23,7 +23,7 @@ export interface VisibleState {
 }
 
 /** The cards that must all be live for `record` to be visible. Decisions outlive their cards. */
-export function getOwningCardIds(table: TableName, record: AnyRecord): readonly string[] {
+function getOwningCardIds(table: TableName, record: AnyRecord): readonly string[] {
   if ('fromCardId' in record) {
     return [record.fromCardId, record.toCardId];
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { getErrorMessage } from '../api/errors';
 import { useRequest } from '../api/useRequest';
 import { UnavailableBoardState } from '../boards/UnavailableBoardState';
@@ -67,7 +68,7 @@ function ExportOptions({ records }: { records: BoardRecords }) {
               key={format}
               leading={<IconTile icon={icon} tone="accent" />}
               title={title}
-              subtitle={isAvailable ? omissions : 'Needs a connection'}
+              subtitle={isAvailable ? omissions : OFFLINE_NOTICE}
               trailing={
                 isExporting && <ActivityIndicator aria-label="Exporting" color={colors.accent} />
               }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { LIMITS } from '../api/generated/limits';
 import { LegalLinks } from '../auth/LegalLinks';
 import { refreshAccount } from '../auth/session';
@@ -43,7 +44,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
 
   function renderAction() {
     if (!isOnline) {
-      return <Button label="Needs a connection" icon="cloud-off-outline" disabled />;
+      return <Button label={OFFLINE_NOTICE} icon="cloud-off-outline" disabled />;
     }
     if (state.status === 'unconfirmed') {
       return <Button label="Confirm purchase" onPress={() => confirmReceipt(state.receipt)} />;

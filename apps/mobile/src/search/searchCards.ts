@@ -1,7 +1,7 @@
-import { normalizeSearchText } from '../design/unicode';
 import { compareByPosition, getCardComments, getChecklistItems } from '../records/lookups';
 import { listRecords } from '../records/recordTable';
 import type { BoardRecords, Card } from '../records/types';
+import { getSearchTerms, normalizeSearchText } from './searchText';
 
 /** In order of relevance. */
 const SOURCES = ['title', 'tag', 'notes', 'checklist', 'comment'] as const;
@@ -58,7 +58,7 @@ function getExcerpt({ text, normalizedText }: SearchField, term: string): string
 
 /** Returns the cards that hold every word of `query`, ignoring case and accents; best first. */
 export function searchCards(index: readonly SearchEntry[], query: string): SearchResult[] {
-  const terms = normalizeSearchText(query).trim().split(/\s+/);
+  const terms = getSearchTerms(query);
   const results: SearchResult[] = [];
   for (const { card, fields } of index) {
     const matches = terms.map(term => fields.find(field => field.normalizedText.includes(term)));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { Banner } from '../design/Banner';
 import { Panel } from '../design/Panel';
 import { Row } from '../design/Row';
@@ -56,7 +57,7 @@ export function MembershipView({ board }: MembershipViewProps) {
           <Panel>
             <Row
               title="Leave board"
-              subtitle={isOnline ? undefined : 'Needs a connection'}
+              subtitle={isOnline ? undefined : OFFLINE_NOTICE}
               icon="exit-to-app"
               color="danger"
               disabled={!isOnline}

@@ -1,3 +1,4 @@
+import { listKeys } from '../native/keyValueStorage';
 import type { AppServices } from '../native/services';
 
 /** Prefix of every storage key and file path that belongs to the account `userId`. */
@@ -7,7 +8,6 @@ export function getAccountPrefix(userId: string): string {
 
 export async function deleteAccountStorage(services: AppServices, userId: string): Promise<void> {
   const prefix = getAccountPrefix(userId);
-  const keys = await services.keyValueStorage.getAllKeys();
-  await services.keyValueStorage.removeMany(keys.filter(key => key.startsWith(prefix)));
+  await services.keyValueStorage.removeMany(await listKeys(services.keyValueStorage, prefix));
   await services.fileStorage.deletePath(prefix);
 }

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { listKeys } from '../native/keyValueStorage';
 import { getAccountPrefix } from './accountStorage';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { preferencesChanged } from './preferencesSlice';
@@ -23,7 +24,7 @@ export function selectPreference<Value>(state: RootState, preference: Preference
 export function loadPreferences(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { keyValueStorage } }) => {
     const prefix = getKeyPrefix(userId);
-    const keys = (await keyValueStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+    const keys = await listKeys(keyValueStorage, prefix);
     const entries = Object.entries(await keyValueStorage.getMany(keys)).map(
       ([key, json]): [string, unknown] => [key.slice(prefix.length), JSON.parse(json ?? 'null')]
     );

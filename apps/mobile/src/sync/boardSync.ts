@@ -107,7 +107,7 @@ async function runSyncStep(session: SyncSession, boardId: string): Promise<void>
   }
 }
 
-export function hasSyncWork(session: SyncSession, boardId: string): boolean {
+function hasSyncWork(session: SyncSession, boardId: string): boolean {
   return (
     getBoardRuntime(session, boardId).needsFetch || session.outbox.getEntries(boardId).size > 0
   );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { OFFLINE_NOTICE } from '../api/errorMessages';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
@@ -15,7 +16,7 @@ interface AskButtonProps {
 export function AskButton({ onPress }: AskButtonProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const label = isOnline ? 'Ask' : 'Needs a connection';
+  const label = isOnline ? 'Ask' : OFFLINE_NOTICE;
   return (
     <Touchable aria-label={label} style={styles.button} onPress={onPress}>
       <AssistantAvatar expression={isOnline ? 'curious' : 'asleep'} size={38} />

@@ -1,20 +1,15 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import type { Deployment, Service } from '../../../../scripts/deployment/deployment';
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
-import { buildCardCreate } from '../../src/records/operations/cardOperations';
 import { createBoard, keepRecovery } from '../../src/sync/boardCommands';
+import { buildIdea } from '../records/boardFixtures';
 import { getClientContent, getServerContent } from '../sync/boardContent';
 import { getServerTitles } from '../sync/serverFixtures';
 import { SyncClient } from '../sync/syncClient';
 import type { Scenario } from './scenario';
-
-function buildIdea(title: string) {
-  return buildCardCreate(randomUUID(), { kind: 'idea', x: 0, y: 0, title });
-}
 
 /** Saves every offered version, and returns the card titles of each by its board's title. */
 async function keepOfferedVersions(device: SyncClient, account: TestAccount) {

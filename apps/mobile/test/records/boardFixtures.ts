@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { addOperations, createBoardState, type BoardState } from '../../src/records/boardState';
+import { buildCardCreate } from '../../src/records/operations/cardOperations';
 import { prepareOperations } from '../../src/records/prepareOperations';
 import { buildEmptySnapshot, getVisibleSnapshot } from '../../src/records/snapshots';
 import { buildRecordLists } from '../../src/records/tables';
 import type { BoardSnapshot, ChangeSet, Operation, OperationDraft } from '../../src/records/types';
 
 export const USER_ID = randomUUID();
-export const OPERATION_CONTEXT = { editedAt: '2027-01-10T09:00:00.000Z', generateId: randomUUID };
+const OPERATION_CONTEXT = { editedAt: '2027-01-10T09:00:00.000Z', generateId: randomUUID };
+
+export function buildIdea(title: string): OperationDraft {
+  return buildCardCreate(randomUUID(), { kind: 'idea', x: 0, y: 0, title });
+}
 
 export function applyDrafts(
   state: BoardState,

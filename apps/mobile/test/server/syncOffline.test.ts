@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
-import { buildCardCreate, buildCardUpdate } from '../../src/records/operations/cardOperations';
+import { buildCardUpdate } from '../../src/records/operations/cardOperations';
 import { buildStrokeAppend } from '../../src/records/operations/strokeOperations';
 import type { ChangeSet } from '../../src/records/types';
 import {
@@ -11,6 +11,7 @@ import {
   renameBoard,
 } from '../../src/sync/boardCommands';
 import { selectBoardSummaries, selectSyncStatus } from '../../src/sync/selectors';
+import { buildIdea } from '../records/boardFixtures';
 import {
   createSharedBoard,
   expectConvergence,
@@ -21,10 +22,6 @@ import {
   startClient,
   stopClients,
 } from '../sync/serverFixtures';
-
-function buildIdea(title: string) {
-  return buildCardCreate(randomUUID(), { kind: 'idea', x: 0, y: 0, title });
-}
 
 afterEach(stopClients);
 

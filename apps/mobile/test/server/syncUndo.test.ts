@@ -96,7 +96,10 @@ it('discards an empty answer, reopens its question and leaves no undo step', asy
   const client = await openOnDevice(owner, boardId);
   const question = getClientCard(client, boardId, cardId) as Card;
   const answerId = randomUUID();
-  client.applyEdit(boardId, ...buildQuestionAnswer(question, answerId, { x: 0, y: 200 }));
+  client.applyEdit(
+    boardId,
+    ...buildQuestionAnswer(question, answerId, { kind: 'idea', x: 0, y: 200 })
+  );
 
   client.store.dispatch(discardEmptyCard(boardId, answerId));
   await client.waitUntilIdle();

@@ -18,7 +18,7 @@ function getAxisVelocity(position: number, start: number, length: number): numbe
 }
 
 /** Returns screen points per millisecond, growing as `screenPoint` nears an edge of `area`. */
-export function getEdgePanVelocity(screenPoint: Point, area: Rect): Point {
+function getEdgePanVelocity(screenPoint: Point, area: Rect): Point {
   'worklet';
   return {
     x: getAxisVelocity(screenPoint.x, area.x, area.width),

@@ -16,7 +16,7 @@ export interface HitTarget {
   ownerRect: Rect;
 }
 
-export function isButton({ kind }: HitTarget): boolean {
+function isButton({ kind }: HitTarget): boolean {
   'worklet';
   return kind !== 'card' && kind !== 'suggestion' && kind !== 'selection';
 }

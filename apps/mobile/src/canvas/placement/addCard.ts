@@ -1,12 +1,13 @@
 import {
   buildCardCreate,
   buildConnectedCardCreate,
+  buildQuestionAnswer,
   DEFAULT_CARD_SIZES,
   type CardFields,
 } from '../../records/operations/cardOperations';
 import { getRecord } from '../../records/recordTable';
 import { selectBoardRecords } from '../../records/selectors';
-import type { BoardRecords, Card, OperationDraft } from '../../records/types';
+import type { BoardRecords, Card } from '../../records/types';
 import type { AppThunk } from '../../state/store';
 import { applyEdit } from '../../sync/edits';
 import { getCenter, ORIGIN, type Point, type Rect, type Size } from '../geometry';
@@ -25,8 +26,8 @@ export interface AddCardOptions {
   parentCardId?: string;
   /** The preferred centre, in board coordinates. The card lands in the nearest free space. */
   center?: Point;
-  /** Further operations for the same undo step. */
-  buildOperations?: (cardId: string) => OperationDraft[];
+  /** Marks the parent, an open question, as decided in the same undo step. */
+  isAnswer?: boolean;
 }
 
 function findRectOnCanvas(canvas: OpenCanvas, size: Size, center: Point | undefined): Rect {
@@ -55,7 +56,7 @@ export function addCard(boardId: string, options: AddCardOptions): AppThunk<stri
   return (dispatch, getState, { generateId }) => {
     const records = selectBoardRecords(getState(), boardId);
     if (!records) return null;
-    const { kind, fields, parentCardId, buildOperations } = options;
+    const { kind, fields, parentCardId, isAnswer } = options;
     const canvas = openCanvases.get(boardId);
     const parent = parentCardId ? getRecord(records.cards, parentCardId) : undefined;
     const parentRect =
@@ -70,12 +71,10 @@ export function addCard(boardId: string, options: AddCardOptions): AppThunk<stri
 
     const cardId = generateId();
     const newFields = { ...fields, kind, x, y };
-    const operations = [
-      ...(parent
-        ? buildConnectedCardCreate(parent, cardId, newFields)
-        : [buildCardCreate(cardId, newFields)]),
-      ...(buildOperations?.(cardId) ?? []),
-    ];
+    const buildChildCard = isAnswer ? buildQuestionAnswer : buildConnectedCardCreate;
+    const operations = parent
+      ? buildChildCard(parent, cardId, newFields)
+      : [buildCardCreate(cardId, newFields)];
     if (!dispatch(applyEdit(boardId, operations))) return null;
     canvas?.cameraController.revealRect({ x, y, ...size });
     return cardId;

@@ -4,13 +4,9 @@ import {
   getCardReactions,
   getChecklistItems,
 } from '../../records/lookups';
+import { countReactions, type ReactionCount } from '../../records/reactionCounts';
 import { getRecord } from '../../records/recordTable';
-import type { BoardRecords, Card, Category, ChecklistItem, Reaction } from '../../records/types';
-
-export interface ReactionCount {
-  emoji: string;
-  count: number;
-}
+import type { BoardRecords, Card, Category, ChecklistItem } from '../../records/types';
 
 /** Everything that a card's picture depends on. */
 export interface CardContent {
@@ -18,7 +14,7 @@ export interface CardContent {
   category: Category | undefined;
   checklistItems: readonly ChecklistItem[];
   /** Most frequent first. */
-  reactionCounts: readonly ReactionCount[];
+  reactionCounts: readonly Omit<ReactionCount, 'isOwn'>[];
   commentCount: number;
 }
 
@@ -33,16 +29,6 @@ const DRAWN_FIELDS = [
   'h',
 ] as const;
 
-function countReactions(reactions: readonly Reaction[]): ReactionCount[] {
-  const counts = new Map<string, number>();
-  for (const { emoji } of reactions) {
-    counts.set(emoji, (counts.get(emoji) ?? 0) + 1);
-  }
-  return Array.from(counts, ([emoji, count]) => ({ emoji, count })).sort(
-    (first, second) => second.count - first.count || (first.emoji < second.emoji ? -1 : 1)
-  );
-}
-
 export function getCardContent(records: BoardRecords, cardId: string): CardContent | undefined {
   const card = getRecord(records.cards, cardId);
   return (
@@ -50,7 +36,9 @@ export function getCardContent(records: BoardRecords, cardId: string): CardConte
       card,
       category: getCardCategory(records, card),
       checklistItems: getChecklistItems(records, cardId),
-      reactionCounts: countReactions(getCardReactions(records, cardId)),
+      reactionCounts: countReactions(getCardReactions(records, cardId)).sort(
+        (first, second) => second.count - first.count
+      ),
       commentCount: getCardComments(records, cardId).length,
     }
   );

@@ -1,6 +1,6 @@
 export type DetailLevel = 'title' | 'full';
 
-export const FULL_DETAIL_MIN_ZOOM = 0.6;
+const FULL_DETAIL_MIN_ZOOM = 0.6;
 
 export function getDetailLevel(zoom: number): DetailLevel {
   'worklet';

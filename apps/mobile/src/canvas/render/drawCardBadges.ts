@@ -10,7 +10,7 @@ import type { RenderContext } from './renderContext';
 import { drawInlineText, layoutText } from './text';
 import { textStyles } from './textStyles';
 
-export const ADD_HANDLE_RADIUS = 12;
+const ADD_HANDLE_RADIUS = 12;
 const COUNT_HEIGHT = 24;
 const COUNT_PADDING = 9;
 const COUNT_GAP = 4;

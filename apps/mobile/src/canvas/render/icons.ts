@@ -25,7 +25,7 @@ export interface IconStyle {
 const parsedPaths = new Map<string, SkPath>();
 
 /** `svgPath` must be a constant: its parsed form is never released. */
-export function drawSvgPath(canvas: SkCanvas, svgPath: string, paint: SkPaint): void {
+function drawSvgPath(canvas: SkCanvas, svgPath: string, paint: SkPaint): void {
   const path = parsedPaths.get(svgPath) ?? Skia.Path.MakeFromSVGString(svgPath);
   if (!path) {
     throw new Error(`svgPath is not valid: ${svgPath}`);

@@ -55,7 +55,7 @@ export function drawBox(
   }
 }
 
-export function getShadowColor(context: RenderContext): string {
+function getShadowColor(context: RenderContext): string {
   return applyOpacity(context.colors.shadow.slice(0, 7), SHADOW_OPACITY);
 }
 

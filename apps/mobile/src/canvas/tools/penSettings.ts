@@ -1,10 +1,10 @@
 import { namedCategoryColors } from '../../design/tokens';
 import type { Preference } from '../../state/preferences';
+import { THEME_STROKE_COLOR } from '../render/drawStroke';
 
 const { Red, Yellow, Green, Blue } = namedCategoryColors;
 
-/** The stroke colour `ink` follows the theme. */
-export const PEN_COLORS = { Ink: 'ink', Red, Yellow, Green, Blue };
+export const PEN_COLORS = { Ink: THEME_STROKE_COLOR, Red, Yellow, Green, Blue };
 
 /** Board units. */
 export const PEN_WIDTHS = { Fine: 2.5, Medium: 5, Bold: 10 };

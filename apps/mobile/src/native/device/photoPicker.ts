@@ -7,15 +7,14 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
+import { LIMITS } from '../../api/generated/limits';
 import type { PhotoPicker, PhotoPickResult } from '../photoPicker';
-
-/** The server stores no more than this, so larger uploads only cost time. */
-const MAX_EDGE_PIXELS = 2048;
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: MAX_EDGE_PIXELS,
-  maxHeight: MAX_EDGE_PIXELS,
+  // The server stores no more than this, so larger uploads only cost time.
+  maxWidth: LIMITS.maxPhotoEdgePixels,
+  maxHeight: LIMITS.maxPhotoEdgePixels,
   quality: 0.9,
   // Converts HEIC to JPEG, which Skia can decode.
   assetRepresentationMode: 'compatible',

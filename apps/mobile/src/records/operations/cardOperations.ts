@@ -1,6 +1,6 @@
 import { getCardConnections, getChecklistItems } from '../lookups';
 import { getRecord } from '../recordTable';
-import type { BoardRecords, Card, ConflictingValue, OperationDraft, Point } from '../types';
+import type { BoardRecords, Card, ConflictingValue, OperationDraft } from '../types';
 import { buildChecklistItemCreate } from './checklistOperations';
 import { buildConnectionCreate } from './connectionOperations';
 
@@ -77,15 +77,15 @@ export function buildConnectedCardCreate(
 export function buildQuestionAnswer(
   question: Card,
   cardId: string,
-  position: Point
+  fields: NewCardFields
 ): OperationDraft[] {
   return [
-    ...buildConnectedCardCreate(question, cardId, { kind: 'idea', x: position.x, y: position.y }),
+    ...buildConnectedCardCreate(question, cardId, fields),
     buildCardUpdate(question.id, { status: 'decided' }),
   ];
 }
 
-export function getCardFields(card: Card): CardFields {
+function getCardFields(card: Card): CardFields {
   return Object.fromEntries(CARD_FIELD_NAMES.map(name => [name, card[name]])) as CardFields;
 }
 

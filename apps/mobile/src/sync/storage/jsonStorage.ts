@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../native/keyValueStorage';
+import { listKeys, type KeyValueStorage } from '../../native/keyValueStorage';
 
 /** Part of every key. A new version needs a migration for `outbox/`, `textBuffer` and recoveries. */
 const FORMAT_VERSION = 1;
@@ -66,10 +66,8 @@ export class JsonStorage {
   }
 
   async listKeys(keyPrefix: string): Promise<string[]> {
-    const keys = await this.call(() => this.storage.getAllKeys());
-    return keys
-      .filter(key => key.startsWith(this.prefix + keyPrefix))
-      .map(key => key.slice(this.prefix.length));
+    const keys = await this.call(() => listKeys(this.storage, this.prefix + keyPrefix));
+    return keys.map(key => key.slice(this.prefix.length));
   }
 
   /** After this resolves nothing more is written, so the account's keys can be erased. */

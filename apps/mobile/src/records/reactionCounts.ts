@@ -1,4 +1,4 @@
-import type { Reaction } from '../records/types';
+import type { Reaction } from './types';
 
 export interface ReactionCount {
   emoji: string;
@@ -9,7 +9,7 @@ export interface ReactionCount {
 /** Ordered by emoji, so that a chip does not move when its count changes. */
 export function countReactions(
   reactions: readonly Pick<Reaction, 'emoji' | 'userId'>[],
-  currentUserId: string
+  currentUserId?: string
 ): ReactionCount[] {
   const counts = new Map<string, ReactionCount>();
   for (const { emoji, userId } of reactions) {

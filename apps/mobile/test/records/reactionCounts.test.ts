@@ -1,4 +1,4 @@
-import { countReactions } from '../../src/comments/reactionCounts';
+import { countReactions } from '../../src/records/reactionCounts';
 
 it('counts each emoji and marks those of the current user', () => {
   const reactions = [
