@@ -1,4 +1,5 @@
 from asyncio import to_thread
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, UploadFile
@@ -31,9 +32,11 @@ async def import_board(
         raise ImportRefusedError(
             f"This is larger than the {MAX_IMPORT_BYTES // 10**6} MB that Holt can import."
         )
+    # React Native's FormData percent-encodes the file name.
+    file_name = unquote(file.filename or "")
     board_id = uuid4()
     async with context.bulk_semaphore:
-        board = await to_thread(parse_file, file.filename or "", await file.read())
+        board = await to_thread(parse_file, file_name, await file.read())
         operations = await to_thread(build_operations, board, context.services.clock())
         await create_board_with_operations(
             context, session, board_id, user.id, board.title, operations
