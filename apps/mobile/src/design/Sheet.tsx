@@ -1,5 +1,7 @@
-import { Modal, StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { RouteSheet, type RouteSheetProps } from './RouteSheet';
 
@@ -8,20 +10,31 @@ interface SheetProps extends RouteSheetProps {
 }
 
 /**
- * A sheet that any component can open. The modal window covers the screen, hides it from screen
- * readers and receives Android's back button. Close it before navigating: it also covers routes.
+ * An iOS `Modal` is a view controller, and UIKit runs one presentation at a time. A picker, route or
+ * sheet that opens while a `Modal` closes is refused, or is dismissed in the modal's place.
  */
-export function Sheet({ isOpen, ...props }: SheetProps) {
-  if (!isOpen) {
-    return null;
-  }
+function OverlaySheet(props: RouteSheetProps) {
+  // Unlike a `Modal`, an overlay leaves the input beneath it focused.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <FullWindowOverlay>
+      {/* The overlay ignores the order of its direct children, so it gets only one. */}
+      <GestureHandlerRootView collapsable={false} style={styles.root}>
+        <RouteSheet {...props} />
+      </GestureHandlerRootView>
+    </FullWindowOverlay>
+  );
+}
+
+/** The modal window receives Android's back button. */
+function ModalSheet(props: RouteSheetProps) {
   return (
     <Modal
       aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={props.onClose}
     >
       <GestureHandlerRootView style={styles.root}>
@@ -29,6 +42,17 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/**
+ * A sheet that any component can open. It covers the screen and hides it from screen readers. Close
+ * it before navigating or opening a system picker: it covers those too.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  if (!isOpen) {
+    return null;
+  }
+  return Platform.OS === 'ios' ? <OverlaySheet {...props} /> : <ModalSheet {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import { selectSessionStatus } from '../auth/sessionSlice';
-import type { RootStackParamList } from '../navigation/routes';
+import type { RootStackParamList, ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
 import { AskBoardScreen } from './AskBoardScreen';
 import { BoardScreen } from './BoardScreen';
@@ -43,6 +43,19 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animation: 'none',
 };
 
+/**
+ * iOS cannot push a screen over a sheet route. It would present a page sheet, for which the window's
+ * safe area and keyboard insets are wrong.
+ */
+function getOptionsAboveSheet({
+  route,
+  navigation,
+}: ScreenProps<'Categories' | 'DecisionLog'>): NativeStackNavigationOptions {
+  const { routes } = navigation.getState();
+  const previousRoute = routes[routes.findIndex(({ key }) => key === route.key) - 1];
+  return previousRoute?.name === 'IdeaCard' ? { presentation: 'fullScreenModal' } : {};
+}
+
 export function RootNavigator() {
   const status = useAppSelector(selectSessionStatus);
   return (
@@ -68,8 +81,16 @@ export function RootNavigator() {
             component={PaywallScreen}
             options={{ presentation: 'fullScreenModal' }}
           />
-          <Stack.Screen name="Categories" component={CategoriesScreen} />
-          <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
+          <Stack.Screen
+            name="Categories"
+            component={CategoriesScreen}
+            options={getOptionsAboveSheet}
+          />
+          <Stack.Screen
+            name="DecisionLog"
+            component={DecisionLogScreen}
+            options={getOptionsAboveSheet}
+          />
           <Stack.Screen name="PerspectiveCoverage" component={PerspectiveCoverageScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Outline" component={OutlineScreen} />

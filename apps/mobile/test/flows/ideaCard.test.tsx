@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Modal } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Modal, Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
 import { activateCanvasElement } from '../support/canvas';
@@ -66,15 +67,39 @@ it('unpins a card and turns it into a cluster', async () => {
   await expectSavedBoard({ cards: [{ kind: 'cluster', isPinned: false }] });
 });
 
-it('closes only the top sheet on the back button', async () => {
+it('closes only the top sheet on the back button or the VoiceOver escape gesture', async () => {
   await openCard();
   await pressButton('Card options');
   await screen.findByText('Make it a cluster');
 
-  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByText('Make it a cluster'), 'accessibilityEscape');
+  } else {
+    await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  }
 
-  expect(screen.queryByText('Make it a cluster')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Make it a cluster')).toBeNull());
   expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+});
+
+it('uses no Modal for a sheet on iOS, where closing one blocks the next presentation', async () => {
+  await openCard();
+
+  await pressButton('Card options');
+
+  await screen.findByText('Make it a cluster');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+});
+
+it('presents the decision history over the whole card sheet', async () => {
+  await openCard();
+
+  await pressButton('History');
+
+  await waitFor(() => {
+    const routes = screen.UNSAFE_getAllByType(ScreenStackItem);
+    expect(routes.at(-1)?.props.stackPresentation).toBe('fullScreenModal');
+  });
 });
 
 it('shows a recoloured and renamed category on its card', async () => {
