@@ -1,4 +1,5 @@
 import type { CanvasEvent } from '../../src/canvas/gestures/canvasEvents';
+import { updatePressure } from '../../src/canvas/gestures/liveStroke';
 import {
   handleGestureEnd,
   handleRelease,
@@ -111,4 +112,14 @@ it('splits a stroke at 2,000 points without a gap', () => {
     [2000, 0, 3998],
     [2, 3998, 4000],
   ]);
+});
+
+it('keeps the default pressure when a stylus reports NaN', () => {
+  const { state, events } = setUp({ tool: 'pen' });
+  handleTouchesDown(state, [touchAt(0, 0)], true);
+
+  updatePressure(state, NaN);
+  handleTouchesUp(state, []);
+
+  expect(events).toMatchObject([{ points: [{ pressure: 0.5 }] }]);
 });

@@ -67,6 +67,8 @@ export function appendStrokePoint(state: SharedState, point: Point, isStylus: bo
 /** Touch events carry no pressure: it arrives in the pan event that follows each of them. */
 export function updatePressure(state: SharedState, pressure: number): void {
   'worklet';
+  // iOS divides the force by the stylus's maximum, which gives NaN if both are 0.
+  if (Number.isNaN(pressure)) return;
   state.pressure.value = roundToHundredths(Math.min(1, pressure));
   if (state.interaction.value.mode !== 'draw') return;
   const points = getCurrentStroke(state)?.points ?? [];

@@ -45,7 +45,9 @@ export function drawWithOpacity(
   picture: SkPicture
 ): void {
   'worklet';
-  withPaint({ color: 'black', opacity }, paint => canvas.saveLayer(paint, bounds));
+  // Native `saveLayer` reads a plain rectangle after freeing its converted copy.
+  const layerBounds = Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height);
+  withPaint({ color: 'black', opacity }, paint => canvas.saveLayer(paint, layerBounds));
   canvas.drawPicture(picture);
   canvas.restore();
 }
