@@ -6,7 +6,7 @@ const SCHEME_PREFIX = 'holt://';
 
 export function createLinks(serverUrl: string): Links {
   const prefixes = [SCHEME_PREFIX, `${serverUrl}/`];
-  let hasReadLaunchUrl = false;
+  let lastLaunchUrl: string | null = null;
 
   return {
     subscribe(listener) {
@@ -17,11 +17,14 @@ export function createLinks(serverUrl: string): Links {
         }
       }
 
-      // getInitialURL keeps returning the same URL, and a sign-in link works only once.
-      if (!hasReadLaunchUrl) {
-        hasReadLaunchUrl = true;
-        void Linking.getInitialURL().then(handleUrl);
-      }
+      // getInitialURL keeps returning the same URL, and a sign-in link works only once. On Android
+      // the process can outlive its activity, and the next activity has its own launch URL.
+      void Linking.getInitialURL().then(url => {
+        if (url !== lastLaunchUrl) {
+          lastLaunchUrl = url;
+          handleUrl(url);
+        }
+      });
       const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },
