@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { LIMITS } from '../api/generated/limits';
 import { SegmentedControl } from '../design/SegmentedControl';
-import { Text } from '../design/Text';
+import { LiveText } from '../design/LiveText';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { fonts, minTouchTarget, spacing } from '../design/tokens';
 import { countCodePoints } from '../design/unicode';
@@ -38,9 +38,9 @@ function useMaxInputHeight(): number | undefined {
 
 function LengthLimitNotice({ text, maxLength }: { text: string; maxLength: number }) {
   return countCodePoints(text) < maxLength ? null : (
-    <Text aria-live="polite" variant="caption" color="warning" style={styles.notice}>
-      That’s the limit of {maxLength.toLocaleString('en')} characters.
-    </Text>
+    <LiveText variant="caption" color="warning" style={styles.notice}>
+      {`That’s the limit of ${maxLength.toLocaleString('en')} characters.`}
+    </LiveText>
   );
 }
 

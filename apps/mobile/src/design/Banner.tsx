@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Tone, toneColors } from './color';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 import { useTheme } from './theme';
 import { minTouchTarget, radii, spacing } from './tokens';
 
@@ -19,11 +19,11 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant="small" color={foreground} style={styles.message}>
+      <LiveText variant="small" color={foreground} style={styles.message}>
         {message}
-      </Text>
+      </LiveText>
       {action}
     </View>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { useTheme } from './theme';
@@ -93,9 +94,9 @@ export function TextField({
         )}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
+        <LiveText role="alert" variant="small" color="danger">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
     </View>
   );

@@ -36,7 +36,7 @@ export function PhotoViewer({ photo, label }: PhotoViewerProps) {
         onRetry={retry}
       />
     ) : (
-      <View role="progressbar" aria-label="Loading photo" style={styles.placeholder}>
+      <View accessible role="progressbar" aria-label="Loading photo" style={styles.placeholder}>
         <Skeleton height={260} />
       </View>
     );

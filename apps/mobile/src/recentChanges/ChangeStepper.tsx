@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Avatar } from '../design/Avatar';
 import { IconButton } from '../design/IconButton';
 import { Row } from '../design/Row';
-import { Text } from '../design/Text';
+import { LiveText } from '../design/LiveText';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import { useBottomInset } from '../design/useBottomInset';
@@ -41,9 +41,9 @@ export function ChangeStepper({
           onPress={onOpenCard}
         />
         <View style={styles.controls}>
-          <Text aria-live="polite" variant="smallMedium" color="textMuted" style={styles.position}>
-            {index + 1} of {changeCount}
-          </Text>
+          <LiveText variant="smallMedium" color="textMuted" style={styles.position}>
+            {`${index + 1} of ${changeCount}`}
+          </LiveText>
           <IconButton
             icon="arrow-left"
             label="Previous change"

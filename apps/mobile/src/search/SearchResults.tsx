@@ -7,7 +7,7 @@ import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
 import { Row } from '../design/Row';
 import { screenContentStyle } from '../design/Screen';
-import { Text } from '../design/Text';
+import { LiveText } from '../design/LiveText';
 import { spacing } from '../design/tokens';
 import { ellipsizeText, formatCount } from '../design/unicode';
 import type { BoardRecords } from '../records/types';
@@ -74,9 +74,9 @@ export function SearchResults({
       contentContainerStyle={screenContentStyle}
       ListHeaderComponent={
         results.length > 0 ? (
-          <Text aria-live="polite" variant="small" color="textMuted" style={styles.count}>
+          <LiveText variant="small" color="textMuted" style={styles.count}>
             {formatCount(results.length, 'card')}
-          </Text>
+          </LiveText>
         ) : null
       }
       ListEmptyComponent={

@@ -21,7 +21,7 @@ const OFFLINE_MESSAGE = 'Needs a connection. You can change sharing once you’r
 
 function SharingSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading sharing" style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label="Loading sharing" style={styles.skeleton}>
       <Skeleton height={52} radius={radii.large} />
       <Skeleton height={52} radius={radii.large} />
       <SectionHeader title="Anyone with the link" />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Activates a card or one of its buttons as a screen reader does. `longpress` selects a card. */
 export async function activateCanvasElement(
@@ -6,5 +7,9 @@ export async function activateCanvasElement(
   { role = 'button', actionName = 'activate' } = {}
 ) {
   const element = await screen.findByRole(role, { name });
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  if (Platform.OS === 'ios' && actionName === 'activate') {
+    fireEvent(element, 'accessibilityTap');
+  } else {
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  }
 }

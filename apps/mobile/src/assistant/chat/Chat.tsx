@@ -7,7 +7,7 @@ import { Banner } from '../../design/Banner';
 import { Button } from '../../design/Button';
 import { screenContentStyle } from '../../design/Screen';
 import { Skeleton } from '../../design/Skeleton';
-import { Text } from '../../design/Text';
+import { LiveText } from '../../design/LiveText';
 import { spacing } from '../../design/tokens';
 import { selectCanEdit } from '../../records/selectors';
 import { useAppSelector } from '../../state/hooks';
@@ -105,9 +105,9 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
         {hasPendingQuestion && <QuestionBubble text={state.input} />}
         {state.status === 'loading' && (
           <AssistantMessage expression="thinking">
-            <Text aria-live="polite" variant="assistant" color="textMuted">
+            <LiveText variant="assistant" color="textMuted">
               Reading your board…
-            </Text>
+            </LiveText>
             <Skeleton width="90%" />
             <Skeleton width="55%" />
           </AssistantMessage>

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AssistantExpression } from '../../design/assistantArtwork';
 import { AssistantFigure } from '../../design/AssistantFigure';
+import { LiveText } from '../../design/LiveText';
 import { Text } from '../../design/Text';
 import { spacing } from '../../design/tokens';
 import { useBottomInset } from '../../design/useBottomInset';
@@ -27,9 +28,9 @@ export function InterviewPrompt({ overline, question, expression }: InterviewPro
       <Text variant="overline" color="textMuted">
         {overline}
       </Text>
-      <Text role="heading" aria-live="polite" variant={hasRoom ? 'heading' : 'title'}>
+      <LiveText role="heading" variant={hasRoom ? 'heading' : 'title'}>
         {question}
-      </Text>
+      </LiveText>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlanDraft } from '../../api/assistantApi';
 import { Panel } from '../../design/Panel';
 import { Skeleton } from '../../design/Skeleton';
+import { LiveText } from '../../design/LiveText';
 import { Text } from '../../design/Text';
 import { createThemedStyles } from '../../design/theme';
 import { formatDayAndTime } from '../../design/time';
@@ -65,9 +66,9 @@ export function PlanSkeleton({ caption }: PlanSkeletonProps) {
       {caption === undefined ? (
         <Skeleton width="55%" height={28} />
       ) : (
-        <Text aria-live="polite" variant="assistant" color="textMuted">
+        <LiveText variant="assistant" color="textMuted">
           {caption}
-        </Text>
+        </LiveText>
       )}
       {[0, 1, 2].map(key => (
         <View key={key} style={styles.skeletonSection}>

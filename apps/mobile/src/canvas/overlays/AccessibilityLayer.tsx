@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import type { CanvasSession } from '../CanvasSession';
 import { getCenter } from '../geometry';
 import type { AccessibleElement } from '../scene/accessibleElements';
 import { useCanvasView } from '../useCanvasSession';
 
-const BUTTON_ACTIONS = [{ name: 'activate' }];
+/** VoiceOver activates through `onAccessibilityTap`, and would list this as a custom action. */
+const BUTTON_ACTIONS = Platform.OS === 'ios' ? [] : [{ name: 'activate' }];
 const CARD_ACTIONS = [...BUTTON_ACTIONS, { name: 'longpress', label: 'Select' }];
 
 interface AccessibilityLayerProps {
@@ -21,9 +22,12 @@ function ElementView({ session, element }: ElementViewProps) {
   const { target, label, isChecked, screenRect } = element;
   const { x: left, y: top, width, height } = screenRect;
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
-    const type = nativeEvent.actionName === 'longpress' ? 'longPress' : 'tap';
+  function sendInput(type: 'tap' | 'longPress') {
     session.inputHandler.handleEvent({ type, target, point: getCenter(target.rect) });
+  }
+
+  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
+    sendInput(nativeEvent.actionName === 'longpress' ? 'longPress' : 'tap');
   }
 
   return (
@@ -34,6 +38,7 @@ function ElementView({ session, element }: ElementViewProps) {
       aria-checked={isChecked}
       accessibilityActions={target.kind === 'card' ? CARD_ACTIONS : BUTTON_ACTIONS}
       onAccessibilityAction={handleAction}
+      onAccessibilityTap={() => sendInput('tap')}
       style={[styles.element, { left, top, width, height }]}
     />
   );

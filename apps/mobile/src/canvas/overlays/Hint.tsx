@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LiveText } from '../../design/LiveText';
 import { Text } from '../../design/Text';
 import { createThemedStyles } from '../../design/theme';
 import { minTouchTarget, radii, spacing } from '../../design/tokens';
@@ -17,9 +18,9 @@ export function Hint({ message, action }: HintProps) {
     <View style={styles.hint}>
       <View style={styles.background} />
       <View style={styles.message}>
-        <Text role="status" aria-live="polite" variant="smallMedium" color="background">
+        <LiveText role="status" variant="smallMedium" color="background">
           {message}
-        </Text>
+        </LiveText>
       </View>
       {action && (
         <Touchable aria-label={action.label} style={styles.action} onPress={action.onPress}>
