@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/react-native-skia',
   '@gorhom',
+  '@notifee',
   '@reduxjs/toolkit',
   'react-redux',
   'react-error-boundary',
@@ -16,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   'quickselect',
   'd3-[^/]*',
 ];
+const SETUP_FILE = '<rootDir>/test/support/setup.ts';
 const FLOW_TESTS = '<rootDir>/test/flows/';
 const SERVER_TESTS = '<rootDir>/test/server/';
 
@@ -25,8 +27,10 @@ function createProject(platform, overrides) {
     displayName: platform,
     haste: { ...preset.haste, defaultPlatform: platform },
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-reanimated/jest/resolver.js',
+    // Metro's entry. The worklets in the CommonJS build capture the whole react-native module.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
     transform: {
       '^.+\\.(m?js|tsx?)$': 'babel-jest',
       '^.+\\.ttf$': '<rootDir>/test/support/fontTransformer.js',
@@ -36,7 +40,7 @@ function createProject(platform, overrides) {
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: [SETUP_FILE],
     ...overrides,
   };
 }
@@ -44,6 +48,7 @@ function createProject(platform, overrides) {
 function createServerProject(platform, directories) {
   return createProject(platform, {
     testMatch: directories.map(directory => `${directory}**/*.test.ts?(x)`),
+    setupFilesAfterEnv: [SETUP_FILE, '<rootDir>/test/support/failOnConsole.ts'],
     globalSetup: '<rootDir>/test/support/startServer.ts',
     globalTeardown: '<rootDir>/test/support/stopServer.ts',
   });

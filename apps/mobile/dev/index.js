@@ -2,12 +2,15 @@
 import 'react-native-get-random-values';
 
 import { createElement } from 'react';
-import { AppRegistry, DevSettings, NativeModules } from 'react-native';
+import { AppRegistry, DevSettings, LogBox, NativeModules } from 'react-native';
 
 import { name as appName } from '../app.json';
 import { createDeviceServices } from '../src/native/device/deviceServices';
 import { SandboxBilling } from '../test/fakes/sandboxBilling';
+import { LIBRARY_WARNINGS } from '../test/support/libraryWarnings';
 import { DevApp } from './tools/DevApp';
+
+LogBox.ignoreLogs(LIBRARY_WARNINGS);
 
 /** The development server runs on the computer that serves the bundle. */
 function getServerUrl() {
