@@ -52,10 +52,11 @@ it('erases the device and revokes the token even when the keychain fails', async
   const services = await renderApp({ account });
   await screen.findByText('Coffee bike');
   jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValue(new Error('keystore failed'));
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
 
   await signOut();
 
+  warn.mockRestore();
   expect(await services.keyValueStorage.getAllKeys()).toEqual([]);
   await waitFor(() => expect(account.api.get('/account')).rejects.toMatchObject({ status: 401 }));
 });
