@@ -23,7 +23,7 @@ def test_board_within_the_budget_is_read_whole() -> None:
     assert select_question_content(board, "Why?", 1000) == board
 
 
-def test_relevant_card_and_its_neighbour_are_chosen_first() -> None:
+def test_relevant_card_and_its_neighbor_are_chosen_first() -> None:
     cards = (
         *FILLER_CARDS,
         CardContent("match", "idea", "Espresso machines"),

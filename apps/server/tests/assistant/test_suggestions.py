@@ -46,7 +46,7 @@ async def test_simultaneous_suggestions_get_separate_free_space(
     assert not any(first.intersects(second) for first, second in combinations(bounds, 2))
 
 
-async def test_assistant_sees_anchor_neighbours_and_earlier_suggestions(
+async def test_assistant_sees_anchor_neighbors_and_earlier_suggestions(
     owner: Account, board_id: UUID, card_id: str, assistant: FakeAssistant
 ) -> None:
     await create_record(

@@ -2,6 +2,7 @@ import asyncio
 import json
 import random
 from itertools import combinations
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -87,6 +88,15 @@ async def test_at_most_two_imports_run_at_once(owner, monkeypatch):
 
     assert len(running_counts) == 6
     assert max(running_counts) <= 2
+
+
+async def test_import_broadcasts_nothing(context, owner, monkeypatch):
+    publish_changes = AsyncMock()
+    monkeypatch.setattr(context.broadcaster, "publish_changes", publish_changes)
+
+    response = await import_content(owner, OUTLINE, "cafe.md")
+
+    assert (response.status_code, publish_changes.await_count) == (200, 0)
 
 
 async def test_refused_import_creates_no_board(owner):

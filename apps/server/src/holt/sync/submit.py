@@ -1,23 +1,21 @@
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import orjson
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.access.permissions import build_board_not_found_error
 from holt.context import AppContext
-from holt.limits import MAX_OPERATIONS_PER_REQUEST
 from holt.models.board import Board
 from holt.sync.apply import OperationBatch, apply_operations
 from holt.sync.changes import load_change_sets
 from holt.sync.schemas.operations import InvalidOperation, Operation
 from holt.sync.schemas.records import ChangeSet
 from holt.sync.schemas.requests import OperationResult
-from holt.sync.working_set import Row
 
 # The event for a change set that has no single operation type.
 CHANGES_EVENT = "changes"
@@ -52,6 +50,13 @@ class Submission:
         return {"results": results, "changes": orjson.Fragment(self.changes_json)}
 
 
+class WriteResult(NamedTuple):
+    previous_revision: int
+    is_changed: bool
+    # None for a batch whose sender is not a member.
+    results_by_batch: list[list[OperationResult] | None]
+
+
 def get_event_name(batches: Sequence[OperationBatch]) -> str:
     types = {
         operation.type
@@ -62,34 +67,10 @@ def get_event_name(batches: Sequence[OperationBatch]) -> str:
     return types.pop() if len(types) == 1 else CHANGES_EVENT
 
 
-async def apply_in_slices(
-    connection: AsyncConnection, board: Row, batches: Sequence[OperationBatch]
-) -> list[list[OperationResult] | None]:
-    """Keeps an import, which exceeds a request's limit, from holding the event loop."""
-    revision = board["revision"] + 1
-    operations = batches[0].operations
-    if len(operations) <= MAX_OPERATIONS_PER_REQUEST:
-        return await apply_operations(connection, board, revision, batches)
-    (batch,) = batches
-    results: list[OperationResult] = []
-    for start in range(0, len(operations), MAX_OPERATIONS_PER_REQUEST):
-        batch_slice = replace(
-            batch, operations=operations[start : start + MAX_OPERATIONS_PER_REQUEST]
-        )
-        (slice_results,) = await apply_operations(connection, board, revision, [batch_slice])
-        if slice_results is None:
-            return [None]
-        results += slice_results
-    return [results]
-
-
-async def submit_batches(
-    context: AppContext, session: AsyncSession, board_id: UUID, batches: Sequence[OperationBatch]
-) -> list[Submission | None]:
-    """Applies `batches` as one revision under the board's lock, commits `session` and broadcasts.
-
-    Returns each batch's submission, or None when its sender is not a member.
-    """
+async def write_batches(
+    session: AsyncSession, board_id: UUID, batches: Sequence[OperationBatch]
+) -> WriteResult:
+    """Applies `batches` as one revision under the board's lock. Does not commit."""
     await session.flush()
     connection = await session.connection()
     board_row = (await connection.execute(LOCK_BOARD, {"board_id": board_id})).mappings().first()
@@ -98,14 +79,26 @@ async def submit_batches(
     board = dict(board_row)
     previous_revision = board["revision"]
 
-    results_by_batch = await apply_in_slices(connection, board, batches)
+    results_by_batch = await apply_operations(connection, board, previous_revision + 1, batches)
     if all(results is None for results in results_by_batch):
         raise build_board_not_found_error(board_id)
     is_changed = board["revision"] != previous_revision
     if is_changed:
         values = {**board, "board_id": board_id, "updated_at": batches[-1].received_at}
         await connection.execute(UPDATE_BOARD, values)
+    return WriteResult(previous_revision, is_changed, results_by_batch)
 
+
+async def submit_batches(
+    context: AppContext, session: AsyncSession, board_id: UUID, batches: Sequence[OperationBatch]
+) -> list[Submission | None]:
+    """Writes `batches`, commits `session` and broadcasts.
+
+    Returns each batch's submission, or None when its sender is not a member.
+    """
+    previous_revision, is_changed, results_by_batch = await write_batches(
+        session, board_id, batches
+    )
     broadcast_key = (board_id, previous_revision)
     reply_keys = [
         broadcast_key
@@ -113,7 +106,7 @@ async def submit_batches(
         else (board_id, batch.since_revision)
         for batch, results in zip(batches, results_by_batch, strict=True)
     ]
-    change_sets = await load_change_sets(connection, {broadcast_key, *reply_keys})
+    change_sets = await load_change_sets(await session.connection(), {broadcast_key, *reply_keys})
     await session.commit()
 
     if is_changed:
