@@ -96,7 +96,7 @@ test('a refused upload keeps the photo and can be retried', async ({ page, listU
   await expect(page.getByText('Not uploaded. This board already holds 200 photos.')).toBeVisible();
 
   await page.unroute(UPLOAD_URL);
-  await getButton(page, 'Retry').tap();
+  await getButton(page, 'Try again').tap();
 
   await expect.poll(listUploads).toHaveLength(1);
   await expect(page.getByText(/Not uploaded|Uploading/)).toBeHidden();

@@ -6,7 +6,7 @@ export type ErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout' | 'unknown'
 export const OFFLINE_NOTICE = 'Needs a connection';
 
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
-  network: 'Needs a connection. Check yours and try again.',
+  network: 'Needs a connection. Try again once you’re online.',
   timeout: 'That took too long. Nothing was lost, so try again.',
   unknown: 'Something went wrong. Nothing was lost, so try again.',
   unauthorized: 'You’ve been signed out. Sign in again to carry on.',

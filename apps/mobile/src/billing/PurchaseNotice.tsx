@@ -19,17 +19,12 @@ export function PurchaseNotice({ state }: PurchaseNoticeProps) {
       return <Banner tone="neutral" message="Purchase cancelled. You weren’t charged." />;
     case 'failed':
       return (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message="The store couldn’t complete the purchase. Try again."
-        />
+        <Banner tone="danger" message="The store couldn’t complete the purchase. Try again." />
       );
     case 'unconfirmed':
       return (
         <Banner
           tone="danger"
-          icon="alert-circle-outline"
           message={`Your purchase isn’t confirmed yet. ${getErrorMessage(state.error)}`}
         />
       );

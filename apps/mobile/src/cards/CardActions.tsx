@@ -9,6 +9,7 @@ import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { barMaxFontScale } from '../design/typography';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { isOpenQuestion } from '../records/lookups';
 import { buildCardDelete, buildCardRestore } from '../records/operations/cardOperations';
@@ -29,7 +30,7 @@ function Action({ label, icon, isDestructive, ...props }: ActionProps) {
   return (
     <Touchable aria-label={label} feedback="highlight" style={styles.action} {...props}>
       <Icon name={icon} color={color} />
-      <Text variant="captionMedium" color={color}>
+      <Text variant="captionMedium" color={color} maxFontSizeMultiplier={barMaxFontScale}>
         {label}
       </Text>
     </Touchable>

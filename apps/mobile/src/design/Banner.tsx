@@ -6,6 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { useTheme } from './theme';
 import { minTouchTarget, radii, spacing } from './tokens';
+import { useFontScale } from './useFontScale';
+
+/** With less room for the message, the action moves below it. */
+const minMessageWidth = 150;
 
 interface BannerProps {
   message: string;
@@ -15,16 +19,24 @@ interface BannerProps {
 }
 
 /** An inline notice, such as "offline" or a failure that leaves the screen usable. */
-export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = tone === 'danger' ? 'alert-circle-outline' : undefined,
+  action,
+}: BannerProps) {
   const { colors } = useTheme();
+  const flexBasis = minMessageWidth * useFontScale();
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <LiveText variant="small" color={foreground} style={styles.message}>
-        {message}
-      </LiveText>
-      {action}
+      <View style={styles.content}>
+        <LiveText variant="small" color={foreground} style={[styles.message, { flexBasis }]}>
+          {message}
+        </LiveText>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
     </View>
   );
 }
@@ -38,5 +50,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.large,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  // Offsets the button's own padding.
+  action: { marginRight: -spacing.sm },
 });

@@ -30,7 +30,7 @@ export function Skeleton({ width, height = 16, radius = radii.small, style }: Sk
     <Animated.View
       aria-hidden
       style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.surfaceMuted },
+        { width, height, borderRadius: radius, backgroundColor: colors.border },
         style,
         pulseStyle,
       ]}

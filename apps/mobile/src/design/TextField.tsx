@@ -80,7 +80,11 @@ export function TextField({
             }}
             {...props}
           />
-          {trailing && <View style={styles.trailing}>{trailing}</View>}
+          {trailing && (
+            <View style={[styles.trailing, props.multiline && styles.multilineTrailing]}>
+              {trailing}
+            </View>
+          )}
         </View>
         {isCounterVisible && (
           <Text
@@ -109,6 +113,7 @@ const styles = StyleSheet.create({
   icon: { paddingLeft: 14 },
   input: { flex: 1, minHeight: 50, paddingHorizontal: spacing.lg, paddingVertical: 13 },
   inputAfterIcon: { paddingLeft: spacing.sm },
-  trailing: { alignSelf: 'flex-end', padding: 3, paddingLeft: 0 },
+  trailing: { padding: 3, paddingLeft: 0 },
+  multilineTrailing: { alignSelf: 'flex-end' },
   counter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -55,7 +55,7 @@ export function PhotoViewer({ photo, label }: PhotoViewerProps) {
                 : 'This is a small copy. The full photo needs a connection.'
             }
             action={
-              isOnline && <Button label="Retry" variant="link" size="small" onPress={retry} />
+              isOnline && <Button label="Try again" variant="link" size="small" onPress={retry} />
             }
           />
         )}

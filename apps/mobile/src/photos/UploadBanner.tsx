@@ -38,7 +38,7 @@ export function UploadBanner({ upload }: UploadBannerProps) {
           message={`Not uploaded. ${FAILURE_MESSAGES[state.errorCode] ?? ERROR_MESSAGES[state.errorCode]}`}
           action={
             <Button
-              label="Retry"
+              label="Try again"
               variant="link"
               size="small"
               onPress={() => dispatch(uploadQueued(upload))}

@@ -25,19 +25,19 @@ const EXPORT_OPTIONS = [
     format: 'image',
     icon: 'image-outline',
     title: 'Picture (PNG)',
-    omissions: 'No comments, and long notes are cut short',
+    description: 'For showing. No comments, and long notes are cut short',
   },
   {
     format: 'markdown',
     icon: 'format-list-bulleted',
     title: 'Markdown',
-    omissions: 'No layout, ink, photos or comments',
+    description: 'For reading. No layout, sketches, photos or comments',
   },
   {
     format: 'canvas',
     icon: 'vector-polyline',
     title: 'JSON Canvas',
-    omissions: 'Can be imported again. No ink, photos or comments',
+    description: 'For importing again. No sketches, photos or comments',
   },
 ] as const;
 
@@ -60,7 +60,7 @@ function ExportOptions({ records }: { records: BoardRecords }) {
   return (
     <>
       <Panel>
-        {EXPORT_OPTIONS.map(({ format, icon, title, omissions }) => {
+        {EXPORT_OPTIONS.map(({ format, icon, title, description }) => {
           const isAvailable = isOnline || format === 'image';
           const isExporting = isLoading && format === selectedFormat;
           return (
@@ -68,7 +68,7 @@ function ExportOptions({ records }: { records: BoardRecords }) {
               key={format}
               leading={<IconTile icon={icon} tone="accent" />}
               title={title}
-              subtitle={isAvailable ? omissions : OFFLINE_NOTICE}
+              subtitle={isAvailable ? description : OFFLINE_NOTICE}
               trailing={
                 isExporting && <ActivityIndicator aria-label="Exporting" color={colors.accent} />
               }

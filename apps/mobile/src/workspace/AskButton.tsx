@@ -6,6 +6,7 @@ import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { barMaxFontScale } from '../design/typography';
 import { useIsOnline } from '../sync/hooks';
 
 interface AskButtonProps {
@@ -23,7 +24,8 @@ export function AskButton({ onPress }: AskButtonProps) {
       <Text
         variant="smallStrong"
         color={isOnline ? 'text' : 'textMuted'}
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={barMaxFontScale}
         style={styles.label}
       >
         {label}

@@ -6,12 +6,14 @@ import { IconButton } from '../design/IconButton';
 import { Skeleton } from '../design/Skeleton';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
+import { useIsShort } from '../design/useIsShort';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { MAX_TOOLBAR_WIDTH, useWorkspaceLayout } from './useWorkspaceLayout';
 
 export function BoardSkeleton() {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isShort = useIsShort();
   const { padding } = useWorkspaceLayout(false);
   return (
     <View style={styles.screen}>
@@ -24,7 +26,9 @@ export function BoardSkeleton() {
         <View accessible role="progressbar" aria-label="Opening the board" style={styles.cards}>
           <Skeleton width={150} height={84} radius={radii.large} />
           <Skeleton width={120} height={44} radius={radii.full} style={styles.centered} />
-          <Skeleton width={150} height={84} radius={radii.large} style={styles.trailing} />
+          {!isShort && (
+            <Skeleton width={150} height={84} radius={radii.large} style={styles.trailing} />
+          )}
         </View>
         <Skeleton width="100%" height={PANEL_HEIGHT} radius={radii.sheet} style={styles.toolbar} />
       </View>

@@ -5,6 +5,7 @@ import { Button } from '../../design/Button';
 import { Screen } from '../../design/Screen';
 import { Text } from '../../design/Text';
 import { spacing } from '../../design/tokens';
+import { useIsShort } from '../../design/useIsShort';
 import { BRANCH_COUNT, DraftAnimation } from './DraftAnimation';
 
 const TICK_INTERVAL_MS = 900;
@@ -19,6 +20,7 @@ interface BuildingStepProps {
 }
 
 export function BuildingStep({ onCancel }: BuildingStepProps) {
+  const isShort = useIsShort();
   const [tickCount, setTickCount] = useState(1);
   useEffect(() => {
     const timer = setInterval(() => setTickCount(count => count + 1), TICK_INTERVAL_MS);
@@ -30,11 +32,16 @@ export function BuildingStep({ onCancel }: BuildingStepProps) {
       hasGrid
       leading="close"
       onBack={onCancel}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isShort && styles.shortContent]}
       footer={<Button label="Cancel" variant="ghost" onPress={onCancel} />}
     >
       <DraftAnimation filledCount={tickCount % cycleLength} />
-      <View accessible role="progressbar" aria-label="Building your board" style={styles.text}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Building your board"
+        style={[styles.text, isShort && styles.shortText]}
+      >
         <Text variant="heading" align="center">
           Building your board
         </Text>
@@ -48,5 +55,7 @@ export function BuildingStep({ onCancel }: BuildingStepProps) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  shortContent: { flexDirection: 'row' },
   text: { gap: spacing.xs },
+  shortText: { flex: 1 },
 });

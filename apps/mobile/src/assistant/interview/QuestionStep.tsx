@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
@@ -8,6 +8,7 @@ import { Screen } from '../../design/Screen';
 import { Text } from '../../design/Text';
 import { TextField } from '../../design/TextField';
 import { spacing } from '../../design/tokens';
+import { useIsShort } from '../../design/useIsShort';
 import { useIsOnline } from '../../sync/hooks';
 import { OfflineBanner } from '../OfflineBanner';
 import { InterviewHeader } from './InterviewHeader';
@@ -31,6 +32,7 @@ export function QuestionStep({
   onSubmit,
   onBack,
 }: QuestionStepProps) {
+  const isShort = useIsShort();
   const isLast = questionIndex === LIMITS.interviewQuestionCount - 1;
   const isBlocked = !useIsOnline() && isLast;
   return (
@@ -39,29 +41,34 @@ export function QuestionStep({
       footer={
         <>
           {isBlocked && <OfflineBanner />}
-          <Button
-            label={isLast ? 'Build board' : 'Next'}
-            disabled={isBlocked}
-            onPress={() => onSubmit(entry.answer.trim())}
-          />
-          <Button
-            label="Skip this one"
-            variant="ghost"
-            size="small"
-            disabled={isBlocked}
-            onPress={() => onSubmit('')}
-          />
+          <View style={[styles.actions, isShort && styles.shortActions]}>
+            <Button
+              label={isLast ? 'Build board' : 'Next'}
+              disabled={isBlocked}
+              style={isShort && styles.shortSubmitButton}
+              onPress={() => onSubmit(entry.answer.trim())}
+            />
+            <Button
+              label="Skip this one"
+              variant="ghost"
+              size="small"
+              disabled={isBlocked}
+              onPress={() => onSubmit('')}
+            />
+          </View>{' '}
         </>
       }
     >
-      <Panel isPadded style={styles.sentence}>
-        <Text variant="overline" color="textMuted">
-          Your idea
-        </Text>
-        <Text variant="small" numberOfLines={3}>
-          {sentence}
-        </Text>
-      </Panel>
+      {!isShort && (
+        <Panel isPadded style={styles.sentence}>
+          <Text variant="overline" color="textMuted">
+            Your idea
+          </Text>
+          <Text variant="small" numberOfLines={3}>
+            {sentence}
+          </Text>
+        </Panel>
+      )}
       <InterviewPrompt
         overline={`Quibble · Question ${questionIndex + 1} of ${LIMITS.interviewQuestionCount}`}
         question={entry.question}
@@ -82,6 +89,9 @@ export function QuestionStep({
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  shortActions: { flexDirection: 'row-reverse' },
+  shortSubmitButton: { flex: 1 },
   sentence: { gap: spacing.xs, paddingVertical: spacing.md },
   input: { minHeight: 96 },
 });
