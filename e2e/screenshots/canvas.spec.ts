@@ -25,7 +25,7 @@ test('sample board', async ({ openDevice }) => {
   await getButton(page, 'Close').tap();
 
   await chooseMenuItem(page, 'Decision log');
-  await captureScreen(page, 'canvas-decision-log');
+  await captureScreen(page, 'decision-log');
 });
 
 test('dragging, drawing and going offline', async ({ page, context, account, openApp }) => {

@@ -20,7 +20,7 @@ test('another person drawing', async ({ page, account, openApp, openDevice }) =>
   const { width, height } = editorPage.viewportSize();
   const input = await InputDevice.connect(editorPage);
   for (let index = 0; index <= 24; index++) {
-    const angle = 2 + index / 5;
+    const angle = Math.PI + index / 5;
     const point = { x: width / 2 + Math.cos(angle) * 125, y: height / 2.2 + Math.sin(angle) * 90 };
     await input.sendPen(index === 0 ? 'mousePressed' : 'mouseMoved', point, 0.3 + index / 40);
   }

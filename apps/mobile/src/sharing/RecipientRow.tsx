@@ -62,7 +62,7 @@ export function RecipientRow({ recipient, disabled, onSelect }: RecipientRowProp
             {ROLE_LABELS[role]}
           </Text>
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }

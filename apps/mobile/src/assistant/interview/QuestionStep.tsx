@@ -55,7 +55,7 @@ export function QuestionStep({
               disabled={isBlocked}
               onPress={() => onSubmit('')}
             />
-          </View>{' '}
+          </View>
         </>
       }
     >
