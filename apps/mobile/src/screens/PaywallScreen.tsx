@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OFFLINE_NOTICE } from '../api/errorMessages';
+import { OfflineBanner } from '../assistant/OfflineBanner';
 import { LIMITS } from '../api/generated/limits';
 import { LegalLinks } from '../auth/LegalLinks';
 import { refreshAccount } from '../auth/session';
@@ -44,7 +44,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
 
   function renderAction() {
     if (!isOnline) {
-      return <Button label={OFFLINE_NOTICE} icon="cloud-off-outline" disabled />;
+      return <OfflineBanner />;
     }
     if (state.status === 'unconfirmed') {
       return <Button label="Confirm purchase" onPress={() => confirmReceipt(state.receipt)} />;
