@@ -9,6 +9,8 @@ from holt.assistant.outputs import AnswerOutput, CitationOutput
 from holt.assistant.text_matching import extract_terms
 
 _MAX_CITATION_COUNT = 3
+# Removed from a quote, which gets its own.
+_QUOTATION_MARKS = str.maketrans("", "", "“”„«»")
 
 
 def answer_question(question: str, board: BoardContent) -> AnswerOutput:
@@ -29,6 +31,9 @@ def answer_question(question: str, board: BoardContent) -> AnswerOutput:
         if quotes := find_evidence(topic, cards):
             return _build_answer(topic.found, quotes, language)
         return _build_gap_answer(topic.missing, topic.gap, board, language)
+
+    if members := _find_cluster_members(terms, board, language):
+        return _build_answer(language.phrases["found"], members, language)
 
     quotes = [
         (card, max(sentences, key=lambda sentence: len(terms & extract_terms(sentence))))
@@ -52,6 +57,30 @@ def find_evidence(topic: Topic, cards: Sequence[CardContent]) -> list[tuple[Card
     return quotes
 
 
+def _find_cluster_members(
+    terms: set[str], board: BoardContent, language: Language
+) -> list[tuple[CardContent, str]]:
+    """Return the ideas under each cluster whose title or drafted category is among `terms`."""
+    templates = [cluster for domain in language.domains.values() for cluster in domain.clusters]
+    categories = {template.title: template.category for template in templates}
+    cluster_references = {
+        card.reference
+        for card in board.cards
+        if card.kind == "cluster"
+        and terms & extract_terms(f"{card.title} {categories.get(card.title, '')}")
+    }
+    member_references = {
+        connection.to_reference
+        for connection in board.connections
+        if connection.from_reference in cluster_references
+    }
+    return [
+        (card, card.title)
+        for card in board.cards
+        if card.reference in member_references and card.kind == "idea" and card.title
+    ]
+
+
 def _list_sentences(card: CardContent) -> list[str]:
     return [sentence for text in card.texts for sentence in split_sentences(text)]
 
@@ -72,9 +101,12 @@ def _group_by_intent(cards: Sequence[CardContent]) -> dict[str, list[CardContent
 def _build_answer(
     template: str, quotes: Sequence[tuple[CardContent, str]], language: Language
 ) -> AnswerOutput:
-    shown = [(card, shorten_text(quote, 160)) for card, quote in quotes[:_MAX_CITATION_COUNT]]
+    cards_by_quote = {shorten_text(quote, 160): card for card, quote in quotes}
+    shown = [(card, quote) for quote, card in cards_by_quote.items()][:_MAX_CITATION_COUNT]
     lines = [
-        language.phrases["dropped_quote" if card.status == "dropped" else "quote"].format(text=text)
+        language.phrases["dropped_quote" if card.status == "dropped" else "quote"].format(
+            text=text.translate(_QUOTATION_MARKS)
+        )
         for card, text in shown
     ]
     return AnswerOutput(

@@ -20,6 +20,8 @@ class ClusterTemplate(BaseModel):
     ideas: list[IdeaOutput]
     # Index of the interview answer that belongs in this cluster.
     answer_index: int | None = None
+    # Matched against the sentence; group 1 becomes a card in this cluster.
+    detail_pattern: Pattern | None = None
 
 
 class Domain(BaseModel):

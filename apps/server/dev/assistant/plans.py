@@ -1,7 +1,5 @@
 """Plans that regroup the board's own words by status and cluster."""
 
-from collections.abc import Iterable
-
 from dev.assistant.answers import find_evidence
 from dev.assistant.language import detect_language
 from dev.assistant.text import end_sentence, shorten_text
@@ -9,6 +7,8 @@ from holt.assistant.inputs import BoardContent, CardContent
 from holt.assistant.outputs import PlanOutput, SectionOutput
 
 _MAX_SECTION_COUNT = 12
+_MAX_GAP_COUNT = 12
+_MAX_SECTION_LENGTH = 3000
 
 
 def generate_plan(board: BoardContent) -> PlanOutput:
@@ -19,21 +19,24 @@ def generate_plan(board: BoardContent) -> PlanOutput:
     summary = next((cluster.notes for cluster in clusters.values() if cluster.notes), board.title)
 
     sections: dict[str, list[str]] = {
-        phrases["plan_idea"]: [summary],
         phrases["plan_decided"]: [],
         phrases["plan_exploring"]: [],
     }
+    gaps = []
     for card in board.cards:
-        is_statement = card.kind not in ("cluster", "checklist") and not card.is_open_question
-        if is_statement and card.title and end_sentence(card.title) != end_sentence(summary):
+        if card.kind in ("cluster", "checklist") or card.is_open_question or not card.title.strip():
+            continue
+        if card.status == "open" and card.title.endswith("?"):
+            gaps.append(card.title)
+        elif end_sentence(card.title) != end_sentence(summary):
             cluster_title = _find_cluster_title(card, clusters, parents) or phrases["plan_other"]
             heading = cluster_title if card.status == "open" else phrases[f"plan_{card.status}"]
-            sections.setdefault(heading, []).extend([card.title, card.notes])
+            sections.setdefault(heading, []).append(_describe_card(card))
     sections[phrases["plan_next"]] = [
         entry.text for card in board.cards for entry in card.checklist if not entry.done
     ]
 
-    gaps = [
+    gaps += [
         topic.gap
         for topic in language.topics
         if topic.is_plan_gap and not find_evidence(topic, board.cards)
@@ -41,11 +44,13 @@ def generate_plan(board: BoardContent) -> PlanOutput:
     if not sections[phrases["plan_decided"]]:
         gaps.append(phrases["plan_undecided"])
     outputs = [
-        SectionOutput(heading=heading, text=_join_sentences(texts) or phrases["untitled"])
+        SectionOutput(heading=heading, text=_format_list(texts))
         for heading, texts in sections.items()
         if texts
     ]
-    return PlanOutput(sections=outputs[:_MAX_SECTION_COUNT], gaps=gaps)
+    summary_text = shorten_text(summary, _MAX_SECTION_LENGTH) or phrases["untitled"]
+    outputs.insert(0, SectionOutput(heading=phrases["plan_idea"], text=summary_text))
+    return PlanOutput(sections=outputs[:_MAX_SECTION_COUNT], gaps=gaps[:_MAX_GAP_COUNT])
 
 
 def _find_cluster_title(
@@ -59,5 +64,11 @@ def _find_cluster_title(
     return clusters[reference].title.strip() if reference in clusters else None
 
 
-def _join_sentences(texts: Iterable[str]) -> str:
-    return shorten_text(" ".join(end_sentence(text) for text in texts if text), 3000)
+def _describe_card(card: CardContent) -> str:
+    """Notes that start with an ellipsis continue the title's sentence."""
+    notes = end_sentence(card.notes) if card.notes else ""
+    return f"{end_sentence(card.title)} {notes}".replace("… …", " ")
+
+
+def _format_list(texts: list[str]) -> str:
+    return "\n".join(f"• {shorten_text(text, 300)}" for text in texts)[:_MAX_SECTION_LENGTH]

@@ -10,6 +10,7 @@ from holt.assistant.citations import verify_citations
 from holt.assistant.inputs import (
     BoardContent,
     CardContent,
+    ConnectionContent,
     InterviewAnswer,
     PerspectiveContent,
     PreviousSuggestion,
@@ -30,6 +31,9 @@ CUSTOM = PerspectiveContent("Health inspector", "Look for hygiene risks")
         ("Should I move to Lisbon next year?", "Move to Lisbon", "The choice"),
         ("Soll ich nach Lissabon ziehen?", "Nach Lissabon ziehen", "Die Wahl"),
         ("Quiero abrir una panadería para celíacos", "Panadería para celíacos", "Quién"),
+        ("Je veux ouvrir une boulangerie bio à Lyon", "Boulangerie bio à Lyon", "Pour qui"),
+        ("A novel about two sisters who inherit a farm", "Two sisters", "Premise"),
+        ("I'm not sure whether to quit my job and travel", "Quit my job", "The choice"),
     ],
 )
 def test_draft_follows_the_sentence(
@@ -46,6 +50,35 @@ def test_answers_become_cards() -> None:
     draft = build_draft("A coffee bike for commuters.", answers)
 
     assert draft.clusters[1].ideas[0].title == "There is no queue"
+
+
+def test_long_answer_is_split_into_title_and_notes() -> None:
+    answers = [InterviewAnswer("Why?", "Nobody nearby bakes sourdough, and people want to learn.")]
+
+    idea = build_draft("A small bakery.", answers).clusters[1].ideas[0]
+
+    assert (idea.title, idea.notes) == ("Nobody nearby bakes sourdough", "People want to learn.")
+
+
+def test_non_answer_makes_no_card() -> None:
+    answers = [InterviewAnswer("Why?", "I don't know.")]
+
+    assert build_draft("A small bakery.", answers) == build_draft("A small bakery.", [])
+
+
+def test_question_about_a_category_cites_the_ideas_of_its_cluster() -> None:
+    cards = (CardContent("c1", "cluster", "People"), CardContent("c2", "idea", "Isla wants out"))
+    board = BoardContent("Novel", cards, (ConnectionContent("c1", "c2"),))
+
+    output = answer_question("Who is the main character?", board)
+
+    assert [citation.card for citation in output.citations] == ["c2"]
+
+
+def test_accepted_challenge_is_a_gap_of_the_plan() -> None:
+    challenge = CardContent("c3", "idea", "What happens when it rains?")
+
+    assert generate_plan(BoardContent("Board", (PRICE, challenge))).gaps[0] == challenge.title
 
 
 def test_board_without_prices_has_pricing_missing() -> None:
