@@ -6,7 +6,10 @@ from dev.samples.content import SampleContent
 from holt.boards.service import create_board_with_operations
 from holt.context import AppContext
 from holt.errors import ApiError
+from holt.layout.card_size import estimate_card_size
+from holt.layout.tree_layout import TreeNode, layout_tree
 from holt.models.card import CardKind
+from holt.sync.schemas.fields import CardFields
 
 SAMPLE_EMAIL = "sample@example.com"
 
@@ -22,29 +25,30 @@ OUTLINES = {
         ("Setting", "#2A9D94"): ["One winter, one rock", "Which decade is it?"],
     },
 }
-COLUMN_WIDTH = 500
 
 
 def add_outline(content: SampleContent, title: str) -> None:
-    outline = OUTLINES[title]
-    root_x = (len(outline) - 1) * COLUMN_WIDTH / 2
-    root_id = content.add_card(None, kind=CardKind.CLUSTER, title=title, x=root_x, y=0)
-    for column_index, ((name, color), card_titles) in enumerate(outline.items()):
+    cards: list[tuple[CardFields, int | None]] = [
+        ({"kind": CardKind.CLUSTER, "title": title}, None)
+    ]
+    for (name, color), card_titles in OUTLINES[title].items():
         category_id = content.add_category(name, color)
-        x = column_index * COLUMN_WIDTH
-        cluster_id = content.add_card(
-            root_id, kind=CardKind.CLUSTER, title=name, category_id=category_id, x=x, y=180
-        )
-        for index, card_title in enumerate(card_titles):
+        cluster_index = len(cards)
+        cards.append(({"kind": CardKind.CLUSTER, "title": name, "category_id": category_id}, 0))
+        for card_title in card_titles:
             kind = CardKind.STICKY if card_title.endswith("?") else CardKind.IDEA
-            content.add_card(
-                cluster_id,
-                kind=kind,
-                title=card_title,
-                category_id=category_id,
-                x=x - 140 + index * 240,
-                y=320,
-            )
+            fields = CardFields(kind=kind, title=card_title, category_id=category_id)
+            cards.append((fields, cluster_index))
+
+    nodes = [
+        TreeNode(estimate_card_size(fields["kind"], fields["title"]), parent_index)
+        for fields, parent_index in cards
+    ]
+    card_ids: list[UUID] = []
+    for (fields, parent_index), point in zip(cards, layout_tree(nodes), strict=True):
+        fields["x"], fields["y"] = point
+        parent_id = None if parent_index is None else card_ids[parent_index]
+        card_ids.append(content.add_card(parent_id, **fields))
 
 
 async def create_sample_boards(context: AppContext, user_id: UUID) -> None:

@@ -11,7 +11,7 @@ from holt.sync.schemas.operations import CommentAddOperation, ReactionSetOperati
 def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -> None:
     category_id = content.add_category("Location", "#3E8FB8")
     cluster_id = content.add_card(
-        root_id, kind=CardKind.CLUSTER, title="Where", category_id=category_id, x=340, y=356
+        root_id, kind=CardKind.CLUSTER, title="Where", category_id=category_id, x=150, y=250
     )
     content.add_card(
         cluster_id,
@@ -19,12 +19,12 @@ def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -
         title="Saturday market",
         notes="A pitch is €25 a day.",
         category_id=category_id,
-        x=70,
-        y=218,
+        x=0,
+        y=60,
         height=104,
     )
     content.add_card(
-        cluster_id, kind=CardKind.STICKY, title="Does the council allow trading here?", x=530, y=192
+        cluster_id, kind=CardKind.STICKY, title="Does the council allow trading here?", x=250, y=50
     )
     card_id = content.add_card(
         cluster_id,
@@ -33,8 +33,8 @@ def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -
         notes="4,000 commuters pass between 7 and 9.",
         tags=["mornings"],
         category_id=category_id,
-        x=120,
-        y=500,
+        x=0,
+        y=400,
         width=220,
         height=170,
     )
@@ -63,8 +63,8 @@ def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -
                 "perspective_name": "Sceptic",
                 "title": "Who buys when it rains?",
                 "notes": "Your whole week rests on five dry mornings.",
-                "offset_x": 230,
-                "offset_y": 220,
+                "offset_x": 20,
+                "offset_y": 240,
             },
             now,
         ),
@@ -74,7 +74,7 @@ def add_location_cluster(content: SampleContent, root_id: UUID, user_id: UUID) -
 def add_money_cluster(content: SampleContent, root_id: UUID) -> None:
     category_id = content.add_category("Money", "#C9A227")
     cluster_id = content.add_card(
-        root_id, kind=CardKind.CLUSTER, title="Money", category_id=category_id, x=1000, y=284
+        root_id, kind=CardKind.CLUSTER, title="Money", category_id=category_id, x=560, y=260
     )
     content.add_card(
         cluster_id,
@@ -83,8 +83,8 @@ def add_money_cluster(content: SampleContent, root_id: UUID) -> None:
         notes="Just under the station café.",
         status=CardStatus.DECIDED,
         category_id=category_id,
-        x=1218,
-        y=190,
+        x=650,
+        y=40,
         height=150,
     )
     content.add_card(
@@ -93,13 +93,13 @@ def add_money_cluster(content: SampleContent, root_id: UUID) -> None:
         title="Ten-cup card",
         notes="Paid up front.",
         category_id=category_id,
-        x=1188,
-        y=446,
+        x=620,
+        y=400,
         height=104,
     )
-    content.add_stroke(build_ellipse((1290, 498), 150, 84), color="#C8553D", width=6)
+    content.add_stroke(build_ellipse((720, 448), 135, 80), color="#C8553D", width=6)
     card_id = content.add_card(
-        cluster_id, kind=CardKind.IDEA, title="Rent a kiosk", category_id=category_id, x=860, y=110
+        cluster_id, kind=CardKind.IDEA, title="Rent a kiosk", category_id=category_id, x=425, y=90
     )
     content.operations.append(
         build_card_upsert(card_id, {"status": CardStatus.DROPPED}, content.now)
@@ -109,10 +109,10 @@ def add_money_cluster(content: SampleContent, root_id: UUID) -> None:
 def add_equipment_cluster(content: SampleContent, root_id: UUID) -> None:
     category_id = content.add_category("Equipment", "#3F9463")
     cluster_id = content.add_card(
-        root_id, kind=CardKind.CLUSTER, title="The bike", category_id=category_id, x=815, y=710
+        root_id, kind=CardKind.CLUSTER, title="The bike", category_id=category_id, x=450, y=800
     )
     card_id = content.add_card(
-        cluster_id, kind=CardKind.CHECKLIST, title="Permits", x=1110, y=692, height=150
+        cluster_id, kind=CardKind.CHECKLIST, title="Permits", x=650, y=740, height=150
     )
     content.add_checklist_items(
         card_id, {"Food hygiene": True, "Insurance": True, "Street licence": False}
@@ -122,22 +122,22 @@ def add_equipment_cluster(content: SampleContent, root_id: UUID) -> None:
         kind=CardKind.SHAPE,
         shape_type=ShapeType.ELLIPSE,
         title="Open by May",
-        x=1040,
-        y=880,
+        x=670,
+        y=990,
         width=160,
         height=80,
     )
-    content.add_stroke(build_ellipse((792, 900), 30, 30))
-    content.add_stroke(build_ellipse((922, 902), 30, 30))
-    content.add_stroke([(792, 900), (826, 848), (878, 846), (853, 902), (792, 900)])
-    content.add_stroke([(853, 902), (822, 838), (840, 837)])
-    content.add_stroke([(878, 846), (872, 827), (857, 828)])
-    content.add_stroke([(884, 827), (966, 824), (965, 871), (885, 874), (884, 827)])
+    content.add_stroke(build_ellipse((412, 1000), 30, 30))
+    content.add_stroke(build_ellipse((542, 1002), 30, 30))
+    content.add_stroke([(412, 1000), (446, 948), (498, 946), (473, 1002), (412, 1000)])
+    content.add_stroke([(473, 1002), (442, 938), (460, 937)])
+    content.add_stroke([(498, 946), (492, 927), (477, 928)])
+    content.add_stroke([(504, 927), (586, 924), (585, 971), (505, 974), (504, 927)])
 
 
 def add_coffee_bike(content: SampleContent, user_id: UUID) -> None:
     root_id = content.add_card(
-        None, kind=CardKind.CLUSTER, title="Coffee bike", x=660, y=490, width=200
+        None, kind=CardKind.CLUSTER, title="Coffee bike", x=320, y=580, width=200
     )
     add_location_cluster(content, root_id, user_id)
     add_money_cluster(content, root_id)
