@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
+from itertools import pairwise
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -13,10 +14,13 @@ from holt.layout.card_size import SUGGESTION_SIZE, estimate_card_size
 from holt.layout.free_space import find_free_position
 from holt.layout.geometry import Point, Rectangle
 from holt.models.card import Card, CardKind, CardStatus, ChecklistItem
+from holt.models.stroke import Stroke
 from holt.models.suggestion import Suggestion, SuggestionState
 
 # Wider than the area that `find_free_position` searches.
 _OBSTACLE_RANGE = 1200
+# Bounds the search's cost on a board full of strokes; the nearest ones count.
+_MAX_STROKE_COUNT = 200
 
 
 async def load_anchor(session: AsyncSession, board_id: UUID, card_id: UUID) -> Card:
@@ -52,16 +56,34 @@ async def find_suggestion_offset(session: AsyncSession, board_id: UUID, card_id:
         )
     )
     suggestions = [Rectangle(x, y, *SUGGESTION_SIZE) for x, y in suggestion_rows]
+    obstacles = [*suggestions, *await _load_stroke_bounds(session, anchor)]
     cards = [(card, count) for card, count in card_rows]
-    position = await asyncio.to_thread(_find_position, card_id, cards, suggestions)
+    position = await asyncio.to_thread(_find_position, card_id, cards, obstacles)
     return Point(position.x - anchor.x, position.y - anchor.y)
 
 
+async def _load_stroke_bounds(session: AsyncSession, anchor: Card) -> list[Rectangle]:
+    """Return a rectangle for each segment between the sampled points of nearby strokes."""
+    start = Stroke.sampled_points[0]
+    distance = func.abs(start[0].as_float() - anchor.x) + func.abs(start[1].as_float() - anchor.y)
+    strokes = await session.scalars(
+        select(Stroke.sampled_points)
+        .where(Stroke.board_id == anchor.board_id, Stroke.deleted_at.is_(None))
+        .order_by(distance)
+        .limit(_MAX_STROKE_COUNT)
+    )
+    return [
+        Rectangle(min(x1, x2), min(y1, y2), abs(x2 - x1), abs(y2 - y1))
+        for points in strokes
+        for (x1, y1), (x2, y2) in pairwise([points[0], *points])
+    ]
+
+
 def _find_position(
-    anchor_id: UUID, cards: Sequence[tuple[Card, int]], suggestions: Sequence[Rectangle]
+    anchor_id: UUID, cards: Sequence[tuple[Card, int]], obstacles: Sequence[Rectangle]
 ) -> Point:
     bounds = {card.id: _estimate_bounds(card, item_count) for card, item_count in cards}
-    return find_free_position(bounds[anchor_id], SUGGESTION_SIZE, [*bounds.values(), *suggestions])
+    return find_free_position(bounds[anchor_id], SUGGESTION_SIZE, [*bounds.values(), *obstacles])
 
 
 def _estimate_bounds(card: Card, checklist_item_count: int) -> Rectangle:
