@@ -4,7 +4,7 @@ from collections.abc import Sequence
 import pytest
 
 from holt.layout.geometry import Rectangle, Size
-from holt.layout.tree_layout import TreeNode, layout_tree
+from holt.layout.tree_layout import TreeNode, layout_landscape_tree, layout_tree
 
 CARD_SIZE = Size(200, 140)
 
@@ -45,6 +45,18 @@ def test_draft_of_four_clusters_fits_portrait_phone_at_zoom_0_4() -> None:
 
     assert max(rectangle.right for rectangle in rectangles) * 0.4 < 390
     assert max(rectangle.bottom for rectangle in rectangles) * 0.4 < 600
+
+
+def test_landscape_draft_fits_tablet_at_zoom_0_6_with_no_overlap() -> None:
+    nodes = [TreeNode(Size(180, 56), None), *[TreeNode(Size(130, 56), 0)] * 4]
+    nodes += [TreeNode(CARD_SIZE, cluster) for cluster in (1, 2, 3, 4) for _ in range(3)]
+
+    points = layout_landscape_tree(nodes)
+
+    rectangles = [Rectangle(*point, *node.size) for point, node in zip(points, nodes, strict=True)]
+    assert count_overlaps(rectangles) == 0
+    assert max(rectangle.right for rectangle in rectangles) * 0.6 < 1180
+    assert max(rectangle.bottom for rectangle in rectangles) * 0.6 < 600
 
 
 def test_outline_of_10000_nodes_and_100_levels_has_no_overlap() -> None:

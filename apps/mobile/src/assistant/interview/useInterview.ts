@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '../../api/types';
+import { useIsTablet } from '../../design/useIsTablet';
 import { useAppDispatch } from '../../state/hooks';
 import { requestDraft, requestQuestions } from '../requests';
 import { useAssistantRequest } from '../useAssistantRequest';
@@ -9,6 +11,9 @@ import { createBoardFromSentence } from './blankBoard';
 /** Step 0 takes the sentence, and each later step one question. `boardId` is set when it ends. */
 export function useInterview() {
   const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side is soon upright again.
+  const isLandscape = useIsTablet() && width > height;
   const [sentence, setSentence] = useState('');
   const [askedSentence, setAskedSentence] = useState('');
   const [entries, setEntries] = useState<Schemas['DraftAnswer'][]>([]);
@@ -51,7 +56,7 @@ export function useInterview() {
     if (stepIndex < entries.length) {
       setStepIndex(stepIndex + 1);
     } else {
-      draftRequest.startRequest({ sentence: askedSentence, answers });
+      draftRequest.startRequest({ sentence: askedSentence, answers, isLandscape });
     }
   }
 

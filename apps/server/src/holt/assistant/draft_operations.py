@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from holt.assistant.outputs import DraftOutput
 from holt.category_colors import DISTINCT_CATEGORY_COLORS
 from holt.layout.card_size import estimate_card_size
-from holt.layout.tree_layout import TreeNode, layout_tree
+from holt.layout.tree_layout import TreeNode, layout_landscape_tree, layout_tree
 from holt.models.card import CardKind
 from holt.sync.builders import build_card_upsert, build_category_upsert, build_connection_upsert
 from holt.sync.schemas.fields import CardFields, CategoryFields
@@ -23,7 +23,9 @@ class _DraftCard:
     parent_index: int | None = None
 
 
-def build_draft_operations(draft: DraftOutput, sentence: str, now: datetime) -> list[Operation]:
+def build_draft_operations(
+    draft: DraftOutput, sentence: str, now: datetime, *, is_landscape: bool
+) -> list[Operation]:
     category_ids = {cluster.category: uuid4() for cluster in draft.clusters}
     operations: list[Operation] = [
         build_category_upsert(
@@ -40,7 +42,8 @@ def build_draft_operations(draft: DraftOutput, sentence: str, now: datetime) -> 
         TreeNode(estimate_card_size(card.kind, card.title, card.notes), card.parent_index)
         for card in cards
     ]
-    for card_id, card, node, point in zip(card_ids, cards, nodes, layout_tree(nodes), strict=True):
+    points = layout_landscape_tree(nodes) if is_landscape else layout_tree(nodes)
+    for card_id, card, node, point in zip(card_ids, cards, nodes, points, strict=True):
         fields = CardFields(
             kind=card.kind,
             title=card.title,

@@ -58,7 +58,9 @@ async def build_draft(
         draft = await call_assistant(
             context, session, _run_until_cancelled(call, wait_for_cancellation())
         )
-        operations = build_draft_operations(draft, request.sentence, context.services.clock())
+        operations = build_draft_operations(
+            draft, request.sentence, context.services.clock(), is_landscape=request.is_landscape
+        )
         await charge_attempt(session, reservation)
         await create_board_with_operations(
             context, session, board_id, user_id, draft.title, operations

@@ -44,6 +44,7 @@ class DraftAnswer(ApiModel):
 class DraftRequest(AssistantRequest):
     sentence: Sentence
     answers: list[DraftAnswer] = Field(max_length=limits.INTERVIEW_QUESTION_COUNT)
+    is_landscape: bool = Field(default=False, description="Lays the board out for a wide screen.")
 
 
 class DraftResponse(ApiModel):

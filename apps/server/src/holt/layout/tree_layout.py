@@ -52,6 +52,12 @@ def layout_tree(nodes: Sequence[TreeNode]) -> list[Point]:
     return [positions[index] for index in range(len(nodes))]
 
 
+def layout_landscape_tree(nodes: Sequence[TreeNode]) -> list[Point]:
+    """Return the layout of `layout_tree` with its axes exchanged."""
+    transposed = [node._replace(size=Size(node.size.height, node.size.width)) for node in nodes]
+    return [Point(point.y, point.x) for point in layout_tree(transposed)]
+
+
 def _fits_radial_layout(root: int, children: Mapping[int, Sequence[int]]) -> bool:
     branches = children[root]
     return len(branches) <= MAX_BRANCH_COUNT and all(
