@@ -1,3 +1,4 @@
+import { showToast } from '../../src/design/toast';
 import type { Links } from '../../src/native/links';
 import type { Network } from '../../src/native/network';
 import type { AppServices } from '../../src/native/services';
@@ -32,7 +33,10 @@ const links: Links = {
 };
 
 const shareSheet: ShareSheet = {
-  shareText: ({ text }) => navigator.clipboard.writeText(text),
+  async shareText({ text }) {
+    await navigator.clipboard.writeText(text);
+    showToast({ message: 'Copied. On a phone, the share sheet opens here.' });
+  },
   async shareFile({ name, mimeType, content, encoding }) {
     const href = URL.createObjectURL(createBlob(content, encoding, mimeType));
     Object.assign(document.createElement('a'), { href, download: name }).click();
