@@ -6,6 +6,7 @@ import { MenuSheet } from '../../design/MenuSheet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectBoard, selectCategories } from '../../records/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { getRotatedArrowFields, isArrow } from '../render/arrowShape';
 import { resetEditorState } from '../tools/editorSlice';
 import {
   deleteSelection,
@@ -51,6 +52,13 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
             icon="pencil-outline"
             label={onlyCard.kind === 'shape' ? 'Label' : 'Edit'}
             onPress={() => openCard(onlyCard.id)}
+          />
+        )}
+        {onlyCard && isArrow(onlyCard) && (
+          <LabeledButton
+            icon="rotate-right"
+            label="Turn"
+            onPress={() => dispatch(updateSelectedCards(boardId, getRotatedArrowFields(onlyCard)))}
           />
         )}
         <LabeledButton

@@ -1,4 +1,5 @@
 import type { IconName } from '../../design/Icon';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Card } from '../../records/types';
 import { useAppDispatch } from '../../state/hooks';
 import { addCard, type AddCardOptions } from '../placement/addCard';
@@ -24,12 +25,14 @@ interface ShapePaletteProps {
 
 export function ShapePalette({ boardId }: ShapePaletteProps) {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
 
-  /** A shape needs no label, so it is selected for resizing instead of being opened. */
+  /** The shape is selected as well as opened, so that it can be resized once its sheet closes. */
   function addShape({ fields }: ShapeOption) {
     const cardId = dispatch(addCard(boardId, { kind: 'shape', fields }));
-    if (cardId)
-      dispatch(setEditorState({ boardId, selection: { cardIds: [cardId], strokeIds: [] } }));
+    if (!cardId) return;
+    dispatch(setEditorState({ boardId, selection: { cardIds: [cardId], strokeIds: [] } }));
+    navigation.navigate('IdeaCard', { boardId, cardId, isNew: true });
   }
 
   return (

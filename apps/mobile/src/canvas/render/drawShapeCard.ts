@@ -5,6 +5,7 @@ import { namedCategoryColors, radii } from '../../design/tokens';
 import type { Card } from '../../records/types';
 import type { DetailLevel } from './detailLevel';
 import type { Rect } from '../geometry';
+import { isArrow, layoutArrow } from './arrowShape';
 import type { CardContent } from './cardContent';
 import { drawFittedTitle } from './drawFittedTitle';
 import { getFillPaint, getStrokePaint } from './paints';
@@ -13,33 +14,16 @@ import type { RenderContext } from './renderContext';
 import { drawText, layoutText } from './text';
 import { getTitleOptions } from './textCardLayout';
 
-/** Fractions of the shape's height. */
-const ARROW_SHAFT_INSET = 0.22;
-const ARROW_HEAD_LENGTH = 0.55;
 const MAX_LABEL_LINES = 8;
-
-function getArrowHeadLength({ w, h }: Card): number {
-  return Math.min(h * ARROW_HEAD_LENGTH, w / 2);
-}
 
 function drawOutline(canvas: SkCanvas, card: Card, paint: SkPaint): void {
   const { w: width, h: height } = card;
   const rect = { x: 0, y: 0, width, height };
   if (card.shapeType === 'ellipse') {
     canvas.drawOval(rect, paint);
-  } else if (card.shapeType === 'arrow') {
-    const headX = width - getArrowHeadLength(card);
-    const inset = height * ARROW_SHAFT_INSET;
+  } else if (isArrow(card)) {
     drawPath(canvas, paint, builder => {
-      addPolyline(builder, [
-        { x: 0, y: inset },
-        { x: headX, y: inset },
-        { x: headX, y: 0 },
-        { x: width, y: height / 2 },
-        { x: headX, y: height },
-        { x: headX, y: height - inset },
-        { x: 0, y: height - inset },
-      ]);
+      addPolyline(builder, layoutArrow(card).outline);
       builder.close();
     });
   } else {
@@ -49,10 +33,8 @@ function drawOutline(canvas: SkCanvas, card: Card, paint: SkPaint): void {
 
 function getLabelRect(card: Card): Rect {
   const { w: width, h: height } = card;
-  if (card.shapeType === 'arrow') {
-    const inset = height * ARROW_SHAFT_INSET;
-    const labelWidth = width - getArrowHeadLength(card) / 2 - 12;
-    return { x: 8, y: inset, width: labelWidth, height: height - 2 * inset };
+  if (isArrow(card)) {
+    return layoutArrow(card).labelRect;
   }
   const [x, y] = card.shapeType === 'ellipse' ? [width * 0.14, height * 0.14] : [10, 6];
   return { x, y, width: width - 2 * x, height: height - 2 * y };

@@ -28,7 +28,11 @@ class CardStatus(StrEnum):
 class ShapeType(StrEnum):
     RECT = "rect"
     ELLIPSE = "ellipse"
+    # Points right.
     ARROW = "arrow"
+    ARROW_DOWN = "arrowDown"
+    ARROW_LEFT = "arrowLeft"
+    ARROW_UP = "arrowUp"
 
 
 class Category(MergeableFields, BoardRecord):
