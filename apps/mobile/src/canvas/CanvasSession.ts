@@ -10,6 +10,7 @@ import { selectRecentCardChanges } from '../sync/selectors';
 import { getVisibleRect, type Camera, type Viewport } from './camera/camera';
 import { CameraController } from './camera/CameraController';
 import { selectCardFilter } from './filterSlice';
+import { getCenter } from './geometry';
 import type { CanvasEvent } from './gestures/canvasEvents';
 import { openCanvases } from './openCanvases';
 import type { PhotoContent } from './render/drawPhotoCard';
@@ -122,9 +123,13 @@ export class CanvasSession {
 
   setViewport(viewport: Viewport): void {
     if (viewport === this.cameraController.viewport) return;
-    this.cameraController.viewport = viewport;
-    this.state.viewport.value = viewport;
+    this.cameraController.setViewport(viewport);
     this.refreshAll();
+  }
+
+  /** Moves every card from the middle of the view to its position. */
+  animateAssembly(): void {
+    this.publisher.startAssembly(getCenter(this.cameraController.getContentRect()));
   }
 
   close(): void {

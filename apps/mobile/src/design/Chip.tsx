@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorDot } from './ColorDot';
@@ -24,6 +25,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   trailingIcon?: IconName;
   dotColor?: string;
+  /** Takes the place of `label`. */
+  children?: ReactNode;
 }
 
 /** A 36 pt pill inside a 44 pt touch target. Without `onPress` it is plain text. */
@@ -34,6 +37,7 @@ export function Chip({
   trailingIcon,
   dotColor,
   style,
+  children,
   ...props
 }: ChipProps) {
   const { colors } = useTheme();
@@ -60,6 +64,7 @@ export function Chip({
           {label}
         </Text>
       )}
+      {children}
       {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
     </View>
   );

@@ -25,6 +25,7 @@ export type RootStackParamList = {
     focusCardId?: string;
     focusSuggestionId?: string;
     connectFromCardId?: string;
+    isNewDraft?: boolean;
   };
   AskBoard: BoardParams;
   DecisionLog: BoardParams & { cardId?: string };

@@ -32,7 +32,7 @@ export function DraftInterviewScreen({ navigation }: ScreenProps<'DraftInterview
 
   useEffect(() => {
     if (boardId !== null) {
-      navigation.replace('Board', { boardId });
+      navigation.replace('Board', { boardId, isNewDraft: true });
     }
   }, [navigation, boardId]);
 

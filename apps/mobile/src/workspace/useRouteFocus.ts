@@ -18,15 +18,25 @@ export function useRouteFocus(
   session: CanvasSession | null,
   params: RootStackParamList['Board']
 ): void {
-  const { boardId, focusCardId, focusSuggestionId, connectFromCardId } = params;
+  const { boardId, focusCardId, focusSuggestionId, connectFromCardId, isNewDraft } = params;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
   useEffect(() => {
-    if (!session || !(focusCardId ?? focusSuggestionId ?? connectFromCardId)) return;
+    if (!session || !(focusCardId ?? focusSuggestionId ?? connectFromCardId ?? isNewDraft)) return;
+    if (isNewDraft) session.animateAssembly();
     if (focusCardId) focusCard(session, focusCardId);
     if (focusSuggestionId) session.cameraController.revealSuggestion(focusSuggestionId);
     if (connectFromCardId) dispatch(startConnection(boardId, connectFromCardId));
     navigation.replaceParams({ boardId });
-  }, [session, boardId, focusCardId, focusSuggestionId, connectFromCardId, dispatch, navigation]);
+  }, [
+    session,
+    boardId,
+    focusCardId,
+    focusSuggestionId,
+    connectFromCardId,
+    isNewDraft,
+    dispatch,
+    navigation,
+  ]);
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Viewport } from '../canvas/camera/camera';
+import { useHasUnseenHint } from '../canvas/overlays/FirstUseHint';
 import { PANEL_HEIGHT } from '../canvas/overlays/FloatingPanel';
 import { minTouchTarget, spacing } from '../design/tokens';
 
@@ -22,6 +23,7 @@ export interface WorkspaceLayout {
 export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
   const { width: windowWidth, height } = useSafeAreaFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const hasHint = useHasUnseenHint();
 
   return useMemo(() => {
     const width = windowWidth - (hasSidePanel ? SIDE_PANEL_WIDTH : 0);
@@ -34,7 +36,9 @@ export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
       paddingRight: (hasSidePanel ? 0 : right) + sidePadding,
     };
     const y = padding.paddingTop + PANEL_HEIGHT + spacing.sm;
-    const controlsHeight = PANEL_HEIGHT + spacing.sm + (isWide ? 0 : minTouchTarget + spacing.sm);
+    // Above the toolbar: the zoom figure with the Ask button, and a first-use hint.
+    const rowCount = Number(!isWide) + Number(hasHint);
+    const controlsHeight = PANEL_HEIGHT + spacing.sm + rowCount * (minTouchTarget + spacing.sm);
     const contentArea = {
       x: left,
       y,
@@ -42,5 +46,5 @@ export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
       height: height - y - padding.paddingBottom - controlsHeight,
     };
     return { viewport: { width, height, contentArea }, isWide, padding };
-  }, [windowWidth, height, top, bottom, left, right, hasSidePanel]);
+  }, [windowWidth, height, top, bottom, left, right, hasSidePanel, hasHint]);
 }

@@ -128,3 +128,33 @@ it('animates a move from its old position, unless the card is being dragged', ()
     ['moved', { kind: 'move', startOffset: { x: -80, y: 0 } }],
   ]);
 });
+
+it('keeps the label on the connection of a dragged card', () => {
+  const cards = [createCard({ id: 'fixed' }), createCard({ id: 'dragged', y: 100 })];
+  const connections = [{ ...createConnection('fixed', 'dragged'), label: 'depends on' }];
+  const motionState = { dragOffsets: { drag: { x: 0, y: 150 } }, transitionProgress: 1 };
+
+  const frame = buildTestFrame(createRecords({ cards, connections }), {
+    motions: createMotions('dragged'),
+  });
+
+  const pixels = rasterize(canvas => drawMovingLinks(canvas, frame, motionState));
+  expect(pixels.getColor(120, 153)).not.toBeNull();
+});
+
+it('starts an assembling card at the origin of the assembly', () => {
+  const records = createRecords({ cards: [createCard({ id: 'card' })] });
+  const item = new BoardLayout(records, context).getCard('card');
+  const tracker = new MotionTracker();
+  tracker.startAssembly(item ? [item] : [], { x: 200, y: 200 });
+
+  const frame = buildTestFrame(records, { motions: tracker.getMotions() });
+
+  const pixels = rasterize(canvas =>
+    drawMovingLayers(canvas, frame, { dragOffsets: {}, transitionProgress: 0 })
+  );
+  expect([pixels.getColor(100, 25), pixels.getColor(215, 200)]).toEqual([
+    null,
+    lightColors.surface,
+  ]);
+});

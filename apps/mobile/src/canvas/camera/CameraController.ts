@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { getCenter, inflateRect, ORIGIN, uniteRects, type Point, type Rect } from '../geometry';
@@ -10,13 +11,16 @@ import {
   getFittingZoom,
   MIN_ZOOM,
   revealBounds,
+  toBoardPoint,
   toBoardRect,
   type Camera,
   type Viewport,
 } from './camera';
 import { startCameraFlight } from './cameraAnimation';
 
-/** A board that is too large to fit at any zoom opens at this one, where titles are readable. */
+/** Below this zoom, a zoomed-out title is smaller than 8 pt. */
+const MIN_READABLE_ZOOM = 0.33;
+/** A board that fits only below MIN_READABLE_ZOOM opens in part, at this zoom. */
 const LARGE_BOARD_ZOOM = 0.45;
 /** A revealed suggestion is large enough to show its notes and buttons. */
 const MIN_SUGGESTION_ZOOM = 0.75;
@@ -28,6 +32,8 @@ export class CameraController {
   /** The latest position that the UI thread has reported. */
   camera: Camera;
   isMoving = false;
+  /** The last position that was fitted to the content, and not chosen by the user. */
+  private fittedCamera: Camera | null = null;
 
   constructor(
     private readonly state: SharedState,
@@ -36,7 +42,7 @@ export class CameraController {
     savedCamera: Camera | null,
     private readonly onFlightStart: () => void
   ) {
-    this.camera = savedCamera ?? this.getContentCamera(LARGE_BOARD_ZOOM);
+    this.camera = savedCamera ?? this.fitReadableCamera();
     state.viewport.value = viewport;
     state.camera.value = this.camera;
   }
@@ -46,8 +52,22 @@ export class CameraController {
     return toBoardRect(this.camera, this.viewport.contentArea);
   }
 
+  /** After a rotation or a side panel, a fitted board fits again; any other keeps its centre. */
+  setViewport(viewport: Viewport): void {
+    const { width, contentArea } = this.viewport;
+    this.viewport = viewport;
+    this.state.viewport.value = viewport;
+    if (viewport.width === width) return;
+    if (shallowEqual(this.camera, this.fittedCamera)) {
+      this.flyTo(this.fitReadableCamera());
+    } else {
+      this.centerOn(toBoardPoint(this.camera, getCenter(contentArea)));
+    }
+  }
+
   fitContent(): void {
-    this.flyTo(this.getContentCamera(MIN_ZOOM));
+    this.fittedCamera = this.getContentCamera(zoom => Math.max(zoom, MIN_ZOOM));
+    this.flyTo(this.fittedCamera);
   }
 
   centerOn(point: Point): void {
@@ -73,7 +93,12 @@ export class CameraController {
     if (!item) return;
     const pair = inflateRect(uniteRects(item.rect, item.anchor.rect), REVEAL_MARGIN);
     const isPairFitting = getFittingZoom(pair, this.viewport.contentArea) >= MIN_SUGGESTION_ZOOM;
-    this.reveal(isPairFitting ? pair : inflateRect(item.rect, REVEAL_MARGIN), MIN_SUGGESTION_ZOOM);
+    const bounds = isPairFitting ? pair : inflateRect(item.rect, REVEAL_MARGIN);
+    if (this.camera.zoom < MIN_SUGGESTION_ZOOM) {
+      this.flyTo(fitCamera(bounds, this.viewport.contentArea, 1));
+    } else {
+      this.reveal(bounds, MIN_SUGGESTION_ZOOM);
+    }
   }
 
   private reveal(bounds: Rect, minZoom: number): void {
@@ -87,15 +112,27 @@ export class CameraController {
     scheduleOnUI(startCameraFlight, this.state, target);
   }
 
-  /** `fallbackZoom` applies when the content does not fit at MIN_ZOOM. */
-  private getContentCamera(fallbackZoom: number): Camera {
+  private fitReadableCamera(): Camera {
+    const { width } = this.viewport.contentArea;
+    this.fittedCamera = this.getContentCamera((zoom, bounds) => {
+      if (zoom >= MIN_READABLE_ZOOM) return zoom;
+      // A board that is only too tall keeps both sides in view.
+      const widthZoom = width / bounds.width;
+      return widthZoom >= MIN_READABLE_ZOOM
+        ? Math.min(widthZoom, LARGE_BOARD_ZOOM)
+        : LARGE_BOARD_ZOOM;
+    });
+    return this.fittedCamera;
+  }
+
+  private getContentCamera(chooseZoom: (fittingZoom: number, bounds: Rect) => number): Camera {
     const area = this.viewport.contentArea;
     const screenCenter = getCenter(area);
     const bounds = getContentBounds(this.layout);
     if (!bounds) return alignCamera(ORIGIN, screenCenter, 1);
 
-    const fittingZoom = getFittingZoom(inflateRect(bounds, REVEAL_MARGIN), area);
-    const zoom = fittingZoom < MIN_ZOOM ? fallbackZoom : Math.min(1, fittingZoom);
+    const paddedBounds = inflateRect(bounds, REVEAL_MARGIN);
+    const zoom = Math.min(1, chooseZoom(getFittingZoom(paddedBounds, area), paddedBounds));
     const camera = alignCamera(getCenter(bounds), screenCenter, zoom);
     if (hasContentIn(this.layout, toBoardRect(camera, area))) return camera;
     // The content is too far apart to fit, and its centre is empty.

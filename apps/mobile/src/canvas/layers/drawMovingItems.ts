@@ -1,12 +1,12 @@
 import { Skia, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 
 import { getCenter, translateRect, type Point, type Rect } from '../geometry';
-import { getConnectionCurve } from '../render/connectionCurve';
+import { getConnectionCurve, getCurveMidpoint } from '../render/connectionCurve';
 import { CONNECTION_WIDTHS } from '../render/drawConnection';
 import type { Motion, SceneFrame } from '../scene/sceneFrame';
 import { drawWithOpacity, withPaint } from './paints';
 
-const APPEAR_START_SCALE = 0.82;
+const START_SCALES = { appear: 0.82, assemble: 0.2 };
 const LINK_DASH_LENGTH = 4;
 
 /** The values that change between two published frames. */
@@ -17,7 +17,7 @@ export interface MotionState {
 
 function getMotionOffset(motion: Motion | null, state: MotionState): Point {
   'worklet';
-  if (motion?.kind === 'move') {
+  if (motion && 'startOffset' in motion) {
     const remainder = 1 - state.transitionProgress;
     return { x: motion.startOffset.x * remainder, y: motion.startOffset.y * remainder };
   }
@@ -39,12 +39,19 @@ export function drawLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint)
 export function drawMovingLinks(canvas: SkCanvas, frame: SceneFrame, state: MotionState): void {
   'worklet';
   const strokeWidth = CONNECTION_WIDTHS[frame.detailLevel];
-  for (const { from, to, color, isDashed } of frame.movingLinks) {
+  for (const { from, to, color, isDashed, label } of frame.movingLinks) {
     const fromRect = translateRect(from.rect, getMotionOffset(from.motion, state));
     const toRect = translateRect(to.rect, getMotionOffset(to.motion, state));
     withPaint({ color, strokeWidth, dashLength: isDashed ? LINK_DASH_LENGTH : 0 }, paint =>
       drawLink(canvas, fromRect, toRect, paint)
     );
+    if (label) {
+      const center = getCurveMidpoint(getConnectionCurve(fromRect, toRect));
+      canvas.save();
+      canvas.translate(center.x, center.y);
+      canvas.drawPicture(label);
+      canvas.restore();
+    }
   }
 }
 
@@ -55,9 +62,10 @@ export function drawMovingLayers(canvas: SkCanvas, frame: SceneFrame, state: Mot
     const offset = getMotionOffset(motion, state);
     canvas.save();
     canvas.translate(offset.x, offset.y);
-    if (motion.kind === 'appear') {
+    if (motion.kind === 'appear' || motion.kind === 'assemble') {
       const center = getCenter(bounds);
-      const scale = APPEAR_START_SCALE + (1 - APPEAR_START_SCALE) * progress;
+      const startScale = START_SCALES[motion.kind];
+      const scale = startScale + (1 - startScale) * progress;
       canvas.translate(center.x * (1 - scale), center.y * (1 - scale));
       canvas.scale(scale, scale);
     }

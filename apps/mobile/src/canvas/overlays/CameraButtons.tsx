@@ -1,21 +1,23 @@
 import { Chip } from '../../design/Chip';
 import type { CanvasSession } from '../CanvasSession';
 import { useCanvasView } from '../useCanvasSession';
+import { formatZoom, ZoomLabel } from './ZoomLabel';
 
 interface CameraButtonProps {
   session: CanvasSession;
 }
 
 export function ZoomButton({ session }: CameraButtonProps) {
-  const label = `${Math.round(useCanvasView(session, 'zoom') * 100)}%`;
+  const label = formatZoom(useCanvasView(session, 'zoom'));
   return (
     <Chip
       variant="outlined"
       icon="fit-to-screen-outline"
-      label={label}
       aria-label={`Zoom ${label}, fit to content`}
       onPress={() => session.cameraController.fitContent()}
-    />
+    >
+      <ZoomLabel session={session} />
+    </Chip>
   );
 }
 

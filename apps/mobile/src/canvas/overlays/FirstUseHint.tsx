@@ -17,6 +17,12 @@ const HINTS = [
 
 const SEEN_HINT_IDS: Preference<string[]> = { key: 'seenCanvasHintIds', defaultValue: [] };
 
+/** Whether a hint may still appear above the toolbar. */
+export function useHasUnseenHint(): boolean {
+  const [seenIds] = usePreference(SEEN_HINT_IDS);
+  return HINTS.some(({ id }) => !seenIds.includes(id));
+}
+
 interface FirstUseHintProps {
   session: CanvasSession;
 }
@@ -24,9 +30,12 @@ interface FirstUseHintProps {
 export function FirstUseHint({ session }: FirstUseHintProps) {
   const [seenIds, setSeenIds] = usePreference(SEEN_HINT_IDS);
   const elements = useCanvasView(session, 'elements');
+  const hasUsedPerspective = session.layout.records.suggestions.size > 0;
   const hint = HINTS.find(
     ({ id, targetKind }) =>
-      !seenIds.includes(id) && elements.some(({ target }) => target.kind === targetKind)
+      !seenIds.includes(id) &&
+      !(id === 'perspective' && hasUsedPerspective) &&
+      elements.some(({ target }) => target.kind === targetKind)
   );
   // A hint could cover a suggestion's buttons.
   const hasSuggestionButtons = elements.some(({ target }) => target.kind === 'acceptButton');

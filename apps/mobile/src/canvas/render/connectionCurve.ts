@@ -69,6 +69,7 @@ export function getCurvePoint({ start, control1, control2, end }: Curve, progres
 
 /** The point half way between the ends. The curve advances faster vertically than horizontally. */
 export function getCurveMidpoint(curve: Curve): Point {
+  'worklet';
   const angle = Math.atan2(curve.end.y - curve.start.y, curve.end.x - curve.start.x);
   return getCurvePoint(curve, 0.5 + 0.12 * Math.cos(2 * angle));
 }

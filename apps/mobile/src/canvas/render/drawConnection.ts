@@ -2,7 +2,7 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { radii } from '../../design/tokens';
 import type { DetailLevel } from './detailLevel';
-import type { Rect } from '../geometry';
+import { createCenteredRect, ORIGIN, type Point, type Rect } from '../geometry';
 import { type Curve, getConnectionCurve, getCurveMidpoint } from './connectionCurve';
 import { applyFading, getStrokePaint } from './paints';
 import { drawBox, drawPath } from './primitives';
@@ -22,6 +22,11 @@ export interface ConnectionContent {
 export const CONNECTION_WIDTHS: Record<DetailLevel, number> = { full: 1.6, title: 3 };
 export const MAX_CONNECTION_LABEL_WIDTH = 156;
 const LABEL_PADDING = { x: 8, y: 3 };
+/** Covers any label that is centred on the origin. */
+export const LABEL_BOUNDS = createCenteredRect(ORIGIN, {
+  width: MAX_CONNECTION_LABEL_WIDTH + 4,
+  height: 64,
+});
 
 export function drawCurve(canvas: SkCanvas, curve: Curve, paint: SkPaint): void {
   const { start, control1, control2, end } = curve;
@@ -32,7 +37,12 @@ export function drawCurve(canvas: SkCanvas, curve: Curve, paint: SkPaint): void 
   );
 }
 
-function drawLabel(canvas: SkCanvas, context: RenderContext, text: string, curve: Curve): void {
+export function drawConnectionLabel(
+  canvas: SkCanvas,
+  context: RenderContext,
+  text: string,
+  center: Point
+): void {
   const { colors } = context;
   const label = layoutText(context, text, {
     style: textStyles.label,
@@ -41,7 +51,6 @@ function drawLabel(canvas: SkCanvas, context: RenderContext, text: string, curve
     maxLines: 2,
     isCentered: true,
   });
-  const center = getCurveMidpoint(curve);
   const [x, y] = [center.x - label.width / 2, center.y - label.height / 2];
   const rect = {
     x: x - LABEL_PADDING.x,
@@ -68,6 +77,6 @@ export function drawConnection(
   const lineColor = color ?? context.colors.connection;
   drawCurve(canvas, curve, getStrokePaint(context, lineColor, CONNECTION_WIDTHS[detailLevel]));
   if (label && detailLevel === 'full') {
-    drawLabel(canvas, context, label, curve);
+    drawConnectionLabel(canvas, context, label, getCurveMidpoint(curve));
   }
 }

@@ -1,7 +1,8 @@
 import { diffTables } from '../../records/recordTable';
 import type { BoardRecords } from '../../records/types';
-import { containsPoint, subtractPoints, type Rect } from '../geometry';
+import { containsPoint, getCenter, subtractPoints, type Point, type Rect } from '../geometry';
 import type { Selection } from '../tools/editorSlice';
+import type { CardLayout } from './BoardLayout';
 import type { Motion } from './sceneFrame';
 
 /** A larger change, such as a refetch, appears at once. */
@@ -54,6 +55,15 @@ export class MotionTracker {
     this.cardTransitions = cards;
     this.suggestionTransitions = suggestions;
     return true;
+  }
+
+  startAssembly(cards: readonly CardLayout[], origin: Point): void {
+    this.cardTransitions = new Map(
+      cards.map(({ card, rect }) => [
+        card.id,
+        { kind: 'assemble', startOffset: subtractPoints(origin, getCenter(rect)) },
+      ])
+    );
   }
 
   endTransitions(): void {

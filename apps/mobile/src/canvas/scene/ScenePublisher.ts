@@ -1,11 +1,11 @@
-import { withTiming } from 'react-native-reanimated';
+import { withTiming, type WithTimingConfig } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { timings } from '../../design/motion';
 import type { BoardRecords } from '../../records/types';
 import { getVisibleRect } from '../camera/camera';
 import type { CameraController } from '../camera/CameraController';
-import type { Rect } from '../geometry';
+import type { Point, Rect } from '../geometry';
 import { getDetailLevel } from '../render/detailLevel';
 import type { SharedState } from '../sharedState';
 import type { BoardLayout } from './BoardLayout';
@@ -18,7 +18,9 @@ import type { SceneFrame } from './sceneFrame';
 const FRAME_MARGIN = 240;
 /** Leaves time to present a board's first frame before its margin is recorded. */
 const MARGIN_DELAY_MS = 150;
-const TRANSITION_TIMING = timings.slow;
+const ASSEMBLY_TIMING = { ...timings.slow, duration: 1100 };
+
+type Timing = WithTimingConfig & { duration: number };
 
 export type SceneOptions = Pick<
   FrameOptions,
@@ -29,15 +31,15 @@ export type SceneOptions = Pick<
 function showFrame(
   state: SharedState,
   frame: SceneFrame,
-  hasNewTransitions: boolean,
+  timing: Timing | null,
   isMarginPending: boolean
 ): void {
   'worklet';
   state.frame.value = frame;
   state.isRegionRequested.value = isMarginPending;
-  if (hasNewTransitions) {
+  if (timing) {
     state.transitionProgress.value = 0;
-    state.transitionProgress.value = withTiming(1, TRANSITION_TIMING);
+    state.transitionProgress.value = withTiming(1, timing);
   }
   const hasDrag = frame.movingLayers.some(({ motion }) => motion.kind === 'drag');
   if (!hasDrag && state.interaction.value.mode !== 'drag') state.dragOffsets.value = {};
@@ -54,7 +56,8 @@ export class ScenePublisher {
   /** The first frame has no margin, which holds most of a frame's items and their text layout. */
   private isFirstFrame = true;
   private marginTimer: ReturnType<typeof setTimeout> | undefined;
-  private hasNewTransitions = false;
+  /** Set while a new transition waits for the next frame. */
+  private pendingTiming: Timing | null = null;
   private transitionTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -69,9 +72,19 @@ export class ScenePublisher {
     if (isReplacement(this.layout.records, records)) {
       this.isFirstFrame = true;
     } else if (this.motions.startTransitions(this.layout.records, records, region)) {
-      this.hasNewTransitions = true;
+      this.pendingTiming = timings.slow;
     }
     this.layout.index.update(records);
+    this.requestFrame();
+  }
+
+  startAssembly(origin: Point): void {
+    const cardIds = this.layout.index.searchIds('card', this.getRegion(0));
+    this.motions.startAssembly(
+      cardIds.flatMap(id => this.layout.getCard(id) ?? []),
+      origin
+    );
+    this.pendingTiming = ASSEMBLY_TIMING;
     this.requestFrame();
   }
 
@@ -109,18 +122,19 @@ export class ScenePublisher {
       hiddenStrokeIds: this.hiddenStrokeIds,
       strokeSequenceNumber: this.strokeSequenceNumber,
     });
-    scheduleOnUI(showFrame, this.state, frame, this.hasNewTransitions, isFirstFrame);
+    const timing = this.pendingTiming;
+    scheduleOnUI(showFrame, this.state, frame, timing, isFirstFrame);
 
     this.isFirstFrame = false;
     clearTimeout(this.marginTimer);
     if (isFirstFrame) this.marginTimer = setTimeout(() => this.requestFrame(), MARGIN_DELAY_MS);
 
-    if (!this.hasNewTransitions) return;
-    this.hasNewTransitions = false;
+    if (!timing) return;
+    this.pendingTiming = null;
     clearTimeout(this.transitionTimer);
     this.transitionTimer = setTimeout(() => {
       this.motions.endTransitions();
       this.requestFrame();
-    }, TRANSITION_TIMING.duration);
+    }, timing.duration);
   }
 }

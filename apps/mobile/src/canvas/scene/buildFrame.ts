@@ -1,7 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { inflateRect, uniteRects, type Rect } from '../geometry';
+import { inflateRect, ORIGIN, uniteRects, type Rect } from '../geometry';
 import { getConnectionColor } from '../render/clusterMembers';
+import { drawConnectionLabel, LABEL_BOUNDS } from '../render/drawConnection';
 import { getStrokeBounds } from '../render/drawStroke';
 import { drawSuggestionLink } from '../render/drawSuggestion';
 import type { BoardLayout, SuggestionLayout } from './BoardLayout';
@@ -41,7 +42,7 @@ interface Drawable {
 /** Returns the motion that changes a card's position, which its links and suggestions follow. */
 function getTranslation(motions: Motions, cardId: string): Motion | null {
   const motion = motions.cards.get(cardId);
-  return motion?.kind === 'drag' || motion?.kind === 'move' ? motion : null;
+  return motion && ('dragKey' in motion || 'startOffset' in motion) ? motion : null;
 }
 
 function getSuggestionMotion(motions: Motions, { suggestion }: SuggestionLayout) {
@@ -55,7 +56,7 @@ function drawBackground(
   layout: BoardLayout,
   painter: ItemPainter,
   items: VisibleItems,
-  { motions, editor, zoom }: FrameOptions
+  { motions, editor, zoom, detailLevel }: FrameOptions
 ): MovingLink[] {
   const { context, records } = layout;
   const links: MovingLink[] = [];
@@ -66,7 +67,11 @@ function drawBackground(
     const to = { rect: item.to.rect, motion: getTranslation(motions, item.to.card.id) };
     if (from.motion || to.motion) {
       const color = getConnectionColor(records, item.connection) ?? context.colors.connection;
-      links.push({ from, to, color, isDashed: false });
+      const text = detailLevel === 'full' && item.connection.label;
+      const label = text
+        ? recordPicture(LABEL_BOUNDS, target => drawConnectionLabel(target, context, text, ORIGIN))
+        : undefined;
+      links.push({ from, to, color, isDashed: false, label });
       continue;
     }
     if (item.connection.id === editor.selectedConnectionId) {

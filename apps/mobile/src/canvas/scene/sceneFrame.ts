@@ -6,7 +6,7 @@ import type { DetailLevel } from '../render/detailLevel';
 /** How the UI thread moves an item away from its stored position. */
 export type Motion =
   | { kind: 'drag'; dragKey: string }
-  | { kind: 'move'; startOffset: Point }
+  | { kind: 'move' | 'assemble'; startOffset: Point }
   | { kind: 'appear' | 'fadeOut' };
 
 export interface MovingLayer {
@@ -26,6 +26,8 @@ export interface MovingLink {
   to: LinkEnd;
   color: string;
   isDashed: boolean;
+  /** Centred on the origin. */
+  label?: SkPicture;
 }
 
 /** What the JS thread publishes to the UI thread. Its pictures are never disposed explicitly. */
