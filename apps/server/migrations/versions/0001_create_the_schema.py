@@ -235,7 +235,17 @@ def upgrade() -> None:
         sa.Column("photo_key", sa.Text(), nullable=True),
         sa.Column(
             "shape_type",
-            sa.Enum("rect", "ellipse", "arrow", name="shapetype", native_enum=False, length=32),
+            sa.Enum(
+                "rect",
+                "ellipse",
+                "arrow",
+                "arrowDown",
+                "arrowLeft",
+                "arrowUp",
+                name="shapetype",
+                native_enum=False,
+                length=32,
+            ),
             nullable=True,
         ),
         sa.Column("is_pinned", sa.Boolean(), nullable=False),

@@ -33,7 +33,7 @@ CUSTOM = PerspectiveContent("Health inspector", "Look for hygiene risks")
         ("Quiero abrir una panadería para celíacos", "Panadería para celíacos", "Quién"),
         ("Je veux ouvrir une boulangerie bio à Lyon", "Boulangerie bio à Lyon", "Pour qui"),
         ("A novel about two sisters who inherit a farm", "Two sisters", "Premise"),
-        ("I'm not sure whether to quit my job and travel", "Quit my job", "The choice"),
+        ("I'm not sure whether to quit my job and travel more", "Quit my job", "The choice"),
     ],
 )
 def test_draft_follows_the_sentence(
