@@ -5,11 +5,11 @@ import { type Tone, toneColors } from './color';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { useTheme } from './theme';
-import { minTouchTarget, radii, spacing } from './tokens';
+import { radii, spacing } from './tokens';
 import { useFontScale } from './useFontScale';
 
 /** With less room for the message, the action moves below it. */
-const minMessageWidth = 150;
+const minMessageWidth = 180;
 
 interface BannerProps {
   message: string;
@@ -30,34 +30,35 @@ export function Banner({
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={20} color={foreground} />}
-      <View style={styles.content}>
-        <LiveText variant="small" color={foreground} style={[styles.message, { flexBasis }]}>
+      <View style={[styles.message, { flexBasis }]}>
+        {icon && <Icon name={icon} size={20} color={foreground} />}
+        <LiveText variant="small" color={foreground} style={styles.text}>
           {message}
         </LiveText>
-        {action && <View style={styles.action}>{action}</View>}
       </View>
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: minTouchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.large,
-  },
-  content: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.large,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
   // Offsets the button's own padding.
   action: { marginRight: -spacing.sm },
 });

@@ -25,6 +25,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   trailingIcon?: IconName;
   dotColor?: string;
+  maxFontSizeMultiplier?: number;
   /** Takes the place of `label`. */
   children?: ReactNode;
 }
@@ -36,6 +37,7 @@ export function Chip({
   icon,
   trailingIcon,
   dotColor,
+  maxFontSizeMultiplier,
   style,
   children,
   ...props
@@ -59,6 +61,7 @@ export function Chip({
           variant={isNarrow ? 'captionMedium' : 'smallMedium'}
           color={foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { Chip } from '../design/Chip';
+import { barMaxFontScale } from '../design/typography';
 import { formatCount } from '../design/unicode';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { selectCard } from '../records/selectors';
@@ -28,6 +29,7 @@ export function RecentChangesChip({ boardId }: RecentChangesChipProps) {
     <Chip
       variant="selected"
       icon="history"
+      maxFontSizeMultiplier={barMaxFontScale}
       label={`${formatCount(cardCount, 'change')} since your last visit`}
       onPress={() => navigation.navigate('RecentChanges', { boardId })}
     />

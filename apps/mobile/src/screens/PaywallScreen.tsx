@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '../assistant/OfflineBanner';
 import { LIMITS } from '../api/generated/limits';
+import { OfflineBanner } from '../assistant/OfflineBanner';
 import { LegalLinks } from '../auth/LegalLinks';
 import { refreshAccount } from '../auth/session';
 import { PaywallIntro } from '../billing/PaywallIntro';

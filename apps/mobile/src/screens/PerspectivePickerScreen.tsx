@@ -16,6 +16,7 @@ import { Banner } from '../design/Banner';
 import { Panel } from '../design/Panel';
 import { RouteSheet } from '../design/RouteSheet';
 import { showToast } from '../design/toast';
+import { useIsNarrow } from '../design/useIsNarrow';
 import type { ScreenProps } from '../navigation/routes';
 import { selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
@@ -23,6 +24,7 @@ import { useIsOnline } from '../sync/hooks';
 
 export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'PerspectivePicker'>) {
   const { boardId, cardId, perspectiveId: initialPerspectiveId } = route.params;
+  const avatarSize = useIsNarrow() ? 36 : 56;
   const isOnline = useIsOnline();
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const remainingCount = useRemainingCount('suggestion');
@@ -75,7 +77,9 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
     <RouteSheet
       title="Who should I be?"
       subtitle={formatRemainingCount(remainingCount, 'suggestion')}
-      leading={<AssistantAvatar expression={loadingId ? 'thinking' : 'sceptical'} size={56} />}
+      leading={
+        <AssistantAvatar expression={loadingId ? 'thinking' : 'sceptical'} size={avatarSize} />
+      }
       footer={renderNotice()}
       onClose={navigation.goBack}
     >

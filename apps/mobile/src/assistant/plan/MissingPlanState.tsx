@@ -25,7 +25,7 @@ export function MissingPlanState({ canEdit, hasCards, onGenerate }: MissingPlanS
   return (
     <EmptyState
       title="No plan yet"
-      message="I’ll boil your board down to one page, and leave the gaps in plain sight."
+      message="I’ll boil your board down to one page, with the gaps in plain sight."
     >
       <Button label="Draft the plan" onPress={onGenerate} />
     </EmptyState>

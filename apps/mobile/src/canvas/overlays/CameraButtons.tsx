@@ -1,4 +1,5 @@
 import { Chip } from '../../design/Chip';
+import { barMaxFontScale } from '../../design/typography';
 import type { CanvasSession } from '../CanvasSession';
 import { useCanvasView } from '../useCanvasSession';
 import { formatZoom, ZoomLabel } from './ZoomLabel';
@@ -28,6 +29,7 @@ export function BackToContentButton({ session }: CameraButtonProps) {
     <Chip
       variant="selected"
       icon="crosshairs-gps"
+      maxFontSizeMultiplier={barMaxFontScale}
       label="Back to content"
       onPress={() => session.cameraController.fitContent()}
     />

@@ -1,4 +1,5 @@
 import { Chip } from '../../design/Chip';
+import { barMaxFontScale } from '../../design/typography';
 import { formatCount } from '../../design/unicode';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { clearCardFilter, countFilterValues, selectCardFilter } from '../filterSlice';
@@ -17,6 +18,7 @@ export function FilterChip({ boardId }: FilterChipProps) {
       variant="selected"
       icon="filter-variant"
       trailingIcon="close"
+      maxFontSizeMultiplier={barMaxFontScale}
       label={label}
       aria-label={`Clear ${label}`}
       onPress={() => dispatch(clearCardFilter(boardId))}

@@ -3,7 +3,7 @@ import Animated, { useAnimatedProps, useDerivedValue } from 'react-native-reanim
 
 import { Text } from '../../design/Text';
 import { createThemedStyles } from '../../design/theme';
-import { getMaxFontScale, textVariants } from '../../design/typography';
+import { barMaxFontScale, textVariants } from '../../design/typography';
 import { useFontScale } from '../../design/useFontScale';
 import type { CanvasSession } from '../CanvasSession';
 import { useCanvasView } from '../useCanvasSession';
@@ -36,7 +36,7 @@ function AnimatedZoomText({ session }: ZoomLabelProps) {
       readOnly
       animatedProps={animatedProps}
       defaultValue={formatZoom(session.getView().zoom)}
-      maxFontSizeMultiplier={getMaxFontScale('smallMedium')}
+      maxFontSizeMultiplier={barMaxFontScale}
       style={styles.figure}
     />
   );
@@ -44,7 +44,7 @@ function AnimatedZoomText({ session }: ZoomLabelProps) {
 
 export function ZoomLabel({ session }: ZoomLabelProps) {
   const styles = useStyles();
-  const fontScale = useFontScale();
+  const fontScale = Math.min(useFontScale(), barMaxFontScale);
   const isMoving = useCanvasView(session, 'isMoving');
   const zoom = useCanvasView(session, 'zoom');
   return (
@@ -52,7 +52,9 @@ export function ZoomLabel({ session }: ZoomLabelProps) {
       {isMoving ? (
         <AnimatedZoomText session={session} />
       ) : (
-        <Text style={styles.figure}>{formatZoom(zoom)}</Text>
+        <Text maxFontSizeMultiplier={barMaxFontScale} style={styles.figure}>
+          {formatZoom(zoom)}
+        </Text>
       )}
     </View>
   );
