@@ -1,5 +1,7 @@
+import asyncio
 from uuid import UUID, uuid4
 
+from holt.realtime import broadcaster
 from holt.realtime.schemas import CursorEvent
 from tests.support.operations import (
     build_card,
@@ -81,6 +83,47 @@ async def test_cursor_carries_the_senders_own_id(open_socket, owner, editor, boa
     event = await receiver.wait_for_event("cursor")
     assert event == cursor | {"userId": str(editor.id)}
     assert CursorEvent.model_validate(event).user_id == editor.id
+
+
+async def test_cursor_is_not_echoed_to_its_sender(open_socket, owner, editor, board_id):
+    sender, receiver = await open_socket(editor, board_id), await open_socket(owner, board_id)
+
+    await sender.call_event("cursor", {"boardId": str(board_id), "pointer": POINTER})
+
+    await receiver.wait_for_event("cursor")
+    assert await sender.read_sent_events() == []
+
+
+async def test_room_is_large_only_while_it_has_enough_sockets(
+    monkeypatch, open_socket, context, owner, editor, board_id
+):
+    monkeypatch.setattr(broadcaster, "LARGE_ROOM_SIZE", 2)
+    first = await open_socket(owner, board_id)
+    await first.join_board(board_id)
+    states = [context.broadcaster.is_large_room(board_id)]
+
+    await open_socket(editor, board_id)
+    states.append(context.broadcaster.is_large_room(board_id))
+    await first.call_event("leave", {"boardId": str(board_id)})
+    states.append(context.broadcaster.is_large_room(board_id))
+
+    assert states == [False, True, False]
+
+
+async def test_every_edit_in_a_large_room_is_saved(monkeypatch, open_socket, owner, board_id):
+    monkeypatch.setattr(broadcaster, "LARGE_ROOM_SIZE", 2)
+    sockets = [await open_socket(owner, board_id) for _ in range(3)]
+
+    async def add_cards(socket):
+        for _ in range(3):
+            await socket.call_event(
+                "card:upsert", build_request(build_card(), boardId=str(board_id))
+            )
+
+    await asyncio.gather(*map(add_cards, sockets))
+
+    response = await owner.client.get(f"/boards/{board_id}/changes")
+    assert len(response.json()["cards"]) == 9
 
 
 async def test_viewer_presence_is_the_pointer_alone(open_socket, owner, viewer, board_id):

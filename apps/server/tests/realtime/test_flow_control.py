@@ -1,11 +1,19 @@
 import asyncio
 import json
+import time
+from types import SimpleNamespace
 
 import pytest
+from websockets.asyncio.client import connect
 
 from holt.realtime import flow_control
 from holt.realtime.flow_control import ReceiveThrottle
 from tests.support.sockets import TIMEOUT_SECONDS
+
+
+@pytest.fixture(autouse=True)
+def shorten_check_interval(monkeypatch):
+    monkeypatch.setattr(flow_control, "DEADLINE_CHECK_INTERVAL_SECONDS", 0.01)
 
 
 def test_ordinary_rate_is_not_delayed():
@@ -43,6 +51,39 @@ async def test_client_that_stops_reading_is_disconnected(
 
     assert context.broadcaster.clients == {}
     socket.websocket.transport.abort()
+
+
+async def test_socket_that_sends_no_token_is_closed(monkeypatch, socket_url):
+    monkeypatch.setattr(flow_control, "AUTHENTICATION_TIMEOUT_SECONDS", 0.05)
+
+    async with connect(socket_url, proxy=None) as websocket:
+        await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
+
+    assert websocket.close_code is not None
+
+
+async def test_socket_is_closed_after_its_session_ends(monkeypatch, open_socket, editor):
+    socket = await open_socket(editor)
+    monkeypatch.setattr(flow_control, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
+
+    await editor.client.post("/auth/sign-out")
+
+    await asyncio.wait_for(socket.websocket.wait_closed(), TIMEOUT_SECONDS)
+    assert socket.websocket.close_code is not None
+
+
+async def test_authenticated_socket_has_no_deadline(monkeypatch, open_socket, owner, board_id):
+    socket = await open_socket(owner)
+    is_checked = asyncio.Event()
+
+    def read_later_time():
+        is_checked.set()
+        return time.monotonic() + 3_600
+
+    monkeypatch.setattr(flow_control, "time", SimpleNamespace(monotonic=read_later_time))
+    await is_checked.wait()
+
+    assert (await socket.join_board(board_id))["role"] == "owner"
 
 
 async def test_binary_frame_disconnects(open_socket, context, owner):

@@ -33,7 +33,7 @@ def disable_periodic_recheck(monkeypatch):
 async def second_url(app, settings, services):
     """A second server, which shares only PostgreSQL and Redis with `app`."""
     second_app = create_app(settings, services)
-    channel = app.state.context.broadcaster.server.manager.channel
+    channel = broadcaster.build_relay_channel(settings)
     async with second_app.router.lifespan_context(second_app), serve_app(second_app) as url:
         async with Redis.from_url(REDIS_URL) as redis, asyncio.timeout(TIMEOUT_SECONDS):
             while (await redis.pubsub_numsub(channel))[0][1] < 2:

@@ -11,7 +11,7 @@ from tests.support.operations import (
 
 
 def submit_cards(context, board_id, accounts):
-    committer = GroupCommitter(context)
+    committer = GroupCommitter(context, is_large_room=lambda _board_id: False)
     now = context.services.clock()
     batches = [
         OperationBatch(

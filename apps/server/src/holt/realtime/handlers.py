@@ -12,6 +12,7 @@ from holt.models.member import Role
 from holt.realtime.access import lock_board_for_join
 from holt.realtime.broadcaster import SocketBroadcaster
 from holt.realtime.client import Client, Membership
+from holt.realtime.flow_control import SOCKET_SCOPE_KEY, ControlledSocket
 from holt.realtime.schemas import CursorRequest, RoomRequest, SocketOperationsRequest
 from holt.sync.apply import OperationBatch
 from holt.sync.group_commit import GroupCommitter
@@ -31,7 +32,7 @@ class SocketHandlers:
     def __init__(self, context: AppContext, broadcaster: SocketBroadcaster) -> None:
         self._context = context
         self._broadcaster = broadcaster
-        self._group_committer = GroupCommitter(context)
+        self._group_committer = GroupCommitter(context, broadcaster.is_large_room)
         self.handlers_by_event: dict[str, EventHandler] = {
             "join": self._join_board,
             "leave": self._leave_board,
@@ -54,6 +55,13 @@ class SocketHandlers:
         except Exception as error:
             api_error = convert_exception(error)
             raise SocketRefusedError(api_error.code, api_error.build_payload()) from error
+        if socket := self._find_socket(sid):
+            socket.clear_authentication_deadline()
+
+    def _find_socket(self, sid: str) -> ControlledSocket | None:
+        """None once the WebSocket has closed."""
+        environ = self._broadcaster.server.get_environ(sid)
+        return environ["asgi.scope"][SOCKET_SCOPE_KEY] if environ else None
 
     async def _authenticate_client(self, sid: str, auth: object) -> Client:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -68,6 +76,9 @@ class SocketHandlers:
 
     async def _handle_disconnect(self, sid: str, *_reason: object) -> None:
         if client := self._broadcaster.clients.pop(sid, None):
+            # The WebSocket outlives its Socket.IO session, for example after a sign-out.
+            if socket := self._find_socket(sid):
+                socket.start_authentication_deadline()
             await self._broadcaster.leave_room(client)
 
     async def _handle_event(self, event: object, sid: str, *payloads: object) -> Acknowledgement:
@@ -105,11 +116,12 @@ class SocketHandlers:
         if membership is None or membership.board_id != request.board_id:
             raise build_board_not_found_error(request.board_id)
         excluded_fields = EDITOR_PRESENCE_FIELDS if membership.role is Role.VIEWER else None
-        event = request.model_dump(exclude_unset=True, exclude=excluded_fields)
+        event = request.model_dump(exclude_defaults=True, exclude=excluded_fields)
         event["userId"] = str(client.user_id)
         # Stroke points are increments, so a later message must not replace them.
-        key = None if event.get("stroke") else client.sid
-        self._broadcaster.batcher.add_event(request.board_id, "cursor", event, key)
+        self._broadcaster.batcher.add_presence(
+            membership.board_id, "cursor", event, client.sid, is_replaceable="stroke" not in event
+        )
         return {}
 
     async def _submit_operations(self, client: Client, payload: object) -> Acknowledgement:

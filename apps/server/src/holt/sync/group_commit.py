@@ -1,5 +1,6 @@
 import asyncio
 from collections import deque
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -7,6 +8,9 @@ from holt.context import AppContext
 from holt.limits import MAX_OPERATIONS_PER_REQUEST
 from holt.sync.apply import OperationBatch
 from holt.sync.submit import Submission, require_submission, submit_batches
+
+# Lets the edits of a large room gather between transactions.
+LARGE_ROOM_COMMIT_PAUSE_SECONDS = 0.04
 
 
 @dataclass(frozen=True)
@@ -33,8 +37,9 @@ class GroupCommitter:
     one pooled connection instead of all of them.
     """
 
-    def __init__(self, context: AppContext) -> None:
+    def __init__(self, context: AppContext, is_large_room: Callable[[UUID], bool]) -> None:
         self._context = context
+        self._is_large_room = is_large_room
         self._queues: dict[UUID, deque[QueuedBatch]] = {}
         # The event loop holds tasks only weakly.
         self._tasks: dict[UUID, asyncio.Task[None]] = {}
@@ -52,6 +57,8 @@ class GroupCommitter:
         try:
             while queue:
                 await self._commit_group(board_id, pop_group(queue))
+                if self._is_large_room(board_id):
+                    await asyncio.sleep(LARGE_ROOM_COMMIT_PAUSE_SECONDS)
         finally:
             del self._queues[board_id], self._tasks[board_id]
 
