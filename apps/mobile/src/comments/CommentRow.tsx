@@ -21,6 +21,8 @@ export const CommentRow = memo(function CommentRow({
   authorName,
 }: CommentRowProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The server withholds a deleted comment's text until it has applied the restore.
+  const isRestorePending = comment.text === '';
   return (
     <View style={styles.row}>
       <Avatar userId={comment.userId ?? ''} name={authorName} size={28} />
@@ -33,8 +35,8 @@ export const CommentRow = memo(function CommentRow({
             {formatDayAndTime(comment.at)}
           </Text>
         </View>
-        <Text variant="small" selectable>
-          {comment.text}
+        <Text variant="small" color={isRestorePending ? 'textMuted' : 'text'} selectable>
+          {isRestorePending ? 'Restoring…' : comment.text}
         </Text>
       </View>
       <IconButton

@@ -82,6 +82,17 @@ async def test_comment_is_deleted_by_author_or_owner_only(owner, editor, viewer,
     assert error_codes == [["forbidden"], [None], [None]]
 
 
+async def test_comment_text_is_withheld_until_it_is_restored(editor, viewer, board_id, card_id):
+    comment_id = await create_record(editor, board_id, build_comment(card_id, "Why?"))
+    texts = []
+
+    for operation_type in ("comment:delete", "comment:restore"):
+        await send_operations(editor, board_id, build_operation(operation_type, comment_id))
+        texts.append((await get_only_record(viewer, board_id, "comments"))["text"])
+
+    assert texts == ["", "Why?"]
+
+
 async def test_author_cannot_restore_comment_deleted_by_owner(owner, viewer, board_id, card_id):
     comment_id = await create_record(viewer, board_id, build_comment(card_id))
     await send_operations(owner, board_id, build_operation("comment:delete", comment_id))

@@ -29,6 +29,8 @@ export function buildBoardCopy(
   const comments = Array.from(cardIds).flatMap(([cardId, copyId]) =>
     getCardComments(records, cardId)
       .filter(comment => comment.userId === userId)
+      // A comment has no text while its restore is pending.
+      .filter(comment => comment.text !== '')
       .map(comment => buildCommentAdd(generateId(), copyId, comment.text))
   );
   const strokes = listRecords(records.strokes).map(stroke =>

@@ -32,7 +32,13 @@ def build_json_array_sql(select_sql: str) -> str:
 
 
 def build_column_list_sql(schema: type[BaseModel]) -> str:
-    return ", ".join(f'"{name}" AS "{field.alias}"' for name, field in schema.model_fields.items())
+    expressions = {name: f'"{name}"' for name in schema.model_fields}
+    if schema is records.Comment:
+        # The stored text is for a restore. Members must not be able to read it meanwhile.
+        expressions["text"] = """CASE WHEN deleted_at IS NULL THEN "text" ELSE '' END"""
+    return ", ".join(
+        f'{expressions[name]} AS "{field.alias}"' for name, field in schema.model_fields.items()
+    )
 
 
 def build_change_set_sql() -> str:

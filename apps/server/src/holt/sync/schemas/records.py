@@ -105,7 +105,7 @@ class Decision(Record):
 class Comment(Record):
     card_id: UUID
     user_id: UUID | None
-    text: str
+    text: str = Field(description="Empty while the comment is deleted.")
     created_at: datetime = Field(alias="at")
 
 
