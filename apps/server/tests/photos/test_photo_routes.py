@@ -6,6 +6,7 @@ import pytest
 from PIL import Image
 
 from holt.models.photo import Photo
+from holt.photos import service
 from holt.photos.cleanup import delete_orphaned_photos
 from holt.photos.disk_store import DiskPhotoStore
 from tests.support.operations import (
@@ -100,6 +101,15 @@ async def test_photo_of_deleted_card_does_not_count(owner, board_id, session, cl
     await send_operations(owner, board_id, build_operation("card:delete", card_id))
 
     assert (await upload_photo(owner, board_id)).status_code == 200
+
+
+async def test_photos_of_deleted_cards_count_towards_stored_limit(owner, board_id, monkeypatch):
+    monkeypatch.setattr(service, "MAX_STORED_PHOTOS_PER_BOARD", 1)
+    await upload_photo(owner, board_id, key="key")
+    card_id = await create_record(owner, board_id, build_card(kind="photo", photoKey="key"))
+    await send_operations(owner, board_id, build_operation("card:delete", card_id))
+
+    assert (await upload_photo(owner, board_id)).json()["code"] == "limit_exceeded"
 
 
 async def test_duplicate_keeps_its_photos_after_source_is_deleted(owner, board_id, services):

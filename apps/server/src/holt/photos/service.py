@@ -19,33 +19,40 @@ from holt.photos.storage import build_object_path, delete_photo_objects
 
 UPLOAD_LIMIT = "1000/hour"
 MAX_LISTED_PHOTOS = 2_000
+# Includes the photos of deleted cards, which are kept for a restore.
+MAX_STORED_PHOTOS_PER_BOARD = 2_000
 
 # A decoded image can take hundreds of megabytes, so only two are processed at a time.
 _image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 
-async def _count_live_photos(session: AsyncSession, board_id: UUID) -> int:
-    """A photo whose cards are all deleted is kept for a restore, but does not count."""
+async def _check_capacity(session: AsyncSession, board_id: UUID) -> None:
+    """A photo whose cards are all deleted counts as stored, but not as live."""
     deleted_keys = (
         select(Card.photo_key)
         .where(Card.board_id == board_id, Card.photo_key.is_not(None))
         .group_by(Card.photo_key)
         .having(func.bool_and(Card.deleted_at.is_not(None)))
     )
-    counts = await session.scalars(
-        select(func.count()).where(Photo.board_id == board_id, Photo.key.not_in(deleted_keys))
+    counts = await session.execute(
+        select(func.count().filter(Photo.key.not_in(deleted_keys)), func.count()).where(
+            Photo.board_id == board_id
+        )
     )
-    return counts.one()
+    live_count, stored_count = counts.one()
+    if live_count >= MAX_PHOTOS_PER_BOARD or stored_count >= MAX_STORED_PHOTOS_PER_BOARD:
+        raise ApiError(
+            ErrorCode.LIMIT_EXCEEDED,
+            f"board has {live_count} live and {stored_count} stored photos; "
+            f"the maximums are {MAX_PHOTOS_PER_BOARD} and {MAX_STORED_PHOTOS_PER_BOARD}",
+        )
 
 
 async def _check_upload(session: AsyncSession, board_id: UUID, key: str) -> Photo | None:
     """Returns the photo if `key` is already uploaded, and otherwise raises on a full board."""
     photo = await session.get(Photo, (board_id, key))
-    if photo is None and await _count_live_photos(session, board_id) >= MAX_PHOTOS_PER_BOARD:
-        raise ApiError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"board already has {MAX_PHOTOS_PER_BOARD} photos, the maximum",
-        )
+    if photo is None:
+        await _check_capacity(session, board_id)
     return photo
 
 
