@@ -18,7 +18,6 @@ from holt.auth.service import complete_sign_in, get_or_create_user, resolve_iden
 from holt.auth.sessions import renew_session, revoke_session
 from holt.dependencies import Context, DatabaseSession, check_address_limit
 from holt.reminders.service import release_device_reminders
-from holt.sharing.joining import activate_invitations
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 ADDRESS_LIMIT = [Depends(check_address_limit)]
@@ -87,7 +86,6 @@ async def refresh_session(
     now = context.services.clock()
     token = await renew_session(session, context.settings, now, principal.session_id)
     await session.commit()
-    await activate_invitations(context, session, principal.user)
     return SessionToken(token=token)
 
 

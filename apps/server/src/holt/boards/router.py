@@ -9,6 +9,7 @@ from holt.boards import service
 from holt.boards.schemas import BoardList, BoardSummary, CreateBoardRequest, DuplicateBoardRequest
 from holt.boards.summaries import load_board_list_json, load_board_summary_json
 from holt.dependencies import BoardId, Context, DatabaseSession
+from holt.sharing.joining import activate_invitations
 from holt.sync.changes import load_changes_json
 from holt.sync.schemas.records import ChangeSet
 from holt.sync.schemas.requests import MAX_REVISION, OperationsRequest, OperationsResponse
@@ -24,7 +25,9 @@ class SerializedJsonResponse(Response):
 
 
 @router.get("", response_model=BoardList)
-async def list_boards(session: DatabaseSession, user: CurrentUser) -> Response:
+async def list_boards(context: Context, session: DatabaseSession, user: CurrentUser) -> Response:
+    """First accepts the invitations sent to the caller's address since they signed in."""
+    await activate_invitations(context, session, user)
     return SerializedJsonResponse(await load_board_list_json(session, user.id))
 
 

@@ -1,4 +1,5 @@
 import secrets
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -22,6 +23,9 @@ from holt.sharing.schemas import AssignableRole, InvitationRequest
 SENDER_LIMIT = "30/hour"
 # Per sender and recipient, so that one sender cannot use up another's invitations.
 RECIPIENT_LIMIT = "10/day"
+# The invited address itself can still sign in and join after that.
+TOKEN_LIFETIME = timedelta(days=30)
+
 ABILITY_BY_ROLE = {
     AssignableRole.EDITOR: "You can edit it together, live.",
     AssignableRole.VIEWER: "You can read, comment and react.",
@@ -81,7 +85,10 @@ async def send_invitation(
             ),
             action_label="Open the board",
             action_url=build_join_url(settings, token),
-            footer="The link admits one person. If you weren’t expecting it, you can ignore it.",
+            footer=(
+                f"The link admits one person, within {TOKEN_LIFETIME.days} days. "
+                "If you weren’t expecting it, you can ignore it."
+            ),
         )
     )
     values = {

@@ -10,7 +10,7 @@ from holt.models.board import Board, LinkAccess
 from holt.models.invitation import Invitation
 from holt.models.member import Member
 from holt.models.user import User
-from holt.sharing.invitations import hash_invitation_token
+from holt.sharing.invitations import TOKEN_LIFETIME, hash_invitation_token
 from holt.sharing.links import ROLE_BY_LINK_ACCESS
 from holt.sync.members import change_members
 
@@ -102,6 +102,7 @@ async def _join_by_invitation(
     if member is not None and not member.is_from_link:
         return
     async with change_members(context, session, [board_id]):
-        await _accept_invitations(session, user_id, has_token)
+        is_unexpired = Invitation.created_at > context.services.clock() - TOKEN_LIFETIME
+        await _accept_invitations(session, user_id, has_token & is_unexpired)
         if await session.get(Member, (board_id, user_id)) is None:
             raise _build_refusal()
