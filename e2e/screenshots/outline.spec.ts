@@ -14,7 +14,9 @@ test('outline, search and export', async ({ openDevice }) => {
   await captureScreen(page, 'outline-actions');
   await getButton(page, 'Show on the board').tap();
 
-  await getButton(page, 'Search').tap();
+  // The smallest phone's header has no room for the button.
+  if (test.info().project.name === 'small') await chooseMenuItem(page, 'Search');
+  else await getButton(page, 'Search').tap();
   await page.getByRole('checkbox', { name: 'Location' }).tap();
   await captureScreen(page, 'search-filter');
   await page.getByRole('textbox').fill('ar');

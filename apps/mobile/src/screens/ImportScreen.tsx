@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ERROR_MESSAGES } from '../api/errorMessages';
 import { getErrorMessage, type ApiError } from '../api/errors';
@@ -67,7 +67,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       >
         <EmptyState title="Your board is ready" message="I had to adjust it to make it fit.">
           {result.warnings.map(warning => (
-            <Banner key={warning} message={warning} />
+            <View key={warning} style={styles.warning}>
+              <Banner icon="information-outline" message={warning} />
+            </View>
           ))}
         </EmptyState>
       </Screen>
@@ -129,5 +131,6 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
 }
 
 const styles = StyleSheet.create({
+  warning: { width: 320, maxWidth: '100%' },
   text: { minHeight: 180, maxHeight: 320 },
 });
