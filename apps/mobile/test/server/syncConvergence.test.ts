@@ -111,7 +111,8 @@ function findMissingEdits(operations: readonly Operation[], snapshot: ChangeSet)
     if (table && table !== 'reactions' && isCreation(operation) && !record) {
       return true;
     }
-    if (!record || isUndo) {
+    // The server withholds the text of a deleted comment.
+    if (!record || isUndo || (table === 'comments' && record.deletedAt !== null)) {
       return false;
     }
     const isOnlyWriter = (name: string) =>
