@@ -14,6 +14,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { interpolatePoints } from '../support/input';
 import { captureScreen } from '../support/screenshot';
+import { saveTitle } from '../support/sharedBoard';
 
 test('sample board', async ({ openDevice }) => {
   const page = await openDevice(await TestAccount.create('Owner', 'sample@example.com'));
@@ -73,6 +74,7 @@ test('blank board, shapes and selection', async ({ page, account, openApp }) => 
   await getButton(page, 'Add shape').tap();
   await captureScreen(page, 'canvas-shapes');
   await getButton(page, 'Ellipse').tap();
+  await saveTitle(page, 'Queue here?');
   await captureScreen(page, 'canvas-selection');
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../design/Chip';
 import { EmptyState } from '../../design/EmptyState';
 
-const STARTER_QUESTIONS = ['What’s missing?', 'What will it cost?', 'What should I do next?'];
+const STARTER_QUESTIONS = ['What’s missing?', 'What will it cost?', 'What do I do next?'];
 
 interface ChatIntroProps {
   canAsk: boolean;

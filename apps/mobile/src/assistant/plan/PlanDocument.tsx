@@ -11,6 +11,29 @@ import { radii, spacing } from '../../design/tokens';
 import { formatCount } from '../../design/unicode';
 import { formatCoverage } from '../messages';
 
+const BULLET_PATTERN = /^[•*-] /;
+
+function ListItem({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.listItem}>
+      <Text aria-hidden>•</Text>
+      <Text selectable style={styles.listItemText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function SectionText({ text }: { text: string }) {
+  const lines = text.split('\n');
+  return lines.every(line => BULLET_PATTERN.test(line)) ? (
+    lines.map((line, index) => <ListItem key={index} text={line.replace(BULLET_PATTERN, '')} />)
+  ) : (
+    <Text selectable>{text}</Text>
+  );
+}
+
 interface PlanDocumentProps {
   plan: PlanDraft;
 }
@@ -34,7 +57,7 @@ export function PlanDocument({ plan }: PlanDocumentProps) {
           <Text role="heading" variant="subtitle" selectable>
             {section.heading}
           </Text>
-          <Text selectable>{section.text}</Text>
+          <SectionText text={section.text} />
         </View>
       ))}
       <View style={[styles.section, styles.gaps]}>
@@ -43,12 +66,7 @@ export function PlanDocument({ plan }: PlanDocumentProps) {
         </Text>
         {plan.gaps.length === 0 && <Text>None found in the cards that were read.</Text>}
         {plan.gaps.map(gap => (
-          <View key={gap} style={styles.gap}>
-            <Text aria-hidden>•</Text>
-            <Text selectable style={styles.gapText}>
-              {gap}
-            </Text>
-          </View>
+          <ListItem key={gap} text={gap} />
         ))}
       </View>
     </Panel>
@@ -87,8 +105,8 @@ const useStyles = createThemedStyles(({ colors }) =>
     page: { flexGrow: 1, gap: spacing.lg, padding: 20 },
     section: { gap: spacing.xs },
     skeletonSection: { gap: spacing.sm },
-    gap: { flexDirection: 'row', gap: 6 },
-    gapText: { flex: 1 },
+    listItem: { flexDirection: 'row', gap: 6 },
+    listItemText: { flex: 1 },
     gaps: { padding: 14, borderRadius: radii.medium, backgroundColor: colors.warningMuted },
   })
 );
