@@ -35,7 +35,7 @@ export function useLinkRouting(): void {
   useEffect(
     () =>
       notifications.subscribeToPresses(({ boardId, cardId }) =>
-        receiveRoute({ name: 'Board', params: { boardId, focusCardId: cardId } })
+        receiveRoute({ name: 'Board', params: { boardId, openCardId: cardId } })
       ),
     [notifications]
   );

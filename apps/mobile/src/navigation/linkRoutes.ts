@@ -22,7 +22,7 @@ export function parseLink(path: string): LinkRoute | null {
   if (route?.name === 'Board' && typeof boardId === 'string' && isUuid(boardId)) {
     return {
       name: 'Board',
-      params: typeof focusCardId === 'string' ? { boardId, focusCardId } : { boardId },
+      params: typeof focusCardId === 'string' ? { boardId, openCardId: focusCardId } : { boardId },
     };
   }
   return null;

@@ -7,10 +7,11 @@ import type { RootStackParamList } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAppDispatch } from '../state/hooks';
 
-export function focusCard(session: CanvasSession, cardId: string): void {
-  if (!session.cameraController.focusCard(cardId)) {
-    showToast({ message: 'That card is no longer on the board.' });
-  }
+/** Returns whether the card is on the board. */
+export function focusCard(session: CanvasSession, cardId: string): boolean {
+  const isFound = session.cameraController.focusCard(cardId);
+  if (!isFound) showToast({ message: 'That card is no longer on the board.' });
+  return isFound;
 }
 
 /** Acts once on the route's optional parameters, and clears them. */
@@ -18,25 +19,20 @@ export function useRouteFocus(
   session: CanvasSession | null,
   params: RootStackParamList['Board']
 ): void {
-  const { boardId, focusCardId, focusSuggestionId, connectFromCardId, isNewDraft } = params;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
   useEffect(() => {
-    if (!session || !(focusCardId ?? focusSuggestionId ?? connectFromCardId ?? isNewDraft)) return;
+    const { boardId, ...requests } = params;
+    if (!session || !Object.values(requests).some(Boolean)) return;
+    const { focusCardId, openCardId, focusSuggestionId, connectFromCardId, isNewDraft } = requests;
     if (isNewDraft) session.animateAssembly();
     if (focusCardId) focusCard(session, focusCardId);
     if (focusSuggestionId) session.cameraController.revealSuggestion(focusSuggestionId);
     if (connectFromCardId) dispatch(startConnection(boardId, connectFromCardId));
     navigation.replaceParams({ boardId });
-  }, [
-    session,
-    boardId,
-    focusCardId,
-    focusSuggestionId,
-    connectFromCardId,
-    isNewDraft,
-    dispatch,
-    navigation,
-  ]);
+    if (openCardId && focusCard(session, openCardId)) {
+      navigation.navigate('IdeaCard', { boardId, cardId: openCardId });
+    }
+  }, [session, params, dispatch, navigation]);
 }

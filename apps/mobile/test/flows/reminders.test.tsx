@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
 import { pressButton, renderApp } from '../support/renderApp';
+import { signOut } from '../support/session';
 
 async function renderWithBoard() {
   const account = await TestAccount.create();
@@ -29,7 +30,7 @@ it('opens the card of a pressed reminder', async () => {
 
   act(() => notifications.pressNotification(notifications.scheduledNotifications[0]!));
 
-  expect(await screen.findByLabelText('Board menu')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Who pays?');
 });
 
 it('cancels reminders when they are turned off', async () => {
@@ -44,12 +45,7 @@ it('cancels reminders when they are turned off', async () => {
 it('cancels reminders on sign-out', async () => {
   const notifications = await renderWithReminders();
 
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  const dialog = await screen.findByLabelText('Sign out?');
-  fireEvent.press(within(dialog).getByRole('button', { name: 'Sign out' }));
-
-  await screen.findByLabelText('Email address');
+  await signOut();
   expect(notifications.scheduledNotifications).toEqual([]);
 });
 
@@ -59,6 +55,18 @@ it('does not repeat a declined offer after a restart', async () => {
 
   screen.unmount();
   await renderApp({ services });
+
+  await screen.findByText('Coffee bike');
+  expect(screen.queryByText('Remind me')).toBeNull();
+});
+
+it('does not repeat an accepted offer after reminders are turned off', async () => {
+  await renderWithReminders();
+
+  await pressButton('Settings');
+  await pressButton('Reminders', 'switch');
+  await screen.findByRole('switch', { name: 'Reminders', checked: false });
+  await pressButton('Back');
 
   await screen.findByText('Coffee bike');
   expect(screen.queryByText('Remind me')).toBeNull();

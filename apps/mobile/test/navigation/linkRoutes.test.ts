@@ -7,7 +7,7 @@ it.each([
   ['/join/a-b_c?utm_source=mail', { name: 'Join', params: { token: 'a-b_c' } }],
   [
     `/boards/${BOARD_ID}?focusCardId=card&connectFromCardId=other`,
-    { name: 'Board', params: { boardId: BOARD_ID, focusCardId: 'card' } },
+    { name: 'Board', params: { boardId: BOARD_ID, openCardId: 'card' } },
   ],
 ])('parses %s', (path, expected) => {
   expect(parseLink(path)).toEqual(expected);
