@@ -4,10 +4,9 @@ import { LIMITS } from '../api/generated/limits';
 import { IconButton } from '../design/IconButton';
 import { TextField } from '../design/TextField';
 import { radii } from '../design/tokens';
-import { useTextDraft } from '../design/useTextDraft';
-import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { useAppDispatch } from '../state/hooks';
+import { useStoredDraft } from '../state/useStoredDraft';
 import { addComment } from './addComment';
-import { saveCommentDraft, selectCommentDraft } from './commentDrafts';
 
 interface CommentComposerProps {
   boardId: string;
@@ -16,15 +15,12 @@ interface CommentComposerProps {
 
 export function CommentComposer({ boardId, cardId }: CommentComposerProps) {
   const dispatch = useAppDispatch();
-  const savedText = useAppSelector(state => selectCommentDraft(state, cardId));
-  const draft = useTextDraft(typedText => dispatch(saveCommentDraft(cardId, typedText)));
-  const text = draft.text ?? savedText;
+  const { text, setText, saveText, clearText } = useStoredDraft(`comment/${cardId}`);
   const isEmpty = text.trim() === '';
 
   function sendComment() {
     if (dispatch(addComment(boardId, cardId, text.trim()))) {
-      draft.setText('');
-      draft.commit();
+      clearText();
     }
   }
 
@@ -37,8 +33,8 @@ export function CommentComposer({ boardId, cardId }: CommentComposerProps) {
       value={text}
       maxLength={LIMITS.maxCommentLength}
       style={styles.input}
-      onChangeText={draft.setText}
-      onBlur={draft.commit}
+      onChangeText={setText}
+      onBlur={saveText}
       trailing={
         <IconButton
           icon="arrow-up"

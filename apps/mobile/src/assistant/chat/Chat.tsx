@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useListChatMessagesInfiniteQuery } from '../../api/assistantApi';
@@ -11,6 +11,7 @@ import { LiveText } from '../../design/LiveText';
 import { spacing } from '../../design/tokens';
 import { selectCanEdit } from '../../records/selectors';
 import { useAppSelector } from '../../state/hooks';
+import { useStoredDraft } from '../../state/useStoredDraft';
 import { useIsOnline } from '../../sync/hooks';
 import { useReconnectEffect } from '../../sync/useReconnectEffect';
 import { ConsentSheet } from '../ConsentSheet';
@@ -32,7 +33,7 @@ interface ChatProps {
 export function Chat({ boardId, onSelectCard }: ChatProps) {
   const isOnline = useIsOnline();
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
-  const [text, setText] = useState('');
+  const { text, setText, clearText } = useStoredDraft(`question/${boardId}`);
   const scrollRef = useRef<ScrollView>(null);
   const isFollowingRef = useRef(true);
 
@@ -45,7 +46,9 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
     buildRequest: (question: string, attempt) => requestAnswer(boardId, question, attempt),
     onSend: question => {
       isFollowingRef.current = true;
-      setText(current => (current.trim() === question ? '' : current));
+      if (text.trim() === question) {
+        clearText();
+      }
     },
     onSuccess: answer => AccessibilityInfo.announceForAccessibility(answer.text),
   });
