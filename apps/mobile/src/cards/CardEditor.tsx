@@ -3,26 +3,20 @@ import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { LIMITS } from '../api/generated/limits';
+import { LengthLimitNotice } from '../design/LengthLimitNotice';
 import { SegmentedControl } from '../design/SegmentedControl';
-import { LiveText } from '../design/LiveText';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { fonts, minTouchTarget, spacing } from '../design/tokens';
-import { countCodePoints } from '../design/unicode';
+import { CARD_KINDS, CARD_STATUS_OPTIONS } from '../records/labels';
 import { getChecklistItems, getConflictingValues } from '../records/lookups';
 import { buildCardUpdate } from '../records/operations/cardOperations';
-import type { BoardRecords, Card, CardStatus } from '../records/types';
+import type { BoardRecords, Card } from '../records/types';
 import { useApplyEdit } from '../sync/useApplyEdit';
 import { useTextBuffer } from '../sync/useTextBuffer';
 import { CardActions } from './CardActions';
-import { CARD_KINDS, CARD_STATUSES } from './cardLabels';
 import { ChecklistEditor } from './ChecklistEditor';
 import { ConflictingValuePanel } from './ConflictingValuePanel';
 import { TagEditor } from './TagEditor';
-
-const STATUS_OPTIONS = (Object.keys(CARD_STATUSES) as CardStatus[]).map(value => ({
-  value,
-  label: CARD_STATUSES[value].label,
-}));
 
 /** The share of the space above the keyboard that one input may fill before it scrolls itself. */
 const MAX_INPUT_HEIGHT_RATIO = 0.5;
@@ -34,14 +28,6 @@ function useMaxInputHeight(): number | undefined {
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   return keyboardHeight > 0 ? (height - keyboardHeight) * MAX_INPUT_HEIGHT_RATIO : undefined;
-}
-
-function LengthLimitNotice({ text, maxLength }: { text: string; maxLength: number }) {
-  return countCodePoints(text) < maxLength ? null : (
-    <LiveText variant="caption" color="warning" style={styles.notice}>
-      {`That’s the limit of ${maxLength.toLocaleString('en')} characters.`}
-    </LiveText>
-  );
 }
 
 interface CardEditorProps {
@@ -124,7 +110,7 @@ export function CardEditor({ records, card, isNew }: CardEditorProps) {
       )}
       <SegmentedControl
         label="Status"
-        options={STATUS_OPTIONS}
+        options={CARD_STATUS_OPTIONS}
         value={card.status}
         onChange={status => applyEdit([buildCardUpdate(card.id, { status })])}
       />
@@ -139,5 +125,4 @@ const styles = StyleSheet.create({
   title: { minHeight: minTouchTarget, paddingVertical: 6, marginBottom: -spacing.sm },
   notes: { minHeight: minTouchTarget, paddingVertical: 6, marginVertical: -spacing.xs },
   question: { fontFamily: fonts.assistant },
-  notice: { marginBottom: spacing.xs },
 });

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { IconButton } from '../design/IconButton';
 import { type MenuItem, MenuSheet } from '../design/MenuSheet';
+import { CARD_KINDS } from '../records/labels';
 import { buildCardUpdate, DEFAULT_CARD_SIZES } from '../records/operations/cardOperations';
 import type { Card, CardKind } from '../records/types';
 import { useApplyEdit } from '../sync/useApplyEdit';
-import { CARD_KINDS } from './cardLabels';
 
 /** The kinds that hold only text, so that a card can change among them and lose nothing. */
 const CONVERSIONS: { kind: CardKind; label: string; description: string }[] = [

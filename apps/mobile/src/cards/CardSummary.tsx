@@ -4,8 +4,8 @@ import { Badge } from '../design/Badge';
 import { Icon } from '../design/Icon';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { CARD_STATUSES, getCardTitle } from '../records/labels';
 import type { Card, ChecklistItem } from '../records/types';
-import { CARD_STATUSES, getCardTitle } from './cardLabels';
 
 interface CardSummaryProps {
   card: Card;

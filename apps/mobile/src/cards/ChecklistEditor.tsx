@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Icon } from '../design/Icon';
+import { LengthLimitNotice } from '../design/LengthLimitNotice';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { minTouchTarget, spacing } from '../design/tokens';
 import { useTextDraft } from '../design/useTextDraft';
@@ -49,6 +50,7 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
           onSubmitEditing={draft.commit}
         />
       </View>
+      <LengthLimitNotice text={draft.text ?? ''} maxLength={LIMITS.maxChecklistItemLength} />
     </View>
   );
 }

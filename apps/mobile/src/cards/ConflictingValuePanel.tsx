@@ -5,6 +5,7 @@ import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { formatDayAndTime } from '../design/time';
 import { radii, spacing } from '../design/tokens';
+import { getAuthorName } from '../records/labels';
 import {
   buildConflictingValueAccept,
   buildConflictingValueDelete,
@@ -13,7 +14,6 @@ import { selectUserId } from '../records/selectors';
 import type { BoardRecords, ConflictingValue } from '../records/types';
 import { useAppSelector } from '../state/hooks';
 import { useApplyEdit } from '../sync/useApplyEdit';
-import { getAuthorName } from './cardLabels';
 
 interface ConflictingValuePanelProps {
   records: BoardRecords;

@@ -9,6 +9,7 @@ import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { spacing } from '../design/tokens';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { CARD_KINDS, getCardTitle } from '../records/labels';
 import { getCardConnections, getOtherCardId } from '../records/lookups';
 import {
   buildConnectionCreate,
@@ -17,7 +18,6 @@ import {
 import { getRecord } from '../records/recordTable';
 import type { BoardRecords, Connection } from '../records/types';
 import { useApplyEdit } from '../sync/useApplyEdit';
-import { CARD_KINDS, getCardTitle } from './cardLabels';
 
 interface ConnectionListProps {
   records: BoardRecords;

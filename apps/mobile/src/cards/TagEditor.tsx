@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Chip } from '../design/Chip';
+import { LengthLimitNotice } from '../design/LengthLimitNotice';
 import { TextInput } from '../design/TextInput';
 import { createThemedStyles } from '../design/theme';
 import { showToast } from '../design/toast';
@@ -86,6 +87,7 @@ export function TagEditor({ boardId, card }: TagEditorProps) {
           }}
         />
       )}
+      <LengthLimitNotice text={draft.text ?? ''} maxLength={LIMITS.maxTagLength} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../api/generated/limits';
 import { ColorDot } from '../design/ColorDot';
 import { IconButton } from '../design/IconButton';
+import { LengthLimitNotice } from '../design/LengthLimitNotice';
 import { Panel } from '../design/Panel';
 import { TextInput } from '../design/TextInput';
 import { createThemedStyles } from '../design/theme';
@@ -68,6 +69,9 @@ export function CategoryEditor({ boardId, category, isNew, onDone }: CategoryEdi
             onPress={deleteCategory}
           />
         </View>
+        {nameProps.value !== category.name && (
+          <LengthLimitNotice text={nameProps.value} maxLength={LIMITS.maxCategoryNameLength} />
+        )}
         <ColorPicker
           value={category.color}
           onChange={color => applyEdit([buildCategoryUpdate(category.id, { color })])}

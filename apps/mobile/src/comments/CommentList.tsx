@@ -2,9 +2,9 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getMemberName } from '../cards/cardLabels';
 import { sheetContentStyle, sheetScrollableStyle } from '../design/SheetScrollView';
 import { spacing } from '../design/tokens';
+import { getMemberName } from '../records/labels';
 import { getCardComments } from '../records/lookups';
 import type { BoardRecords, Comment } from '../records/types';
 import { CommentRow } from './CommentRow';

@@ -1,6 +1,6 @@
-import { getMemberName } from '../cards/cardLabels';
 import { Button } from '../design/Button';
 import { formatCount } from '../design/unicode';
+import { getMemberName } from '../records/labels';
 import { getCardComments } from '../records/lookups';
 import type { BoardRecords } from '../records/types';
 import { CommentRow } from './CommentRow';

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BUILT_IN_PERSPECTIVES } from '../assistant/builtInPerspectives';
-import { getCardTitle } from '../cards/cardLabels';
 import { ColorDot } from '../design/ColorDot';
 import { IconTile } from '../design/IconTile';
 import { Icon } from '../design/Icon';
@@ -10,6 +9,7 @@ import { Text } from '../design/Text';
 import { createThemedStyles, useTheme } from '../design/theme';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { getCardTitle } from '../records/labels';
 import type { ClusterCoverage } from './perspectiveCoverage';
 
 interface ClusterCoveragePanelProps extends ClusterCoverage {

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SCEPTIC_ID } from '../assistant/builtInPerspectives';
 import { OfflineBanner } from '../assistant/OfflineBanner';
-import { CARD_KINDS, getCardTitle } from '../cards/cardLabels';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Button } from '../design/Button';
 import { EmptyState } from '../design/EmptyState';
@@ -14,6 +13,7 @@ import { SectionHeader } from '../design/SectionHeader';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { CARD_KINDS, getCardTitle } from '../records/labels';
 import { getCardCategory } from '../records/lookups';
 import { selectCanEdit } from '../records/selectors';
 import type { BoardRecords, Card } from '../records/types';

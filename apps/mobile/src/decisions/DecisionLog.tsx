@@ -6,7 +6,7 @@ import { EmptyState } from '../design/EmptyState';
 import { FilterChips } from '../design/FilterChips';
 import { screenContentStyle } from '../design/Screen';
 import { spacing } from '../design/tokens';
-import { getAuthorName } from '../cards/cardLabels';
+import { getAuthorName } from '../records/labels';
 import { getRecord } from '../records/recordTable';
 import { selectUserId } from '../records/selectors';
 import type { BoardRecords } from '../records/types';

@@ -1,7 +1,7 @@
 import { OFFLINE_NOTICE } from '../api/errorMessages';
-import { CARD_STATUSES, getCardTitle } from '../cards/cardLabels';
 import type { IconName } from '../design/Icon';
 import { MenuSheet, type MenuItem } from '../design/MenuSheet';
+import { CARD_STATUS_OPTIONS, getCardTitle } from '../records/labels';
 import type { Card, CardStatus } from '../records/types';
 import { useIsOnline } from '../sync/hooks';
 import type { OutlineActions } from './useOutlineActions';
@@ -39,13 +39,11 @@ export function OutlineCardMenu({ card, canEdit, actions, onClose }: OutlineCard
       disabled: !isOnline,
       onPress: () => actions.choosePerspective(card.id),
     },
-    ...(Object.keys(CARD_STATUSES) as CardStatus[])
-      .filter(status => status !== card.status)
-      .map(status => ({
-        label: `Mark as ${CARD_STATUSES[status].label.toLowerCase()}`,
-        icon: STATUS_ICONS[status],
-        onPress: () => actions.setStatus(card.id, status),
-      })),
+    ...CARD_STATUS_OPTIONS.filter(({ value }) => value !== card.status).map(({ value, label }) => ({
+      label: `Mark as ${label.toLowerCase()}`,
+      icon: STATUS_ICONS[value],
+      onPress: () => actions.setStatus(card.id, value),
+    })),
   ];
   return (
     <MenuSheet

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_KINDS, CARD_STATUSES, getCardTitle } from '../cards/cardLabels';
 import { Badge } from '../design/Badge';
 import { ColorDot } from '../design/ColorDot';
 import { Icon } from '../design/Icon';
@@ -10,6 +9,7 @@ import { useTheme } from '../design/theme';
 import { spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useFontScale } from '../design/useFontScale';
+import { CARD_KINDS, getCardTitle, getStatusBadge } from '../records/labels';
 import { isOpenQuestion } from '../records/lookups';
 import { getRowIndentation } from './indentation';
 import type { CardRow } from './outlineRows';
@@ -37,7 +37,7 @@ export function OutlineCardRow({
   const fontScale = useFontScale();
   const { card, depth, checklistItems } = row;
   const title = getCardTitle(card);
-  const status = card.status === 'open' ? undefined : CARD_STATUSES[card.status];
+  const status = getStatusBadge(card);
   const isDropped = card.status === 'dropped';
   const doneCount = checklistItems.filter(item => item.done).length;
   const description = [

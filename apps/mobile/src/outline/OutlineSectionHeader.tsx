@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getCardTitle } from '../cards/cardLabels';
 import { ColorDot } from '../design/ColorDot';
 import { IconButton } from '../design/IconButton';
 import { Text } from '../design/Text';
 import { useTheme } from '../design/theme';
 import { minTouchTarget, spacing } from '../design/tokens';
+import { getCardTitle } from '../records/labels';
 import type { SectionRow } from './outlineRows';
 
 interface OutlineSectionHeaderProps {

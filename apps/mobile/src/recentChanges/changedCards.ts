@@ -1,3 +1,4 @@
+import { getCardTitle } from '../records/labels';
 import { getCardComments } from '../records/lookups';
 import { getRecord } from '../records/recordTable';
 import type { BoardRecords } from '../records/types';
@@ -31,6 +32,6 @@ export function listChangedCards(
       const description = comment
         ? `${userName} commented: ${comment.text}`
         : `${userName} changed this`;
-      return { cardId, title: card.title || 'Untitled', userId, userName, description };
+      return { cardId, title: getCardTitle(card), userId, userName, description };
     });
 }

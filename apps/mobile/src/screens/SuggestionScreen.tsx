@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getCardTitle } from '../cards/cardLabels';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Banner } from '../design/Banner';
 import { Button } from '../design/Button';
@@ -9,6 +8,7 @@ import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import type { ScreenProps } from '../navigation/routes';
+import { getCardTitle } from '../records/labels';
 import {
   buildSuggestionAccept,
   buildSuggestionDismiss,

@@ -2,15 +2,15 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CardFilter } from '../canvas/filterSlice';
-import { CARD_STATUSES } from '../cards/cardLabels';
 import { Chip } from '../design/Chip';
 import { screenContentStyle } from '../design/Screen';
 import { SectionHeader } from '../design/SectionHeader';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { CARD_STATUS_OPTIONS } from '../records/labels';
 import { listCategories } from '../records/lookups';
 import { listRecords } from '../records/recordTable';
-import type { BoardRecords, CardStatus } from '../records/types';
+import type { BoardRecords } from '../records/types';
 
 /** Rarer tags are found by searching for them. */
 const MAX_TAG_COUNT = 60;
@@ -104,10 +104,7 @@ export function FilterOptions({ records, filter, onChange }: FilterOptionsProps)
       />
       <OptionGroup
         title="Status"
-        options={(Object.keys(CARD_STATUSES) as CardStatus[]).map(status => ({
-          value: status,
-          label: CARD_STATUSES[status].label,
-        }))}
+        options={CARD_STATUS_OPTIONS}
         selectedValues={filter.statuses}
         onChange={statuses => onChange({ ...filter, statuses })}
       />

@@ -2,7 +2,6 @@ import { useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { EMPTY_FILTER, matchesFilter, type CardFilter } from '../canvas/filterSlice';
-import { CARD_KINDS, getCardTitle } from '../cards/cardLabels';
 import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
 import { Row } from '../design/Row';
@@ -10,6 +9,7 @@ import { screenContentStyle } from '../design/Screen';
 import { LiveText } from '../design/LiveText';
 import { spacing } from '../design/tokens';
 import { ellipsizeText, formatCount } from '../design/unicode';
+import { CARD_KINDS, getCardTitle } from '../records/labels';
 import type { BoardRecords } from '../records/types';
 import { buildSearchIndex, searchCards, type MatchSource, type SearchResult } from './searchCards';
 

@@ -4,11 +4,11 @@ import { Avatar } from '../design/Avatar';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { useFontScale } from '../design/useFontScale';
+import { ROLE_LABELS } from '../records/labels';
 import { selectUserId } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import type { Recipient } from './recipients';
 import { RoleChip } from './RoleChip';
-import { ROLE_LABELS } from './roles';
 
 /** With less room for the name, the role moves below it. */
 const MIN_TEXT_WIDTH = 100;

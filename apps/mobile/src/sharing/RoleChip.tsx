@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
 import { Chip } from '../design/Chip';
-import { ROLE_LABELS } from './roles';
+import { ROLE_LABELS } from '../records/labels';
 
 interface RoleChipProps {
   role: Schemas['Role'];

@@ -1,12 +1,7 @@
 import type { AssignableRole } from '../api/sharingApi';
 import type { Schemas } from '../api/types';
 import type { MenuItem } from '../design/MenuSheet';
-
-export const ROLE_LABELS: Record<Schemas['Role'], string> = {
-  owner: 'Owner',
-  editor: 'Editor',
-  viewer: 'Viewer',
-};
+import { ROLE_LABELS } from '../records/labels';
 
 const ROLE_OPTIONS = [
   { role: 'editor', icon: 'pencil-outline', description: 'Can change anything on the board' },

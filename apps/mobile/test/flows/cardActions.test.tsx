@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCard, buildConnection, TestAccount } from '../../../../scripts/testAccount';
 import { activateCanvasElement } from '../support/canvas';
@@ -83,4 +83,19 @@ it('reports another person’s comment', async () => {
   await pressButton('Send report');
 
   expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['New tag', ['Add tag'], 40],
+  ['Add an item', [], 200],
+  ['Category name', ['Category: No category', 'Edit categories', 'Add category'], 30],
+])('says when text pasted into "%s" is cut', async (label, buttonNames, maxLength) => {
+  await openCard({ kind: 'checklist' });
+  for (const name of buttonNames) {
+    fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+  }
+
+  await typeText(label, 'a'.repeat(300));
+
+  expect(await screen.findByText(`That’s the limit of ${maxLength} characters.`)).toBeOnTheScreen();
 });

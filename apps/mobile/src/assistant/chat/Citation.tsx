@@ -1,6 +1,6 @@
-import { getCardTitle } from '../../cards/cardLabels';
 import { Chip } from '../../design/Chip';
 import { useTheme } from '../../design/theme';
+import { getCardTitle } from '../../records/labels';
 import { getCardCategory } from '../../records/lookups';
 import { selectBoardRecords, selectCard } from '../../records/selectors';
 import { useAppSelector } from '../../state/hooks';

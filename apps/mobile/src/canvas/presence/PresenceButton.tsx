@@ -6,12 +6,11 @@ import { MenuSheet } from '../../design/MenuSheet';
 import { showToast } from '../../design/toast';
 import { minTouchTarget, radii } from '../../design/tokens';
 import { Touchable } from '../../design/Touchable';
-import type { Member, Role } from '../../records/types';
+import { ROLE_LABELS } from '../../records/labels';
+import type { Member } from '../../records/types';
 import { usePresenceChannel } from '../../sync/hooks';
 import type { Point } from '../geometry';
 import { usePresentMembers } from './usePresentMembers';
-
-const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
 interface PresenceButtonProps {
   boardId: string;

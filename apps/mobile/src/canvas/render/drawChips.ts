@@ -2,6 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { type Tone, toneColors } from '../../design/color';
 import { radii } from '../../design/tokens';
+import { getStatusBadge } from '../../records/labels';
 import type { Card } from '../../records/types';
 import type { Point } from '../geometry';
 import { drawBox } from './primitives';
@@ -20,15 +21,8 @@ const CHIP_GAP = 4;
 const MIN_CHIP_WIDTH = 52;
 const OVERFLOW_CHIP_WIDTH = 38;
 
-const STATUS_CHIPS: Record<Card['status'], Chip[]> = {
-  open: [],
-  exploring: [{ label: 'Exploring', tone: 'warning' }],
-  decided: [{ label: 'Decided', tone: 'accent' }],
-  dropped: [{ label: 'Dropped', tone: 'danger' }],
-};
-
 export function hasChips(card: Card): boolean {
-  return card.status !== 'open' || card.tags.length > 0;
+  return getStatusBadge(card) !== null || card.tags.length > 0;
 }
 
 function layoutLabel(context: RenderContext, chip: Chip, maxChipWidth: number): TextBlock {
@@ -64,8 +58,9 @@ export function drawChips(
   origin: Point,
   rowWidth: number
 ): void {
+  const statusBadge = getStatusBadge(card);
   const chips: Chip[] = [
-    ...STATUS_CHIPS[card.status],
+    ...(statusBadge ? [statusBadge] : []),
     ...card.tags.map((tag): Chip => ({ label: `#${tag}`, tone: 'neutral' })),
   ];
   let usedWidth = 0;

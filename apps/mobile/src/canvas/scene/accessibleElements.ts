@@ -1,4 +1,5 @@
 import { truncateText } from '../../design/unicode';
+import { getCardTitle, getStatusBadge } from '../../records/labels';
 import type { Card } from '../../records/types';
 import { toScreenRect, type Camera } from '../camera/camera';
 import { clipRect, intersectsRect, type Rect } from '../geometry';
@@ -19,13 +20,6 @@ const KIND_NAMES: Record<Card['kind'], string> = {
   cluster: 'Cluster',
 };
 
-const STATUS_NAMES: Record<Card['status'], string> = {
-  open: '',
-  exploring: 'Exploring',
-  decided: 'Decided',
-  dropped: 'Dropped',
-};
-
 export interface AccessibleElement {
   target: HitTarget;
   label: string;
@@ -36,18 +30,17 @@ export interface AccessibleElement {
 
 type ElementDescription = Omit<AccessibleElement, 'screenRect'>;
 
-function getTitle({ title }: Card): string {
-  return title || 'Untitled';
-}
-
 /** Says what the card shows at `detailLevel`. */
 function describeCard(card: Card, detailLevel: DetailLevel): string {
   const details = [
     truncateText(card.notes, MAX_NOTES_LENGTH),
-    STATUS_NAMES[card.status],
+    getStatusBadge(card)?.label,
     card.tags.map(tag => `#${tag}`).join(' '),
   ];
-  return [`${KIND_NAMES[card.kind]}: ${getTitle(card)}`, ...(detailLevel === 'full' ? details : [])]
+  return [
+    `${KIND_NAMES[card.kind]}: ${getCardTitle(card)}`,
+    ...(detailLevel === 'full' ? details : []),
+  ]
     .filter(Boolean)
     .join('. ');
 }
@@ -58,9 +51,9 @@ function listCardElements(layout: CardLayout, options: TargetOptions): ElementDe
   return listCardTargets(layout, options).map(target => {
     switch (target.kind) {
       case 'addHandle':
-        return { target, label: `Add idea connected to ${getTitle(card)}` };
+        return { target, label: `Add idea connected to ${getCardTitle(card)}` };
       case 'resizeHandle':
-        return { target, label: `Resize ${getTitle(card)}` };
+        return { target, label: `Resize ${getCardTitle(card)}` };
       case 'checkbox': {
         const item = content.checklistItems.find(({ id }) => id === target.id);
         return { target, label: item?.text ?? '', isChecked: item?.done ?? false };

@@ -1,7 +1,7 @@
 import type { Tone } from '../design/color';
 import type { IconName } from '../design/Icon';
-import { getRecord } from '../records/recordTable';
-import type { BoardRecords, Card } from '../records/types';
+import { getRecord } from './recordTable';
+import type { BoardRecords, Card, CardStatus, Role } from './types';
 
 export const CARD_KINDS: Record<Card['kind'], { icon: IconName; titlePlaceholder: string }> = {
   idea: { icon: 'lightbulb-outline', titlePlaceholder: 'What’s the idea?' },
@@ -18,6 +18,22 @@ export const CARD_STATUSES: Record<Card['status'], { label: string; tone: Tone }
   decided: { label: 'Decided', tone: 'accent' },
   dropped: { label: 'Dropped', tone: 'danger' },
 };
+
+export const CARD_STATUS_OPTIONS = (Object.keys(CARD_STATUSES) as CardStatus[]).map(value => ({
+  value,
+  label: CARD_STATUSES[value].label,
+}));
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  editor: 'Editor',
+  viewer: 'Viewer',
+};
+
+/** Null for the default status, which a card does not show. */
+export function getStatusBadge({ status }: Card): { label: string; tone: Tone } | null {
+  return status === 'open' ? null : CARD_STATUSES[status];
+}
 
 export function getCardTitle(card: Card): string {
   return card.title.trim() || 'Untitled';
