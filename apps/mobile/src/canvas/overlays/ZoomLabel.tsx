@@ -33,6 +33,7 @@ function AnimatedZoomText({ session }: ZoomLabelProps) {
   return (
     <AnimatedTextInput
       aria-hidden
+      aria-disabled
       readOnly
       animatedProps={animatedProps}
       defaultValue={formatZoom(session.getView().zoom)}
