@@ -32,6 +32,18 @@ async def test_suggestion_is_pending_for_every_member_and_adds_no_card(
     assert len(board["cards"]) == 1
 
 
+async def test_suggestion_avoids_strokes(owner: Account, board_id: UUID, card_id: str) -> None:
+    points = [{"x": x, "y": 250, "pressure": 0.5} for x in (-100, 300)]
+    fields = {"points": points, "color": "ink", "width": 3}
+    await create_record(owner, board_id, build_operation("stroke:append", uuid4(), fields))
+
+    await request_suggestion(owner, board_id, card_id)
+
+    (suggestion,) = (await get_changes(owner, board_id))["suggestions"]
+    bounds = Rectangle(suggestion["offsetX"], suggestion["offsetY"], *SUGGESTION_SIZE)
+    assert not bounds.intersects(Rectangle(-100, 250, 400, 0))
+
+
 async def test_simultaneous_suggestions_get_separate_free_space(
     owner: Account, editor: Account, board_id: UUID, card_id: str
 ) -> None:

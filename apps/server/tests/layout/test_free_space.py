@@ -21,3 +21,12 @@ def test_leaves_crowded_area() -> None:
     obstacle = Rectangle(-2000, -2000, 4000, 4000)
 
     assert find_free_position(ANCHOR, SIZE, [obstacle]) == Point(0, 2016)
+
+
+def test_position_is_not_behind_a_neighbor() -> None:
+    anchor = Rectangle(0, 0, 200, 100)
+    neighbors = [Rectangle(0, 116, 200, 60), Rectangle(0, -600, 200, 580)]
+
+    position = find_free_position(anchor, Size(220, 240), neighbors)
+
+    assert abs(position.x) > 200
