@@ -61,8 +61,7 @@ def _find_cluster_members(
     terms: set[str], board: BoardContent, language: Language
 ) -> list[tuple[CardContent, str]]:
     """Return the ideas under each cluster whose title or drafted category is among `terms`."""
-    templates = [cluster for domain in language.domains.values() for cluster in domain.clusters]
-    categories = {template.title: template.category for template in templates}
+    categories = {template.title: template.category for template in language.cluster_templates}
     cluster_references = {
         card.reference
         for card in board.cards

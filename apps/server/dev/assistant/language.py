@@ -59,6 +59,10 @@ class Language(BaseModel):
     # Keyed by built-in perspective name, plus "custom".
     challenges: dict[str, list[Challenge]]
 
+    @property
+    def cluster_templates(self) -> list[ClusterTemplate]:
+        return [cluster for domain in self.domains.values() for cluster in domain.clusters]
+
     def detect_domain(self, text: str) -> str:
         return next(name for name, domain in self.domains.items() if domain.pattern.search(text))
 

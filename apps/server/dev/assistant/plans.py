@@ -21,6 +21,8 @@ def generate_plan(board: BoardContent) -> PlanOutput:
     sections: dict[str, list[str]] = {
         phrases["plan_decided"]: [],
         phrases["plan_exploring"]: [],
+        # The clusters of a drafted board keep their drafted order, wherever they lie.
+        **{template.title: [] for template in language.cluster_templates},
     }
     gaps = []
     for card in board.cards:

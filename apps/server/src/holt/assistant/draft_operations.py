@@ -13,6 +13,9 @@ from holt.sync.builders import build_card_upsert, build_category_upsert, build_c
 from holt.sync.schemas.fields import CardFields, CategoryFields
 from holt.sync.schemas.operations import Operation
 
+# Wider than the default, so that a question stays readable when the board is zoomed out.
+_STICKY_WIDTH = 184
+
 
 @dataclass(frozen=True)
 class _DraftCard:
@@ -21,6 +24,7 @@ class _DraftCard:
     notes: str = ""
     category_id: UUID | None = None
     parent_index: int | None = None
+    width: float | None = None
 
 
 def build_draft_operations(
@@ -39,7 +43,10 @@ def build_draft_operations(
     cards = _list_cards(draft, sentence, category_ids)
     card_ids = [uuid4() for _ in cards]
     nodes = [
-        TreeNode(estimate_card_size(card.kind, card.title, card.notes), card.parent_index)
+        TreeNode(
+            estimate_card_size(card.kind, card.title, card.notes, width=card.width),
+            card.parent_index,
+        )
         for card in cards
     ]
     points = layout_landscape_tree(nodes) if is_landscape else layout_tree(nodes)
@@ -72,5 +79,9 @@ def _list_cards(
             _DraftCard(CardKind.IDEA, idea.title, idea.notes, category_id, cluster_index)
             for idea in cluster.ideas
         ]
-        cards.append(_DraftCard(CardKind.STICKY, cluster.question, parent_index=cluster_index))
+        cards.append(
+            _DraftCard(
+                CardKind.STICKY, cluster.question, parent_index=cluster_index, width=_STICKY_WIDTH
+            )
+        )
     return cards
