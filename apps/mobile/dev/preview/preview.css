@@ -42,6 +42,11 @@ body,
   overflow: clip;
 }
 
+/* A browser scrolls `overflow: hidden` to reveal a card that is partly off screen; a phone does not. */
+#root div:has(> [data-testid='board-canvas']) {
+  overflow: clip;
+}
+
 /* Fields draw their own focus state, as they do on a phone. */
 input,
 textarea {
