@@ -142,7 +142,7 @@ it('keeps the label on the connection of a dragged card', () => {
   expect(pixels.getColor(120, 153)).not.toBeNull();
 });
 
-it('starts an assembling card at the origin of the assembly', () => {
+it('draws an assembling card smaller, between the origin and its position', () => {
   const records = createRecords({ cards: [createCard({ id: 'card' })] });
   const item = new BoardLayout(records, context).getCard('card');
   const tracker = new MotionTracker();
@@ -151,9 +151,9 @@ it('starts an assembling card at the origin of the assembly', () => {
   const frame = buildTestFrame(records, { motions: tracker.getMotions() });
 
   const pixels = rasterize(canvas =>
-    drawMovingLayers(canvas, frame, { dragOffsets: {}, transitionProgress: 0 })
+    drawMovingLayers(canvas, frame, { dragOffsets: {}, transitionProgress: 0.5 })
   );
-  expect([pixels.getColor(100, 25), pixels.getColor(215, 200)]).toEqual([
+  expect([pixels.getColor(100, 25), pixels.getColor(190, 114)]).toEqual([
     null,
     lightColors.surface,
   ]);

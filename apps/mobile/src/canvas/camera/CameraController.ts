@@ -23,7 +23,7 @@ const MIN_READABLE_ZOOM = 0.33;
 /** A board that fits only below MIN_READABLE_ZOOM opens in part, at this zoom. */
 const LARGE_BOARD_ZOOM = 0.45;
 /** A revealed suggestion is large enough to show its notes and buttons. */
-const MIN_SUGGESTION_ZOOM = 0.75;
+const MIN_SUGGESTION_ZOOM = 0.68;
 /** Board units left around a revealed item; they include its "+" handle. */
 const REVEAL_MARGIN = 20;
 

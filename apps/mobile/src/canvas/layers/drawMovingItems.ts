@@ -6,7 +6,7 @@ import { CONNECTION_WIDTHS } from '../render/drawConnection';
 import type { Motion, SceneFrame } from '../scene/sceneFrame';
 import { drawWithOpacity, withPaint } from './paints';
 
-const START_SCALES = { appear: 0.82, assemble: 0.2 };
+const START_SCALES = { appear: 0.82, assemble: 0 };
 const LINK_DASH_LENGTH = 4;
 
 /** The values that change between two published frames. */

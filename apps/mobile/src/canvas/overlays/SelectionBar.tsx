@@ -29,6 +29,8 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
   const categories = useAppSelector(state => selectCategories(state, boardId));
   const isGravityOn = useAppSelector(state => selectBoard(state, boardId)?.gravityOn);
   const onlyCard = cards.length === 1 ? cards[0] : undefined;
+  // "Turn" takes the position of "Category", because a sixth button does not fit at 320 pt.
+  const arrow = onlyCard && isArrow(onlyCard) ? onlyCard : undefined;
 
   function openCard(cardId: string) {
     dispatch(resetEditorState(boardId));
@@ -54,11 +56,11 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
             onPress={() => openCard(onlyCard.id)}
           />
         )}
-        {onlyCard && isArrow(onlyCard) && (
+        {arrow && (
           <LabeledButton
             icon="rotate-right"
             label="Turn"
-            onPress={() => dispatch(updateSelectedCards(boardId, getRotatedArrowFields(onlyCard)))}
+            onPress={() => dispatch(updateSelectedCards(boardId, getRotatedArrowFields(arrow)))}
           />
         )}
         <LabeledButton
@@ -66,7 +68,7 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
           label="Duplicate"
           onPress={() => dispatch(duplicateSelection(boardId))}
         />
-        {cards.length > 0 && (
+        {cards.length > 0 && !arrow && (
           <LabeledButton
             icon="tag-outline"
             label="Category"

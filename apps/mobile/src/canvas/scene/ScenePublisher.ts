@@ -1,4 +1,4 @@
-import { withTiming, type WithTimingConfig } from 'react-native-reanimated';
+import { Easing, withTiming, type WithTimingConfig } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { timings } from '../../design/motion';
@@ -18,7 +18,8 @@ import type { SceneFrame } from './sceneFrame';
 const FRAME_MARGIN = 240;
 /** Leaves time to present a board's first frame before its margin is recorded. */
 const MARGIN_DELAY_MS = 150;
-const ASSEMBLY_TIMING = { ...timings.slow, duration: 1100 };
+/** Starts slowly, because the screen is still sliding in. */
+const ASSEMBLY_TIMING = { duration: 1400, easing: Easing.inOut(Easing.cubic) };
 
 type Timing = WithTimingConfig & { duration: number };
 
