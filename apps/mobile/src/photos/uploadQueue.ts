@@ -59,6 +59,14 @@ function selectNextUpload(state: RootState): PhotoUpload | undefined {
   );
 }
 
+/** A board that is gone still needs its photos while the user can keep their version of it. */
+function selectIsBoardRetained(state: RootState, boardId: string): boolean {
+  return (
+    selectBoardSummary(state, boardId) !== undefined ||
+    Object.values(state.sync.recoveries).some(recovery => recovery.boardId === boardId)
+  );
+}
+
 /** Resolves to whether the server now has the photo. */
 function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services: { fileStorage }, apiClient }) => {
@@ -78,7 +86,7 @@ function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Pro
     } catch (error) {
       const errorCode = getErrorCode(error);
       setState({ status: 'failed', errorCode });
-      if (errorCode === 'not_found' && !selectBoardSummary(getState(), photo.boardId)) {
+      if (errorCode === 'not_found' && !selectIsBoardRetained(getState(), photo.boardId)) {
         await dispatch(removeUpload(photo));
       }
       return false;

@@ -8,8 +8,9 @@ import { RouteSheet } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import { ellipsizeText } from '../design/unicode';
 import type { ScreenProps } from '../navigation/routes';
+import { keepRecoveryWithPhotos } from '../photos/keepRecoveryWithPhotos';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { discardRecovery, keepRecovery } from '../sync/boardCommands';
+import { discardRecovery } from '../sync/boardCommands';
 import type { RecoveryReason } from '../sync/syncSlice';
 
 const COPY_SUFFIX = ' (my version)';
@@ -45,7 +46,7 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
 
   // The route closes before the recovery is removed, which opens the next offer.
   async function keepVersion() {
-    const boardId = await dispatch(keepRecovery(recoveryId, copyTitle.trim()));
+    const boardId = await dispatch(keepRecoveryWithPhotos(recoveryId, copyTitle.trim()));
     navigation.reset({
       index: 1,
       routes: [{ name: 'Boards' }, { name: 'Board', params: { boardId } }],
@@ -102,8 +103,8 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
     >
       <Text color="textMuted">{EXPLANATIONS[recovery.reason]}</Text>
       <Text variant="small" color="textMuted">
-        A new board keeps the cards, connections and sketches, but not photos or other people’s
-        comments.
+        A new board keeps the cards, connections, sketches and your unsent photos. Other photos and
+        other people’s comments belong to the original.
       </Text>
       {error && <Banner tone="danger" message="Your version couldn’t be read. Try again." />}
     </RouteSheet>

@@ -158,7 +158,11 @@ export function discardRecovery(recoveryId: string): AppThunk<Promise<void>> {
 }
 
 /** Creates a board from the kept version and resolves to its id. `discardRecovery` comes next. */
-export function keepRecovery(recoveryId: string, title: string): AppThunk<Promise<string>> {
+export function keepRecovery(
+  recoveryId: string,
+  title: string,
+  photoKeys?: ReadonlyMap<string, string>
+): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
     const { userId, generateId } = session;
@@ -167,6 +171,6 @@ export function keepRecovery(recoveryId: string, title: string): AppThunk<Promis
       throw new StorageError(`recovery ${recoveryId} is unreadable`);
     }
     const { records } = createBoardState(userId, snapshot, []).visible;
-    return dispatch(createBoard(title, buildBoardCopy(records, userId, generateId)));
+    return dispatch(createBoard(title, buildBoardCopy(records, userId, generateId, photoKeys)));
   };
 }

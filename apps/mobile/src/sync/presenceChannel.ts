@@ -116,7 +116,7 @@ export class PresenceChannel {
       this.setPresences(this.presences.map(presence => (presence === previous ? next : presence)));
     } else {
       this.setPresences([...this.presences, next]);
-      // A newcomer learns who is here without waiting for a heartbeat.
+      // A member who has just joined learns who is here without waiting for a heartbeat.
       this.scheduleSend();
     }
   }

@@ -42,6 +42,24 @@ it('keeps a photo added offline, and uploads it once there is a connection', asy
   expect((await account.api.get('/photos')).data.photos).toHaveLength(1);
 });
 
+it('keeps an unsent photo in the user’s version of a deleted board', async () => {
+  const { account, services } = await openBoard();
+  const [deletedBoard] = (await account.api.get('/boards')).data.boards;
+  services.photoPicker.result = { status: 'picked', photo: createPickedPhoto() };
+  services.network.setConnected(false);
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await screen.findByLabelText(/^Photo: /);
+  await account.api.delete(`/boards/${deletedBoard.id}`);
+
+  services.network.setConnected(true);
+  await pressButton('Keep my version as a new board');
+
+  await waitFor(async () => expect((await account.api.get('/photos')).data.photos).toHaveLength(1));
+  const [{ boardId, key }] = (await account.api.get('/photos')).data.photos;
+  expect((await account.getBoard(boardId)).cards).toMatchObject([{ kind: 'photo', photoKey: key }]);
+});
+
 it('refuses a photo over 10 MB without storing it', async () => {
   const { services } = await openBoard();
   const photo = { ...createPickedPhoto(), byteCount: 10_000_001 };

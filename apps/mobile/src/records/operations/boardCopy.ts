@@ -6,14 +6,20 @@ import { buildCategoryCreate } from './categoryOperations';
 import { buildCommentAdd } from './commentOperations';
 import { buildStrokeCopy } from './strokeOperations';
 
+function getPhotoFields(photoKey: string | undefined): Partial<CardFields> {
+  return photoKey ? { photoKey } : { kind: 'idea', photoKey: null };
+}
+
 /**
  * Recreates a board's content under new ids. Comments are copied only for `userId`, since the
- * server sets their author. A photo belongs to its board, so a photo card keeps only its text.
+ * server sets their author. A photo belongs to its board, so a photo card keeps only its text
+ * unless `photoKeys` maps its key to one on the new board.
  */
 export function buildBoardCopy(
   records: BoardRecords,
   userId: string,
-  generateId: () => string
+  generateId: () => string,
+  photoKeys?: ReadonlyMap<string | null, string>
 ): OperationDraft[] {
   const categoryIds = new Map<string | null, string>();
   const categories = listCategories(records).map(({ id, name, color, order }) => {
@@ -23,7 +29,7 @@ export function buildBoardCopy(
   });
   const getChangedFields = (card: Card): Partial<CardFields> => ({
     categoryId: categoryIds.get(card.categoryId) ?? null,
-    ...(card.kind === 'photo' && { kind: 'idea', photoKey: null }),
+    ...(card.kind === 'photo' && getPhotoFields(photoKeys?.get(card.photoKey))),
   });
   const cardIds = new Map(listRecords(records.cards).map(({ id }) => [id, generateId()]));
   const comments = Array.from(cardIds).flatMap(([cardId, copyId]) =>
