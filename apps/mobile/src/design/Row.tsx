@@ -32,7 +32,7 @@ export function Row({
   style,
   ...props
 }: RowProps) {
-  const maxLineCount = Math.ceil(3 * useFontScale());
+  const maxLineCount = Math.ceil(4 * useFontScale());
   const content = (
     <>
       {icon && <Icon name={icon} color={color === 'text' ? 'textMuted' : color} />}
