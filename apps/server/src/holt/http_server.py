@@ -16,6 +16,9 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # While a worker thread runs an import or export, the event loop waits this long for the GIL after
 # each of its system calls. Python's default is 5 ms.
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
+# Net allocations between collections. At Python 3.11's default, 700, the tasks that wait on idle
+# sockets reach the oldest generation, and cause frequent full collections.
+GARBAGE_COLLECTION_THRESHOLD = 10_000
 
 
 def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
@@ -48,6 +51,7 @@ async def run_http_server(app: FastAPI, settings: Settings) -> None:
         signal.signal(signal_number, server.handle_exit)
     # A full collection would otherwise walk every imported module and pause all rooms.
     gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     with run_scheduler(app.state.context):
         await server.serve()
