@@ -1,4 +1,5 @@
 import asyncio
+import time
 from collections import deque
 from collections.abc import Callable
 from dataclasses import dataclass, field
@@ -9,8 +10,8 @@ from holt.limits import MAX_OPERATIONS_PER_REQUEST
 from holt.sync.apply import OperationBatch
 from holt.sync.submit import Submission, require_submission, submit_batches
 
-# Lets the edits of a large room gather between transactions.
-LARGE_ROOM_COMMIT_PAUSE_SECONDS = 0.04
+# Lets the edits of a large room gather between the starts of its transactions.
+LARGE_ROOM_COMMIT_INTERVAL_SECONDS = 0.05
 
 
 @dataclass(frozen=True)
@@ -56,9 +57,10 @@ class GroupCommitter:
         queue = self._queues[board_id]
         try:
             while queue:
+                next_start_time = time.monotonic() + LARGE_ROOM_COMMIT_INTERVAL_SECONDS
                 await self._commit_group(board_id, pop_group(queue))
                 if self._is_large_room(board_id):
-                    await asyncio.sleep(LARGE_ROOM_COMMIT_PAUSE_SECONDS)
+                    await asyncio.sleep(max(0.0, next_start_time - time.monotonic()))
         finally:
             del self._queues[board_id], self._tasks[board_id]
 
