@@ -69,7 +69,8 @@ export interface SharedState {
   feedback: SharedValue<Feedback | null>;
   dragOffsets: SharedValue<Record<string, Point>>;
   liveStrokes: SharedValue<LiveStroke[]>;
-  lastPointerReport: SharedValue<{ time: number; strokePointCount: number }>;
+  /** How many points of the stroke in progress presence has been given. */
+  reportedPointCount: SharedValue<number>;
   emit: (event: CanvasEvent) => void;
 }
 
@@ -96,7 +97,7 @@ export function createSharedState(listener: (event: CanvasEvent) => void): Share
     feedback: makeMutable<Feedback | null>(null),
     dragOffsets: makeMutable({}),
     liveStrokes: makeMutable<LiveStroke[]>([]),
-    lastPointerReport: makeMutable({ time: 0, strokePointCount: 0 }),
+    reportedPointCount: makeMutable(0),
     emit: createEventEmitter(listener),
   };
 }

@@ -72,6 +72,17 @@ it('reverts a drag that the system interrupts', () => {
   expect(events.map(({ type }) => type)).toEqual(['dragStart', 'cancel']);
 });
 
+it('reports the last of several moves within one frame', () => {
+  const emit = jest.fn();
+  const state = { ...setUp({}).state, emit };
+  handleTouchesDown(state, [touchAt(150, 150)], false);
+
+  handleTouchesMove(state, [touchAt(190, 150)]);
+  handleTouchesMove(state, [touchAt(210, 150)]);
+
+  expect(emit.mock.lastCall).toMatchObject([{ type: 'pointerMove', dragOffset: { x: 60, y: 0 } }]);
+});
+
 it('keeps a stroke that the system interrupts', () => {
   const { state, events } = setUp({ tool: 'pen' });
   handleTouchesDown(state, [touchAt(0, 0)], false);

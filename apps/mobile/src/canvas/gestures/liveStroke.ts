@@ -24,7 +24,7 @@ export function beginStroke(state: SharedState): void {
   const publishedNumber = state.frame.value.strokeSequenceNumber;
   const sequenceNumber = state.sequenceNumber.value + 1;
   state.sequenceNumber.value = sequenceNumber;
-  state.lastPointerReport.value = { time: 0, strokePointCount: 0 };
+  state.reportedPointCount.value = 0;
   state.liveStrokes.value = [
     ...state.liveStrokes.value.filter(stroke => stroke.sequenceNumber > publishedNumber),
     { sequenceNumber, color: strokeColor, width: strokeWidth, points: [] },

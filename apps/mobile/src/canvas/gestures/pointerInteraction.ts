@@ -4,7 +4,6 @@ import type { PointerInteraction, SharedState } from '../sharedState';
 import { findCardTarget } from './hitTest';
 import { appendStrokePoint, discardStroke, finishStroke, getCurrentStroke } from './liveStroke';
 
-const POINTER_REPORT_INTERVAL_MS = 33;
 /** Screen points. */
 const ERASER_RADIUS = 12;
 const MIN_LASSO_STEP = 4;
@@ -31,16 +30,13 @@ function getResizedRect(rect: Rect, offset: Point): Rect {
   };
 }
 
-/** Reports the pointer for presence, at most once per POINTER_REPORT_INTERVAL_MS. */
+/** Reports every move, so that the last one is never dropped. `PresenceChannel` limits the rate. */
 export function reportPointer(state: SharedState, point: Point, dragOffset: Point | null): void {
   'worklet';
-  const time = Date.now();
-  const lastReport = state.lastPointerReport.value;
-  if (time - lastReport.time < POINTER_REPORT_INTERVAL_MS) return;
   const isDrawing = state.interaction.value.mode === 'draw';
   const points = isDrawing ? (getCurrentStroke(state)?.points ?? []) : [];
-  const strokePoints = points.slice(lastReport.strokePointCount);
-  state.lastPointerReport.value = { time, strokePointCount: points.length };
+  const strokePoints = points.slice(state.reportedPointCount.value);
+  state.reportedPointCount.value = points.length;
   state.emit({ type: 'pointerMove', point, dragOffset, strokePoints });
 }
 
