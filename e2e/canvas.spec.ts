@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildCard, TestAccount } from '../scripts/testAccount';
+import { requestSuggestion } from '../scripts/testAssistant';
 import {
   addOffset,
   dragCard,
   listSavedRecords,
-  requestSuggestion,
   getButton,
   getCard,
   getCenter,

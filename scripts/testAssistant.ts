@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildCard, type TestAccount, type TestOperation } from './testAccount';
 
-const SCEPTIC_ID = '00000000-0000-4000-8000-000000000004';
+export const SCEPTIC_ID = '00000000-0000-4000-8000-000000000004';
 
 export const STATION_TITLE = 'Park at the station exit';
 
@@ -12,8 +12,15 @@ export async function createStationBoard(account: TestAccount, operations: TestO
   return { cardId, boardId: await account.createBoard('Coffee bike', [card, ...operations]) };
 }
 
-export async function requestSuggestion(account: TestAccount, boardId: string, cardId: string) {
+/** Resolves to the title of the pending suggestion. */
+export async function requestSuggestion(
+  account: TestAccount,
+  boardId: string,
+  cardId: string
+): Promise<string> {
   await account.api.post(`/boards/${boardId}/suggest`, { cardId, perspectiveId: SCEPTIC_ID });
+  const { suggestions } = await account.getBoard(boardId);
+  return suggestions.find(({ state }: { state: string }) => state === 'pending').title;
 }
 
 /** Uses the ten free suggestions on a board that is then deleted. */

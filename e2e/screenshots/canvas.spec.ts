@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildCard, buildConnection, TestAccount } from '../../scripts/testAccount';
+import { requestSuggestion } from '../../scripts/testAssistant';
 import {
   addOffset,
   chooseMenuItem,
@@ -7,7 +8,6 @@ import {
   getCard,
   getCenter,
   openBoard,
-  requestSuggestion,
   startSwipe,
   waitForCameraRest,
 } from '../support/canvas';

@@ -2,7 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestAccount } from '../../scripts/testAccount';
 import { InputDevice, interpolatePoints, type Point } from './input';
 
-const SCEPTIC_ID = '00000000-0000-4000-8000-000000000004';
 const KIND_PATTERN = '(Idea|Sticky note|Checklist|Photo|Shape|Cluster)';
 
 function escapePattern(text: string) {
@@ -95,11 +94,4 @@ export async function pinch(page: Page, center: Point, scale: number) {
 export async function listSavedRecords(account: TestAccount, boardId: string, table: string) {
   const board = await account.getBoard(boardId);
   return board[table].filter((record: { deletedAt: string | null }) => !record.deletedAt);
-}
-
-/** Asks the sceptic through the API, and returns the title of the new suggestion. */
-export async function requestSuggestion(account: TestAccount, boardId: string, cardId: string) {
-  await account.api.post(`/boards/${boardId}/suggest`, { cardId, perspectiveId: SCEPTIC_ID });
-  const suggestions = await listSavedRecords(account, boardId, 'suggestions');
-  return suggestions.find(({ state }) => state === 'pending').title as string;
 }

@@ -26,8 +26,10 @@ import { resetEditorState, selectEditorState } from './tools/editorSlice';
 import { InputHandler } from './tools/InputHandler';
 import { PEN_SETTINGS } from './tools/penSettings';
 
-export interface PhotoSource {
+export interface ThumbnailSource {
+  /** Starts loading the thumbnail if it is not in memory. */
   getPhoto(photoKey: string): PhotoContent;
+  /** `listener` is called when `getPhoto` would return something new. */
   subscribe(listener: () => void): () => void;
 }
 
@@ -38,7 +40,7 @@ export interface SessionOptions {
   context: RenderContext;
   viewport: Viewport;
   presence: PresenceChannel;
-  photos: PhotoSource;
+  photos: ThumbnailSource;
   navigation: AppNavigation;
 }
 

@@ -10,6 +10,8 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
+export const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
+
 export const ORIGIN: Point = { x: 0, y: 0 };
 
 export function clamp(value: number, minimum: number, maximum: number): number {

@@ -1,9 +1,9 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { Camera, TouchFocus, Viewport } from './camera/camera';
-import type { Point, Rect } from './geometry';
+import { EMPTY_RECT, type Point, type Rect } from './geometry';
 import { createEventEmitter, type CanvasEvent, type StrokePoint } from './gestures/canvasEvents';
 import type { HitTarget } from './gestures/hitTest';
-import { createEmptyFrame, EMPTY_RECT, type SceneFrame } from './scene/sceneFrame';
+import { createEmptyFrame, type SceneFrame } from './scene/sceneFrame';
 import type { Tool } from './tools/editorSlice';
 
 export interface InputSettings {

@@ -5,14 +5,14 @@ import { selectBoardRecords } from '../records/selectors';
 import { useAppStore } from '../state/hooks';
 import { usePresenceChannel } from '../sync/hooks';
 import type { Viewport } from './camera/camera';
-import { CanvasSession, type CanvasView, type PhotoSource } from './CanvasSession';
+import { CanvasSession, type CanvasView, type ThumbnailSource } from './CanvasSession';
 import { useRenderContext } from './render/renderContext';
 
 /** The board's records must be loaded. Returns null until the canvas fonts are. */
 export function useCanvasSession(
   boardId: string,
   viewport: Viewport,
-  photos: PhotoSource
+  photos: ThumbnailSource
 ): CanvasSession | null {
   const store = useAppStore();
   const navigation = useAppNavigation();

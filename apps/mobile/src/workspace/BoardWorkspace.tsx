@@ -20,7 +20,7 @@ import { useIsTablet } from '../design/useIsTablet';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
-import { usePhotoSource } from '../photos/usePhotoSource';
+import { useThumbnailSource } from '../photos/useThumbnailSource';
 import { RecentChangesChip } from '../recentChanges/RecentChangesChip';
 import { selectBoardRecords, selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
@@ -63,7 +63,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const sidePanel = isTablet ? requestedPanel : null;
   const layout = useWorkspaceLayout(sidePanel !== null);
-  const session = useCanvasSession(boardId, layout.viewport, usePhotoSource(boardId));
+  const session = useCanvasSession(boardId, layout.viewport, useThumbnailSource(boardId));
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const hasTool = useAppSelector(state => selectEditorState(state, boardId).tool !== 'select');
   const isBlank = useAppSelector(state => {

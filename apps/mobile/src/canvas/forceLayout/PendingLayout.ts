@@ -1,6 +1,6 @@
 import RBush, { type BBox } from 'rbush';
 
-import { intersectsRect, type Point, type Rect } from '../geometry';
+import { EMPTY_RECT, intersectsRect, type Point, type Rect } from '../geometry';
 import { getItemRect, toBox } from '../scene/SceneIndex';
 
 export interface CardGeometry {
@@ -8,9 +8,6 @@ export interface CardGeometry {
   /** May include cards that only lie near `area`. */
   findCardIds(area: Rect): string[];
 }
-
-/** A card that is deleted while the layout runs has no size. */
-const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
 /** The board's cards, with the moves that are not committed yet. */
 export class PendingLayout {
@@ -21,6 +18,7 @@ export class PendingLayout {
 
   getRect(cardId: string): Rect {
     const movedCard = this.movedCards.get(cardId);
+    // A card that is deleted while the layout runs has no size.
     return movedCard ? getItemRect(movedCard) : (this.geometry.getCardRect(cardId) ?? EMPTY_RECT);
   }
 

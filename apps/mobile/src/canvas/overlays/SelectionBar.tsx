@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { ColorDot } from '../../design/ColorDot';
-import { MenuSheet } from '../../design/MenuSheet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectBoard, selectCategories } from '../../records/selectors';
+import { selectBoard } from '../../records/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { getRotatedArrowFields, isArrow } from '../render/arrowShape';
 import { resetEditorState } from '../tools/editorSlice';
@@ -14,6 +12,7 @@ import {
   selectSelectedRecords,
   updateSelectedCards,
 } from '../tools/selectionEdits';
+import { CategoryMenu } from './CategoryMenu';
 import { LabeledButton } from './LabeledButton';
 import { ScrollingPanel } from './ScrollingPanel';
 
@@ -26,7 +25,6 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
   const navigation = useAppNavigation();
   const [isCategoryMenuOpen, setIsCategoryMenuOpen] = useState(false);
   const cards = useAppSelector(state => selectSelectedRecords(state, boardId).cards, shallowEqual);
-  const categories = useAppSelector(state => selectCategories(state, boardId));
   const isGravityOn = useAppSelector(state => selectBoard(state, boardId)?.gravityOn);
   const onlyCard = cards.length === 1 ? cards[0] : undefined;
   // "Turn" takes the position of "Category", because a sixth button does not fit at 320 pt.
@@ -35,15 +33,6 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
   function openCard(cardId: string) {
     dispatch(resetEditorState(boardId));
     navigation.navigate('IdeaCard', { boardId, cardId });
-  }
-
-  function createCategoryItem(label: string, categoryId: string | null, color?: string) {
-    return {
-      label,
-      leading: color && <ColorDot color={color} size={16} />,
-      isSelected: cards.every(card => card.categoryId === categoryId),
-      onPress: () => dispatch(updateSelectedCards(boardId, { categoryId })),
-    };
   }
 
   return (
@@ -95,18 +84,11 @@ export function SelectionBar({ boardId }: SelectionBarProps) {
           onPress={() => dispatch(resetEditorState(boardId))}
         />
       </ScrollingPanel>
-      <MenuSheet
+      <CategoryMenu
+        boardId={boardId}
+        cards={cards}
         isOpen={isCategoryMenuOpen}
-        title="Category"
-        items={[
-          ...categories.map(({ id, name, color }) => createCategoryItem(name, id, color)),
-          createCategoryItem('No category', null),
-          {
-            label: 'Edit categories',
-            icon: 'pencil-outline',
-            onPress: () => navigation.navigate('Categories', { boardId }),
-          },
-        ]}
+        onSelect={categoryId => dispatch(updateSelectedCards(boardId, { categoryId }))}
         onClose={() => setIsCategoryMenuOpen(false)}
       />
     </>

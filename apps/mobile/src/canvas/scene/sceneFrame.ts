@@ -1,5 +1,5 @@
 import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import type { Point, Rect } from '../geometry';
+import { EMPTY_RECT, type Point, type Rect } from '../geometry';
 import type { HitTarget } from '../gestures/hitTest';
 import type { DetailLevel } from '../render/detailLevel';
 
@@ -45,8 +45,6 @@ export interface SceneFrame {
   /** Live strokes up to this sequence number are part of `foreground`. */
   strokeSequenceNumber: number;
 }
-
-export const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
 /** Skia skips a picture whose `bounds` lie outside the clip, so they must cover the drawing. */
 export function recordPicture(bounds: Rect, draw: (canvas: SkCanvas) => void): SkPicture {

@@ -3,6 +3,7 @@ import QuickLRU from 'quick-lru';
 import { useMemo } from 'react';
 
 import { LIMITS } from '../api/generated/limits';
+import type { ThumbnailSource } from '../canvas/CanvasSession';
 import type { PhotoContent } from '../canvas/render/drawPhotoCard';
 import { useAppStore } from '../state/hooks';
 import type { AppStore } from '../state/store';
@@ -10,16 +11,9 @@ import { RetryTimer } from '../sync/retryTimer';
 import { selectPhotoUpload } from './photoUploadsSlice';
 import { loadThumbnail } from './thumbnails';
 
-export interface PhotoSource {
-  /** Starts loading the thumbnail if it is not in memory. */
-  getPhoto(photoKey: string): PhotoContent;
-  /** `listener` is called when `getPhoto` would return something new. */
-  subscribe(listener: () => void): () => void;
-}
-
 const RETRY_DELAYS = { minRetryDelayMs: 1_000, maxRetryDelayMs: 15_000 };
 
-function createPhotoSource(store: AppStore, boardId: string): PhotoSource {
+function createThumbnailSource(store: AppStore, boardId: string): ThumbnailSource {
   // A picture that has drawn an image holds its own reference, so disposing the image is safe.
   const images = new QuickLRU<string, SkImage>({
     maxSize: LIMITS.maxPhotosPerBoard,
@@ -91,7 +85,7 @@ function createPhotoSource(store: AppStore, boardId: string): PhotoSource {
 }
 
 /** The thumbnails and upload states that the canvas draws. */
-export function usePhotoSource(boardId: string): PhotoSource {
+export function useThumbnailSource(boardId: string): ThumbnailSource {
   const store = useAppStore();
-  return useMemo(() => createPhotoSource(store, boardId), [store, boardId]);
+  return useMemo(() => createThumbnailSource(store, boardId), [store, boardId]);
 }
