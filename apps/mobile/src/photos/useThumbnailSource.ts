@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 
 import { LIMITS } from '../api/generated/limits';
 import type { ThumbnailSource } from '../canvas/CanvasSession';
-import type { PhotoContent } from '../canvas/render/drawPhotoCard';
 import { useAppStore } from '../state/hooks';
 import type { AppStore } from '../state/store';
 import { RetryTimer } from '../sync/retryTimer';
