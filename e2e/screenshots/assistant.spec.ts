@@ -43,6 +43,8 @@ test('draft interview', async ({ page, openApp }) => {
   await captureScreen(page, 'interview-failed');
   await getButton(page, 'Try again').tap();
   await waitForCameraRest(page);
+  // The cards assemble after the screen transition, which outlasts the usual wait.
+  await page.waitForTimeout(1500);
   await captureScreen(page, 'interview-board');
 });
 
