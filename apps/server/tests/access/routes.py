@@ -116,6 +116,9 @@ ROUTES = [
     Route("GET", f"{API}/photos", SIGNED_IN),
     Route("GET", f"{BOARD}/photos/{{key}}", MEMBERS),
     Route("PUT", f"{BOARD}/photos/{{key}}", EDITORS, file=("photo.jpg", SMALL_JPEG)),
+    Route(
+        "POST", f"{BOARD}/photos/{{key}}/copy", EDITORS, {"boardId": "{boardId}", "key": "{key}"}
+    ),
     Route("GET", f"{BOARD}/sharing", OWNER),
     Route("PUT", f"{BOARD}/sharing/link", OWNER, {"linkAccess": "edit"}),
     Route(

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 import pytest
 
-from holt.mail.mailer import MailDeliveryError
+from holt.mail.mailer import MailDeliveryError, TransientMailError
 from holt.mail.messages import build_message
 from holt.mail.smtp import SmtpMailer
 from tests.support.smtp_server import start_smtp_server
@@ -57,3 +57,24 @@ async def test_server_without_starttls_receives_nothing():
             await create_mailer(server.port, "starttls").send_message(MESSAGE)
 
     assert server.messages == []
+
+
+async def test_stopped_server_is_a_transient_failure():
+    async with start_smtp_server() as server:
+        pass
+
+    with pytest.raises(TransientMailError):
+        await create_mailer(server.port).send_message(MESSAGE)
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_type"),
+    [("451 Try again later", TransientMailError), ("550 No such user", MailDeliveryError)],
+)
+async def test_only_4xx_refusal_is_transient(reply, expected_type):
+    async with start_smtp_server() as server:
+        server.recipient_refusal = reply
+        with pytest.raises(MailDeliveryError) as failure:
+            await create_mailer(server.port).send_message(MESSAGE)
+
+    assert failure.type is expected_type

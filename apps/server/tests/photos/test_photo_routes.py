@@ -6,7 +6,7 @@ import pytest
 from PIL import Image
 
 from holt.models.photo import Photo
-from holt.photos import service
+from holt.photos import capacity
 from holt.photos.cleanup import delete_orphaned_photos
 from holt.photos.disk_store import DiskPhotoStore
 from tests.support.operations import (
@@ -103,8 +103,15 @@ async def test_photo_of_deleted_card_does_not_count(owner, board_id, session, cl
     assert (await upload_photo(owner, board_id)).status_code == 200
 
 
+async def test_photo_without_card_takes_no_room_from_a_live_card(owner, board_id, session, clock):
+    await insert_photos(session, clock, board_id, 200)
+    await create_record(owner, board_id, build_card(kind="photo", photoKey="key"))
+
+    assert (await upload_photo(owner, board_id, key="key")).status_code == 200
+
+
 async def test_photos_of_deleted_cards_count_towards_stored_limit(owner, board_id, monkeypatch):
-    monkeypatch.setattr(service, "MAX_STORED_PHOTOS_PER_BOARD", 1)
+    monkeypatch.setattr(capacity, "MAX_STORED_PHOTOS_PER_BOARD", 1)
     await upload_photo(owner, board_id, key="key")
     card_id = await create_record(owner, board_id, build_card(kind="photo", photoKey="key"))
     await send_operations(owner, board_id, build_operation("card:delete", card_id))

@@ -1,8 +1,12 @@
+from dataclasses import replace
+from unittest.mock import AsyncMock, Mock
+
 import pytest
 
 from holt.auth.sessions import create_session
 from holt.clock import get_system_time
 from holt.jobs import run_scheduler
+from holt.mail.mailer import MailDeliveryError, Mailer, TransientMailError
 from holt.reminders.email_gateway import EmailPushGateway
 from holt.reminders.job import send_due_reminders
 from tests.support.mail import find_in_latest_message
@@ -43,6 +47,22 @@ async def record_visit(account, can_notify, token=None):
 
 async def test_one_reminder_per_interval_then_silence(list_delivery_days):
     assert await list_delivery_days(14) == [2, 4, 6]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_days"), [(TransientMailError(), [1, 3, 5]), (MailDeliveryError(), [2, 4])]
+)
+async def test_failed_email_is_repeated_only_if_it_cannot_have_arrived(
+    context, settings, clock, list_delivery_days, error, expected_days
+):
+    mailer = Mock(Mailer, send_message=AsyncMock(side_effect=error))
+    gateway = EmailPushGateway(settings, context.session_factory, mailer)
+    services = replace(context.services, push_gateway=gateway)
+    clock.advance_time(days=2)
+
+    await send_due_reminders(replace(context, services=services))
+
+    assert await list_delivery_days(9) == expected_days
 
 
 async def test_visit_restarts_schedule(editor, list_delivery_days):

@@ -13,6 +13,8 @@ from aiosmtpd.smtp import SMTP
 class SmtpServer:
     port: int = 0
     messages: list[EmailMessage] = field(default_factory=list)
+    # The SMTP reply that refuses every recipient.
+    recipient_refusal: str | None = None
 
 
 class RecordingHandler(Message):
@@ -21,6 +23,12 @@ class RecordingHandler(Message):
     def __init__(self, server: SmtpServer) -> None:
         super().__init__()
         self._server = server
+
+    async def handle_RCPT(self, _smtp, _session, envelope, address, _options) -> str:  # noqa: N802
+        if self._server.recipient_refusal:
+            return self._server.recipient_refusal
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     def handle_message(self, message) -> None:
         content = message.as_bytes(policy=policy.compat32.clone(max_line_length=None))

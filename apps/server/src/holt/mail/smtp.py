@@ -6,13 +6,26 @@ from typing import Literal
 
 import aiosmtplib
 
-from holt.mail.mailer import MailDeliveryError, MailMessage
+from holt.mail.mailer import MailDeliveryError, MailMessage, TransientMailError
 from holt.text import collapse_whitespace
 
 SMTP_TIMEOUT_SECONDS = 15
 # 998 is RFC 5322's hard limit. The default of 78 would encode a long List-Unsubscribe URL as
 # encoded-words, which mail clients do not recognise as a URL.
 WIRE_POLICY = SMTP.clone(max_line_length=998)
+
+
+def _is_transient(error: Exception) -> bool:
+    """False for a timeout or disconnect in mid-session: the server may have taken the message."""
+    match error:
+        case aiosmtplib.SMTPConnectError() | aiosmtplib.SMTPAuthenticationError():
+            return True
+        case aiosmtplib.SMTPRecipientsRefused(recipients=refusals):
+            return all(map(_is_transient, refusals))
+        case aiosmtplib.SMTPResponseException(code=code):
+            return 400 <= code < 500
+        case _:
+            return False
 
 
 @dataclass(frozen=True)
@@ -39,7 +52,8 @@ class SmtpMailer:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailDeliveryError(f"delivery through {self.host}:{self.port} failed") from error
+            error_type = TransientMailError if _is_transient(error) else MailDeliveryError
+            raise error_type(f"delivery through {self.host}:{self.port} failed") from error
 
     def _build_mime_message(self, message: MailMessage) -> EmailMessage:
         mime_message = EmailMessage(policy=SMTP.clone(cte_type="7bit"))

@@ -5,8 +5,13 @@ from holt.dependencies import BoardId, Context, DatabaseSession
 from holt.errors import ApiError, ErrorCode
 from holt.limits import MAX_PHOTO_BYTES
 from holt.photos.images import OUTPUT_MEDIA_TYPE
-from holt.photos.schemas import PhotoList, PhotoVariant, UploadedPhoto
-from holt.photos.service import list_accessible_photos, read_photo, store_photo
+from holt.photos.schemas import PhotoList, PhotoReference, PhotoVariant, UploadedPhoto
+from holt.photos.service import (
+    list_accessible_photos,
+    read_photo,
+    store_photo_copy,
+    store_uploaded_photo,
+)
 from holt.sync.schemas.fields import PhotoKey
 
 # The app keeps its own copy per account; a shared HTTP cache would outlive the user's access.
@@ -34,8 +39,24 @@ async def upload_photo(
         raise ApiError(
             ErrorCode.PAYLOAD_TOO_LARGE, f"file has {file.size} bytes; maximum is {MAX_PHOTO_BYTES}"
         )
-    photo = await store_photo(context, session, board_id, user.id, key, file.file)
-    return UploadedPhoto(key=photo.key, width=photo.width, height=photo.height)
+    photo = PhotoReference(board_id=board_id, key=key)
+    row = await store_uploaded_photo(context, session, user.id, photo, file.file)
+    return UploadedPhoto.model_validate(row, from_attributes=True)
+
+
+@router.post("/boards/{boardId}/photos/{key}/copy")
+async def copy_photo(
+    board_id: BoardId,
+    key: PhotoKey,
+    source: PhotoReference,
+    user: CurrentUser,
+    context: Context,
+    session: DatabaseSession,
+) -> UploadedPhoto:
+    """Like an upload, with the content of a photo that the caller can see on any board."""
+    photo = PhotoReference(board_id=board_id, key=key)
+    row = await store_photo_copy(context, session, user.id, photo, source)
+    return UploadedPhoto.model_validate(row, from_attributes=True)
 
 
 @router.get(

@@ -2,6 +2,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from holt.schemas import ApiModel
+from holt.sync.schemas.fields import PhotoKey
 
 
 class PhotoVariant(StrEnum):
@@ -17,7 +18,7 @@ class UploadedPhoto(ApiModel):
 
 class PhotoReference(ApiModel):
     board_id: UUID
-    key: str
+    key: PhotoKey
 
 
 class PhotoList(ApiModel):

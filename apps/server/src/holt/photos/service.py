@@ -1,106 +1,116 @@
 import asyncio
+from collections.abc import Awaitable, Callable
 from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.access.permissions import Permission, lock_board, require_permission
 from holt.context import AppContext
-from holt.errors import ApiError, ErrorCode
-from holt.limits import MAX_PHOTOS_PER_BOARD
-from holt.models.card import Card
+from holt.errors import ApiError
 from holt.models.member import Member
 from holt.models.photo import Photo
-from holt.photos.images import process_image
+from holt.photos.capacity import check_board_capacity
+from holt.photos.images import ProcessedImage, process_image
 from holt.photos.schemas import PhotoReference, PhotoVariant
-from holt.photos.storage import build_object_path, delete_photo_objects
+from holt.photos.storage import (
+    build_photo_not_found_error,
+    delete_photo_objects,
+    read_photo_object,
+    write_photo_objects,
+)
 
 UPLOAD_LIMIT = "1000/hour"
 MAX_LISTED_PHOTOS = 2_000
-# Includes the photos of deleted cards, which are kept for a restore.
-MAX_STORED_PHOTOS_PER_BOARD = 2_000
 
 # A decoded image can take hundreds of megabytes, so only two are processed at a time.
 _image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 
-async def _check_capacity(session: AsyncSession, board_id: UUID) -> None:
-    """A photo whose cards are all deleted counts as stored, but not as live."""
-    deleted_keys = (
-        select(Card.photo_key)
-        .where(Card.board_id == board_id, Card.photo_key.is_not(None))
-        .group_by(Card.photo_key)
-        .having(func.bool_and(Card.deleted_at.is_not(None)))
-    )
-    counts = await session.execute(
-        select(func.count().filter(Photo.key.not_in(deleted_keys)), func.count()).where(
-            Photo.board_id == board_id
-        )
-    )
-    live_count, stored_count = counts.one()
-    if live_count >= MAX_PHOTOS_PER_BOARD or stored_count >= MAX_STORED_PHOTOS_PER_BOARD:
-        raise ApiError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"board has {live_count} live and {stored_count} stored photos; "
-            f"the maximums are {MAX_PHOTOS_PER_BOARD} and {MAX_STORED_PHOTOS_PER_BOARD}",
-        )
+async def _check_upload(session: AsyncSession, photo: PhotoReference) -> Photo | None:
+    """Returns the row if `photo` is already stored, and otherwise raises on a full board."""
+    row = await session.get(Photo, (photo.board_id, photo.key))
+    if row is None:
+        await check_board_capacity(session, photo)
+    return row
 
 
-async def _check_upload(session: AsyncSession, board_id: UUID, key: str) -> Photo | None:
-    """Returns the photo if `key` is already uploaded, and otherwise raises on a full board."""
-    photo = await session.get(Photo, (board_id, key))
-    if photo is None:
-        await _check_capacity(session, board_id)
-    return photo
-
-
-async def store_photo(
+async def _store_photo(
     context: AppContext,
     session: AsyncSession,
-    board_id: UUID,
     user_id: UUID,
-    key: str,
-    file: BinaryIO,
+    photo: PhotoReference,
+    load_image: Callable[[], Awaitable[ProcessedImage]],
 ) -> Photo:
-    """Idempotent on `key`. No transaction is open while the image is processed and written."""
+    """Idempotent on `photo`. No transaction is open while the image is loaded and written."""
+    board_id, key = photo.board_id, photo.key
     await require_permission(session, board_id, user_id, Permission.EDIT)
-    photo = await _check_upload(session, board_id, key)
+    row = await _check_upload(session, photo)
     await session.commit()
-    if photo is not None:
-        return photo
+    if row is not None:
+        return row
     await context.rate_limiter.check_limit(UPLOAD_LIMIT, "photo upload", user_id)
-    image = await asyncio.get_running_loop().run_in_executor(_image_executor, process_image, file)
+    image = await load_image()
     store = context.services.photo_store
-    for variant, content in (
-        (PhotoVariant.FULL, image.full_content),
-        (PhotoVariant.THUMBNAIL, image.thumbnail_content),
-    ):
-        path = build_object_path(board_id, key, variant)
-        await asyncio.to_thread(store.write_object, path, content)
+    await write_photo_objects(store, board_id, key, image)
 
     # Checked again under the board's lock, which serialises parallel uploads.
     try:
         await lock_board(session, board_id, user_id, Permission.EDIT)
-        photo = await _check_upload(session, board_id, key)
+        row = await _check_upload(session, photo)
     except ApiError:
         is_stored = await session.get(Photo, (board_id, key)) is not None
         await session.commit()
         if not is_stored:
             await delete_photo_objects(store, board_id, key)
         raise
-    if photo is None:
-        photo = Photo(
+    if row is None:
+        row = Photo(
             board_id=board_id,
             key=key,
             width=image.width,
             height=image.height,
             created_at=context.services.clock(),
         )
-        session.add(photo)
+        session.add(row)
     await session.commit()
-    return photo
+    return row
+
+
+async def store_uploaded_photo(
+    context: AppContext, session: AsyncSession, user_id: UUID, photo: PhotoReference, file: BinaryIO
+) -> Photo:
+    async def process_upload() -> ProcessedImage:
+        loop = asyncio.get_running_loop()
+        return await loop.run_in_executor(_image_executor, process_image, file)
+
+    return await _store_photo(context, session, user_id, photo, process_upload)
+
+
+async def store_photo_copy(
+    context: AppContext,
+    session: AsyncSession,
+    user_id: UUID,
+    photo: PhotoReference,
+    source: PhotoReference,
+) -> Photo:
+    async def read_source() -> ProcessedImage:
+        await require_permission(session, source.board_id, user_id, Permission.READ)
+        row = await session.get(Photo, (source.board_id, source.key))
+        await session.commit()
+        if row is None:
+            raise build_photo_not_found_error(source.key)
+        store = context.services.photo_store
+        return ProcessedImage(
+            await read_photo_object(store, row.board_id, row.key, PhotoVariant.FULL),
+            await read_photo_object(store, row.board_id, row.key, PhotoVariant.THUMBNAIL),
+            row.width,
+            row.height,
+        )
+
+    return await _store_photo(context, session, user_id, photo, read_source)
 
 
 async def read_photo(
@@ -113,11 +123,7 @@ async def read_photo(
 ) -> bytes:
     await require_permission(session, board_id, user_id, Permission.READ)
     await session.commit()
-    path = build_object_path(board_id, key, variant)
-    content = await asyncio.to_thread(context.services.photo_store.read_object, path)
-    if content is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"photo {key} was not found")
-    return content
+    return await read_photo_object(context.services.photo_store, board_id, key, variant)
 
 
 async def list_accessible_photos(session: AsyncSession, user_id: UUID) -> list[PhotoReference]:

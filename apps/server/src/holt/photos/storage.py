@@ -1,4 +1,4 @@
-"""Where a board's photos are kept in the PhotoStore, and their copying and deletion."""
+"""Where a board's photos are kept in the PhotoStore, and the work on those objects."""
 
 import asyncio
 from collections.abc import Iterable
@@ -8,8 +8,10 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.errors import ApiError, ErrorCode
 from holt.models.card import Card
 from holt.models.photo import Photo
+from holt.photos.images import ProcessedImage
 from holt.photos.schemas import PhotoVariant
 from holt.photos.store import PhotoStore
 from holt.sync.tables import build_live_conditions
@@ -19,6 +21,30 @@ logger = structlog.get_logger()
 
 def build_object_path(board_id: UUID, key: str, variant: PhotoVariant) -> str:
     return f"{board_id}/{key}.{variant}.webp"
+
+
+def build_photo_not_found_error(key: str) -> ApiError:
+    return ApiError(ErrorCode.NOT_FOUND, f"photo {key} was not found")
+
+
+async def read_photo_object(
+    store: PhotoStore, board_id: UUID, key: str, variant: PhotoVariant
+) -> bytes:
+    content = await asyncio.to_thread(store.read_object, build_object_path(board_id, key, variant))
+    if content is None:
+        raise build_photo_not_found_error(key)
+    return content
+
+
+async def write_photo_objects(
+    store: PhotoStore, board_id: UUID, key: str, image: ProcessedImage
+) -> None:
+    for variant, content in (
+        (PhotoVariant.FULL, image.full_content),
+        (PhotoVariant.THUMBNAIL, image.thumbnail_content),
+    ):
+        path = build_object_path(board_id, key, variant)
+        await asyncio.to_thread(store.write_object, path, content)
 
 
 async def delete_photo_objects(store: PhotoStore, board_id: UUID, key: str) -> None:

@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from holt.database import SessionFactory
-from holt.mail.mailer import Mailer
+from holt.mail.mailer import Mailer, TransientMailError
 from holt.mail.messages import build_message
 from holt.models.user import User
+from holt.reminders.gateway import TransientDeliveryError
 from holt.reminders.service import NOTIFICATION_TITLE
 from holt.reminders.unsubscribe import build_unsubscribe_url
 from holt.settings import Settings
@@ -23,14 +24,16 @@ class EmailPushGateway:
             email = await session.scalar(select(User.email).where(User.id == user_id))
         if email is None:
             return
-        await self.mailer.send_message(
-            build_message(
-                recipient=email,
-                subject=NOTIFICATION_TITLE,
-                introduction=text,
-                action_label="Open the card",
-                action_url=link_url,
-                footer="You asked Holt for reminders. They stop by themselves after three.",
-                unsubscribe_url=build_unsubscribe_url(self.settings, user_id),
-            )
+        message = build_message(
+            recipient=email,
+            subject=NOTIFICATION_TITLE,
+            introduction=text,
+            action_label="Open the card",
+            action_url=link_url,
+            footer="You asked Holt for reminders. They stop by themselves after three.",
+            unsubscribe_url=build_unsubscribe_url(self.settings, user_id),
         )
+        try:
+            await self.mailer.send_message(message)
+        except TransientMailError as error:
+            raise TransientDeliveryError(f"reminder for user {user_id} was not sent") from error

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from holt.models.card import Card, Category, Connection
 from holt.models.suggestion import Suggestion
+from holt.sync.handlers.photo_limit import count_unloaded_photo_cards
 from holt.sync.schemas.operations import Operation, SuggestionAcceptOperation
 from holt.sync.tables import (
     MODEL_BY_RECORD_TYPE,
@@ -93,6 +94,9 @@ async def load_working_set(
             working_set.live_counts[model] = await count_live_records(
                 connection, model, board["id"]
             )
+    working_set.unloaded_photo_card_count = await count_unloaded_photo_cards(
+        connection, working_set, operations
+    )
     return working_set
 
 

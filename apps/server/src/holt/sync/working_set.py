@@ -40,6 +40,8 @@ class WorkingSet:
     updated_rows: RowsByModel = field(default_factory=create_row_index)
     # Only for tables that the batch could fill.
     live_counts: dict[RecordModel, int] = field(default_factory=dict)
+    # Live photo cards that are not in `rows`. Only for a batch that could add one.
+    unloaded_photo_card_count: int = 0
 
     def find_row(self, model: RecordModel, record_id: UUID) -> Row | None:
         row = self.rows[model].get(record_id)

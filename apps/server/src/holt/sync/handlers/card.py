@@ -15,11 +15,13 @@ from holt.sync.handlers.fields import (
     merge_operation,
     require_fields,
 )
+from holt.sync.handlers.photo_limit import check_photo_capacity
 from holt.sync.merge import MergeResult
 from holt.sync.schemas.fields import CardFields
 from holt.sync.schemas.operations import (
     CardDeleteOperation,
     CardUpsertOperation,
+    RestoreOperation,
 )
 from holt.sync.working_set import Edit, Row, WorkingSet
 
@@ -41,6 +43,8 @@ AUTHOR_COLUMN_BY_TEXT_FIELD = {"title": "title_updated_by", "notes": "notes_upda
 
 def insert_card(working_set: WorkingSet, card_id: UUID, fields: CardFields, edit: Edit) -> None:
     require_fields(fields, "kind", "x", "y")
+    if fields.get("photo_key"):
+        check_photo_capacity(working_set)
     width, height = DEFAULT_SIZE_BY_KIND[fields["kind"]]
     values = {
         "title": "",
@@ -82,6 +86,8 @@ def update_card(
     working_set: WorkingSet, card: Row, operation: CardUpsertOperation, edit: Edit
 ) -> None:
     merge = merge_operation(card, operation, edit)
+    if merge.accepted.get("photo_key") and not (card["photo_key"] or card["deleted_at"]):
+        check_photo_capacity(working_set)
     insert_conflicting_values(working_set, card, merge, edit)
     if not merge.accepted:
         return
@@ -112,3 +118,10 @@ def delete_card(working_set: WorkingSet, operation: CardDeleteOperation, edit: E
     is_changed = any(card[name] != value for name, value in operation.previous_fields.items())
     if not (operation.is_undo and is_changed):
         working_set.delete_row(Card, card, edit)
+
+
+def restore_card(working_set: WorkingSet, operation: RestoreOperation) -> None:
+    card = working_set.require_row(Card, operation.record_id)
+    if card["photo_key"] and card["deleted_at"]:
+        check_photo_capacity(working_set)
+    working_set.restore_row(Card, card)

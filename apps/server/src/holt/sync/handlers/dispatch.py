@@ -2,7 +2,7 @@ from typing import assert_never
 
 from holt.access.permissions import Permission, check_permission
 from holt.sync.handlers.board import update_board
-from holt.sync.handlers.card import delete_card, upsert_card
+from holt.sync.handlers.card import delete_card, restore_card, upsert_card
 from holt.sync.handlers.category import upsert_category
 from holt.sync.handlers.checklist_item import upsert_checklist_item
 from holt.sync.handlers.comment import add_comment, delete_comment, restore_comment
@@ -64,6 +64,8 @@ def apply_operation(working_set: WorkingSet, operation: Operation, edit: Edit) -
             accept_suggestion(working_set, operation, edit)
         case SuggestionDismissOperation():
             dismiss_suggestion(working_set, operation, edit)
+        case RestoreOperation(type="card:restore"):
+            restore_card(working_set, operation)
         case DeleteOperation(type="comment:delete"):
             delete_comment(working_set, operation, edit)
         case RestoreOperation(type="comment:restore"):
