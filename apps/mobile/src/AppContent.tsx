@@ -5,6 +5,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { restoreSession } from './auth/session';
 import { selectSessionStatus } from './auth/sessionSlice';
 import { useLinkRouting } from './auth/useLinkRouting';
+import { usePendingRevocations } from './auth/usePendingRevocations';
 import { useSessionRefresh } from './auth/useSessionRefresh';
 import { useReceiptSync } from './billing/useReceiptSync';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -38,6 +39,7 @@ export function AppContent() {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useAppliedAppearance();
+  usePendingRevocations();
   useEffect(() => {
     dispatch(restoreSession()).catch(showBoundary);
     return () => void dispatch(stopSync());

@@ -3,13 +3,13 @@ import { createStore, delMany, get, getMany, keys, set, setMany } from 'idb-keyv
 import type { KeyValueStorage } from '../../src/native/keyValueStorage';
 import type { TokenStorage } from '../../src/native/tokenStorage';
 
-const TOKEN_KEY = 'holt.sessionToken';
-
-export const browserTokenStorage: TokenStorage = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+export function createBrowserTokenStorage(key: string): TokenStorage {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async token => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
 // IndexedDB, because a large board exceeds the 5 MB quota of localStorage.
 const store = createStore('holt-values', 'values');

@@ -8,7 +8,7 @@ import { FakeSystemSettings } from '../../test/fakes/fakeSystemSettings';
 import { SandboxBilling } from '../../test/fakes/sandboxBilling';
 import { browserFileStorage, createBlob } from './browserFileStorage';
 import { browserFilePicker, browserPhotoPicker } from './browserPickers';
-import { browserKeyValueStorage, browserTokenStorage } from './browserStorage';
+import { browserKeyValueStorage, createBrowserTokenStorage } from './browserStorage';
 import { fallbackFonts } from './fallbackFonts';
 
 const network: Network = {
@@ -46,7 +46,8 @@ const shareSheet: ShareSheet = {
 export function createPreviewServices(serverUrl: string): AppServices {
   return {
     serverUrl,
-    tokenStorage: browserTokenStorage,
+    tokenStorage: createBrowserTokenStorage('holt.sessionToken'),
+    revocationStorage: createBrowserTokenStorage('holt.pendingRevocations'),
     keyValueStorage: browserKeyValueStorage,
     network,
     links,

@@ -1,12 +1,14 @@
 import type { Schemas } from './types';
 
-export type ErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout' | 'unknown';
+export type ErrorCode =
+  Schemas['ErrorCode'] | 'network' | 'offline_photo_copy' | 'timeout' | 'unknown';
 
 /** Shown on or beside a control that cannot work offline. */
 export const OFFLINE_NOTICE = 'Needs a connection';
 
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   network: 'Needs a connection. Try again once you’re online.',
+  offline_photo_copy: 'This board has photos, so duplicating it needs a connection.',
   timeout: 'That took too long. Nothing was lost, so try again.',
   unknown: 'Something went wrong. Nothing was lost, so try again.',
   unauthorized: 'You’ve been signed out. Sign in again to carry on.',

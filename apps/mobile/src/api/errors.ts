@@ -10,6 +10,16 @@ export interface ApiError {
   retryAt?: string | null;
 }
 
+/** A throwable `ApiError`, for a failure that has no HTTP response. */
+export class CodedError extends Error implements ApiError {
+  constructor(
+    readonly code: ErrorCode,
+    message: string
+  ) {
+    super(message);
+  }
+}
+
 function isApiError(value: unknown): value is ApiError {
   return (
     typeof value === 'object' &&

@@ -3,10 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { getApiUrl } from './client';
 import type { Schemas } from './types';
 
-export interface PhotoReference {
-  boardId: string;
-  key: string;
-}
+export type PhotoReference = Schemas['PhotoReference'];
 
 export type PhotoVariant = 'thumbnail' | 'full';
 
@@ -38,6 +35,16 @@ export async function uploadPhoto(
     headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
+}
+
+/** Like `uploadPhoto`, with the content of `source`. */
+export async function copyPhoto(
+  client: AxiosInstance,
+  photo: PhotoReference,
+  source: PhotoReference,
+  signal: AbortSignal
+): Promise<void> {
+  await client.post(`${getPhotoPath(photo)}/copy`, source, { signal });
 }
 
 /** The newest photos of all boards that the user can see. */

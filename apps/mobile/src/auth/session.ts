@@ -1,6 +1,5 @@
 import { accountApi, type Account } from '../api/accountApi';
 import { baseApi } from '../api/baseApi';
-import { buildAuthorizationHeader } from '../api/client';
 import { getErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { deleteAccountStorage } from '../state/accountStorage';
@@ -9,6 +8,7 @@ import type { AppThunk } from '../state/store';
 import { startSync, stopSync } from '../sync/lifecycle';
 import { deleteCachedAccount, readCachedAccount, writeCachedAccount } from './accountCache';
 import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
+import { addPendingRevocation, revokeToken } from './tokenRevocation';
 
 interface SignInRequests {
   'email/code': Schemas['CodeSignInRequest'];
@@ -108,15 +108,20 @@ export function refreshAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** Works offline too; the token is then deleted from the device without being revoked. */
+/** Works offline too; the token is then revoked once there is a connection. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { credentials, apiClient }) => {
+  return async (dispatch, getState, { credentials }) => {
     const token = credentials.getToken();
-    // Ending the session first keeps the revocation from being handled as a refused token.
-    await dispatch(endSession('signedOut', getState().session.userId));
+    const { userId } = getState().session;
     if (token !== null) {
-      const headers = buildAuthorizationHeader(token);
-      await apiClient.post('/auth/sign-out', undefined, { headers }).catch(() => null);
+      await dispatch(addPendingRevocation(token)).catch((error: unknown) =>
+        console.warn('the pending revocation was not stored', error)
+      );
+    }
+    // Ending the session first keeps the revocation from being handled as a refused token.
+    await dispatch(endSession('signedOut', userId));
+    if (token !== null) {
+      await dispatch(revokeToken(token));
     }
   };
 }

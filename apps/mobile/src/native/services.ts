@@ -19,7 +19,10 @@ import type { TokenStorage } from './tokenStorage';
 export interface AppServices {
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
+  /** The current session's token. */
   tokenStorage: TokenStorage;
+  /** The tokens of ended sessions that the server has not revoked yet. */
+  revocationStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   network: Network;
   links: Links;

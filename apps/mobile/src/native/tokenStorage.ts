@@ -1,4 +1,4 @@
-/** Holds the session token in the platform's secure storage. */
+/** One item in the platform's secure storage. */
 export interface TokenStorage {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;

@@ -25,7 +25,7 @@ function getCardSize(picked: PickedPhoto): Pick<Card, 'w' | 'h'> {
 function selectPhotoCount(state: RootState, boardId: string): number {
   const records = selectBoardRecords(state, boardId);
   const cards = records ? listRecords(records.cards) : [];
-  return new Set(cards.flatMap(card => card.photoKey ?? [])).size;
+  return cards.filter(card => card.photoKey).length;
 }
 
 /** Lets the user pick a photo, stores it on the device, and adds its card. Works offline. */

@@ -1,28 +1,37 @@
+import type { PhotoReference } from '../api/photoApi';
+import { listRecords } from '../records/recordTable';
 import type { AppThunk } from '../state/store';
-import { keepRecovery } from '../sync/boardCommands';
-import { selectPhotoPath } from './photoFiles';
-import { selectPhotoUploads } from './photoUploadsSlice';
-import { createThumbnail } from './thumbnails';
-import { enqueueUpload } from './uploadQueue';
+import { createBoardCopy, loadRecoveryRecords } from '../sync/boardCommands';
+import { noticeAdded } from '../sync/syncSlice';
+import { enqueuePhotoCopy, findPhotoContent, type PhotoContent } from './photoCopies';
 
-/** Like `keepRecovery`, and queues for the new board the photos that only this device has. */
+/**
+ * Creates a board from the kept version and resolves to its id. `discardRecovery` comes next.
+ * A photo that neither the device nor the server has leaves a text card, and the user is told.
+ */
 export function keepRecoveryWithPhotos(
   recoveryId: string,
   title: string
 ): AppThunk<Promise<string>> {
-  return async (dispatch, getState, { services, generateId }) => {
-    const sourceBoardId = getState().sync.recoveries[recoveryId]?.boardId;
-    const copies = selectPhotoUploads(getState())
-      .filter(upload => upload.boardId === sourceBoardId)
-      .map(upload => ({ upload, key: generateId() }));
-    const photoKeys = new Map(copies.map(({ upload, key }) => [upload.key, key]));
-    const boardId = await dispatch(keepRecovery(recoveryId, title, photoKeys));
-    for (const { upload, key } of copies) {
-      const uri = await services.fileStorage.getUri(
-        selectPhotoPath(getState(), upload, 'original')
-      );
-      await dispatch(enqueueUpload({ boardId, key }, uri));
-      await dispatch(createThumbnail({ boardId, key }, uri));
+  return async (dispatch, _getState, { generateId }) => {
+    const records = await dispatch(loadRecoveryRecords(recoveryId));
+    const sourceKeys = new Set(listRecords(records.cards).flatMap(card => card.photoKey ?? []));
+    const copies: { sourceKey: string; key: string; content: PhotoContent }[] = [];
+    for (const sourceKey of sourceKeys) {
+      const source: PhotoReference = { boardId: records.board.id, key: sourceKey };
+      const content = await dispatch(findPhotoContent(source));
+      if (content) {
+        copies.push({ sourceKey, key: generateId(), content });
+      }
+    }
+
+    const photoKeys = new Map(copies.map(({ sourceKey, key }) => [sourceKey, key]));
+    const boardId = dispatch(createBoardCopy(records, title, photoKeys));
+    for (const { key, content } of copies) {
+      await dispatch(enqueuePhotoCopy({ boardId, key }, content));
+    }
+    if (copies.length < sourceKeys.size) {
+      dispatch(noticeAdded({ kind: 'photosNotCopied', count: sourceKeys.size - copies.length }));
     }
     return boardId;
   };

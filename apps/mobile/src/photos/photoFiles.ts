@@ -1,8 +1,9 @@
 import { buildAuthorizationHeader } from '../api/client';
 import { getPhotoUrl, type PhotoReference, type PhotoVariant } from '../api/photoApi';
-import { selectUserId } from '../records/selectors';
+import { selectBoardRecords, selectUserId } from '../records/selectors';
 import { getAccountPrefix } from '../state/accountStorage';
 import type { AppThunk, RootState } from '../state/store';
+import { selectBoardSummary, selectHasRecovery } from '../sync/selectors';
 
 /** `original` is the picked file, kept until the server has it. */
 export type PhotoFileKind = PhotoVariant | 'original';
@@ -18,6 +19,12 @@ export function selectPhotoDirectory(state: RootState, kind: PhotoFileKind): str
 
 export function getPhotoFileName({ boardId, key }: PhotoReference): string {
   return `${boardId}_${key}`;
+}
+
+/** A board id has no underscore; a key may. */
+function parsePhotoFileName(name: string): PhotoReference {
+  const index = name.indexOf('_');
+  return { boardId: name.slice(0, index), key: name.slice(index + 1) };
 }
 
 export function selectPhotoPath(
@@ -66,18 +73,31 @@ export function ensurePhotoFile(
   };
 }
 
-/** Deletes the files of `kind` other than those of `keptPhotos`. */
+/** Deletes the files of `kind` for which `isKept` returns false. */
 export function prunePhotoFiles(
   kind: PhotoFileKind,
-  keptPhotos: readonly PhotoReference[]
+  isKept: (photo: PhotoReference) => boolean
 ): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services: { fileStorage } }) => {
     const directory = selectPhotoDirectory(getState(), kind);
-    const keptNames = new Set(keptPhotos.map(getPhotoFileName));
     for (const name of await fileStorage.listFiles(directory)) {
-      if (!keptNames.has(name)) {
+      // A session that has ended has an empty state, which says nothing about these files.
+      const isSameAccount = selectPhotoDirectory(getState(), kind) === directory;
+      if (isSameAccount && !isKept(parsePhotoFileName(name))) {
         await fileStorage.deletePath(directory + name);
       }
     }
+  };
+}
+
+/** A board that is gone still needs its photos while the user can keep their version of it. */
+export function pruneRemovedBoardFiles(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isKept = ({ boardId }: PhotoReference) =>
+      selectBoardSummary(getState(), boardId) !== undefined ||
+      selectBoardRecords(getState(), boardId) !== undefined ||
+      selectHasRecovery(getState(), boardId);
+    await dispatch(prunePhotoFiles('thumbnail', isKept));
+    await dispatch(prunePhotoFiles('full', isKept));
   };
 }

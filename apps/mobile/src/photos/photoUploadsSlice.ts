@@ -9,7 +9,12 @@ export type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; errorCode: ErrorCode };
 
-export interface PhotoUpload extends PhotoReference {
+export interface QueuedPhoto extends PhotoReference {
+  /** A photo for the server to copy. The device's file, if any, is then only the fallback. */
+  source?: PhotoReference;
+}
+
+export interface PhotoUpload extends QueuedPhoto {
   state: UploadState;
 }
 
@@ -32,8 +37,8 @@ export const photoUploadsSlice = createSlice({
   name: 'photoUploads',
   initialState,
   reducers: {
-    uploadQueued(uploads, { payload: { boardId, key } }: PayloadAction<PhotoReference>) {
-      uploads[key] = { boardId, key, state: { status: 'waiting' } };
+    uploadQueued(uploads, { payload: photo }: PayloadAction<QueuedPhoto>) {
+      uploads[photo.key] = { ...photo, state: { status: 'waiting' } };
     },
     uploadStateChanged(uploads, { payload }: PayloadAction<{ key: string; state: UploadState }>) {
       const upload = uploads[payload.key];

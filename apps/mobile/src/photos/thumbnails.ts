@@ -17,7 +17,6 @@ import {
   selectPhotoDirectory,
   selectPhotoPath,
 } from './photoFiles';
-import { selectPhotoUploads } from './photoUploadsSlice';
 
 const JPEG_QUALITY = 82;
 
@@ -84,22 +83,12 @@ export function loadThumbnail(photo: PhotoReference): AppThunk<Promise<SkImage>>
   };
 }
 
-/** Downloads the thumbnails of all boards for offline use, and deletes those no longer needed. */
-export function syncThumbnails(signal: AbortSignal): AppThunk<Promise<void>> {
+/** Downloads the thumbnails of all boards for offline use. */
+export function downloadThumbnails(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { fileStorage }, apiClient }) => {
     const directory = selectPhotoDirectory(getState(), 'thumbnail');
-    // Read in this order, so that a photo added or uploaded in the meantime is never deleted.
     const storedNames = new Set(await fileStorage.listFiles(directory));
-    const queuedPhotos = selectPhotoUploads(getState());
-    const photos = await fetchPhotoList(apiClient);
-
-    const requiredNames = new Set([...queuedPhotos, ...photos].map(getPhotoFileName));
-    for (const name of storedNames) {
-      if (!requiredNames.has(name)) {
-        await fileStorage.deletePath(directory + name);
-      }
-    }
-    for (const photo of photos) {
+    for (const photo of await fetchPhotoList(apiClient)) {
       if (!signal.aborted && !storedNames.has(getPhotoFileName(photo))) {
         await dispatch(ensurePhotoFile(photo, 'thumbnail'));
       }

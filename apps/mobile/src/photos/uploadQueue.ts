@@ -1,9 +1,9 @@
 import { getErrorCode } from '../api/errors';
-import { type PhotoReference, uploadPhoto } from '../api/photoApi';
+import { copyPhoto, type PhotoReference, uploadPhoto } from '../api/photoApi';
 import { listKeys } from '../native/keyValueStorage';
 import type { AppStore, AppThunk, RootState } from '../state/store';
 import { RetryTimer } from '../sync/retryTimer';
-import { selectBoardSummary, selectBoardUnsentCount, selectIsOnline } from '../sync/selectors';
+import { selectBoardUnsentCount, selectIsOnline } from '../sync/selectors';
 import { selectPhotoDirectory, selectPhotoPath } from './photoFiles';
 import {
   isUploadRefused,
@@ -12,16 +12,22 @@ import {
   uploadRemoved,
   uploadStateChanged,
   type PhotoUpload,
+  type QueuedPhoto,
   type UploadState,
 } from './photoUploadsSlice';
 
 const RETRY_DELAYS = { minRetryDelayMs: 2_000, maxRetryDelayMs: 60_000 };
 
-/** Copies the file at `sourceUri`. The queue entry is stored last, so it never lacks its file. */
-export function enqueueUpload(photo: PhotoReference, sourceUri: string): AppThunk<Promise<void>> {
+/**
+ * Copies the file at `fileUri`, which may be null only if `photo` has a `source`. The queue entry
+ * is stored last, so it never lacks its file.
+ */
+export function enqueueUpload(photo: QueuedPhoto, fileUri: string | null): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const path = selectPhotoPath(getState(), photo, 'original');
-    await services.fileStorage.copyFile(sourceUri, path);
+    if (fileUri !== null) {
+      await services.fileStorage.copyFile(fileUri, path);
+    }
     await services.keyValueStorage.setItem(path, JSON.stringify(photo));
     dispatch(uploadQueued(photo));
   };
@@ -59,36 +65,43 @@ function selectNextUpload(state: RootState): PhotoUpload | undefined {
   );
 }
 
-/** A board that is gone still needs its photos while the user can keep their version of it. */
-function selectIsBoardRetained(state: RootState, boardId: string): boolean {
-  return (
-    selectBoardSummary(state, boardId) !== undefined ||
-    Object.values(state.sync.recoveries).some(recovery => recovery.boardId === boardId)
-  );
+function sendPhoto(
+  photo: QueuedPhoto,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void
+): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services: { fileStorage }, apiClient }) => {
+    const path = selectPhotoPath(getState(), photo, 'original');
+    if (photo.source) {
+      try {
+        return await copyPhoto(apiClient, photo, photo.source, signal);
+      } catch (error) {
+        if (getErrorCode(error) !== 'not_found' || !(await fileStorage.hasFile(path))) {
+          throw error;
+        }
+      }
+    }
+    const uri = await fileStorage.getUri(path);
+    // The server reads the image type from the bytes.
+    const file = { uri, name: photo.key, mimeType: 'application/octet-stream' };
+    const body = await fileStorage.createFormData(file);
+    await uploadPhoto(apiClient, photo, body, { signal, onProgress });
+  };
 }
 
 /** Resolves to whether the server now has the photo. */
-function attemptUpload(photo: PhotoReference, signal: AbortSignal): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { services: { fileStorage }, apiClient }) => {
+function attemptUpload(photo: QueuedPhoto, signal: AbortSignal): AppThunk<Promise<boolean>> {
+  return async dispatch => {
     const setState = (state: UploadState) =>
       dispatch(uploadStateChanged({ key: photo.key, state }));
-    setState({ status: 'uploading', progress: 0 });
+    const setProgress = (progress: number) => setState({ status: 'uploading', progress });
+    setProgress(0);
     try {
-      const uri = await fileStorage.getUri(selectPhotoPath(getState(), photo, 'original'));
-      // The server reads the image type from the bytes.
-      const file = { uri, name: photo.key, mimeType: 'application/octet-stream' };
-      await uploadPhoto(apiClient, photo, await fileStorage.createFormData(file), {
-        signal,
-        onProgress: progress => setState({ status: 'uploading', progress }),
-      });
+      await dispatch(sendPhoto(photo, signal, setProgress));
       await dispatch(removeUpload(photo));
       return true;
     } catch (error) {
-      const errorCode = getErrorCode(error);
-      setState({ status: 'failed', errorCode });
-      if (errorCode === 'not_found' && !selectIsBoardRetained(getState(), photo.boardId)) {
-        await dispatch(removeUpload(photo));
-      }
+      setState({ status: 'failed', errorCode: getErrorCode(error) });
       return false;
     }
   };

@@ -25,7 +25,7 @@ function loadFullUri(photo: PhotoReference): AppThunk<Promise<string>> {
     if (upload) {
       return services.fileStorage.getUri(selectPhotoPath(getState(), upload, 'original'));
     }
-    await dispatch(prunePhotoFiles('full', [photo]));
+    await dispatch(prunePhotoFiles('full', ({ key }) => key === photo.key));
     return services.fileStorage.getUri(await dispatch(ensurePhotoFile(photo, 'full')));
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { showToast } from '../design/toast';
+import { formatCount } from '../design/unicode';
 import { useForegroundEffect } from '../native/useForegroundEffect';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { BOARD_LIMITS, type BoardLimitName } from '../records/editLimits';
@@ -61,6 +62,11 @@ export function SyncNotices() {
       }
       case 'limitReached':
         return showToast({ message: getLimitMessage(notice.limitName), isError: true });
+      case 'photosNotCopied':
+        return showToast({
+          message: `${formatCount(notice.count, 'photo')} never reached this device, so only the text was kept.`,
+          isError: true,
+        });
       case 'suggestionAlreadyDecided':
         return showToast({ message: 'Someone else decided that suggestion first.' });
       case 'editRefused':

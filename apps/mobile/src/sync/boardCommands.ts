@@ -1,10 +1,11 @@
+import { CodedError } from '../api/errors';
 import { createBoardState } from '../records/boardState';
 import { buildBoardCopy } from '../records/operations/boardCopy';
 import { buildBoardUpdate } from '../records/operations/boardOperations';
 import { buildCardRestore } from '../records/operations/cardOperations';
 import { prepareOperations } from '../records/prepareOperations';
 import { listRecords } from '../records/recordTable';
-import type { OperationDraft } from '../records/types';
+import type { BoardRecords, OperationDraft } from '../records/types';
 import { EMPTY_HISTORY } from '../records/undoHistory';
 import type { AppThunk } from '../state/store';
 import { syncAccount } from './accountSync';
@@ -58,6 +59,18 @@ export function createBoard(
   };
 }
 
+/** Works offline. Returns the new board's id. `photoKeys` maps keys in `records` to the copy's. */
+export function createBoardCopy(
+  records: BoardRecords,
+  title: string,
+  photoKeys?: ReadonlyMap<string, string>
+): AppThunk<string> {
+  return (dispatch, _getState, { sync }) => {
+    const { userId, generateId } = requireSession(sync);
+    return dispatch(createBoard(title, buildBoardCopy(records, userId, generateId, photoKeys)));
+  };
+}
+
 /** `applyEdit` for a board that may not be open. */
 function editStoredBoard(
   boardId: string,
@@ -104,8 +117,8 @@ export function refreshBoardList(): AppThunk<Promise<boolean>> {
 }
 
 /**
- * Resolves to the copy's id. Offline the copy is made on the device, which cannot copy photos, so
- * a board that has any rejects with the code `network`.
+ * Resolves to the copy's id. Offline the copy is made on the device, unless the board has photos:
+ * only the server has them at full size, and the original could be deleted before it copies them.
  */
 export function duplicateBoard(boardId: string, title: string): AppThunk<Promise<string>> {
   return async (dispatch, getState, { sync }) => {
@@ -116,10 +129,11 @@ export function duplicateBoard(boardId: string, title: string): AppThunk<Promise
         boardId,
         () => getLoadedBoard(session, boardId)?.visible.records
       );
-      if (records && !listRecords(records.cards).some(card => card.kind === 'photo')) {
-        return dispatch(
-          createBoard(title, buildBoardCopy(records, session.userId, session.generateId))
-        );
+      if (records && listRecords(records.cards).some(card => card.photoKey)) {
+        throw new CodedError('offline_photo_copy', `board ${boardId} has photos`);
+      }
+      if (records) {
+        return dispatch(createBoardCopy(records, title));
       }
     }
     const copyId = session.generateId();
@@ -157,20 +171,14 @@ export function discardRecovery(recoveryId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Creates a board from the kept version and resolves to its id. `discardRecovery` comes next. */
-export function keepRecovery(
-  recoveryId: string,
-  title: string,
-  photoKeys?: ReadonlyMap<string, string>
-): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { sync }) => {
+/** The kept version as the user last saw it. */
+export function loadRecoveryRecords(recoveryId: string): AppThunk<Promise<BoardRecords>> {
+  return async (_dispatch, _getState, { sync }) => {
     const session = requireSession(sync);
-    const { userId, generateId } = session;
     const snapshot = await getRecoveryCache(session, recoveryId).readSnapshot();
     if (!snapshot) {
       throw new StorageError(`recovery ${recoveryId} is unreadable`);
     }
-    const { records } = createBoardState(userId, snapshot, []).visible;
-    return dispatch(createBoard(title, buildBoardCopy(records, userId, generateId, photoKeys)));
+    return createBoardState(session.userId, snapshot, []).visible.records;
   };
 }

@@ -1,6 +1,6 @@
 import { isAxiosError, HttpStatusCode } from 'axios';
 
-import { getErrorCode } from '../api/errors';
+import { CodedError, getErrorCode } from '../api/errors';
 import type { SyncSession } from './syncSession';
 import { syncStateChanged } from './syncSlice';
 
@@ -19,7 +19,7 @@ function isUnreachable(error: unknown): boolean {
 
 export function assertConnected(session: SyncSession): void {
   if (session.isStopped || !session.isNetworkConnected) {
-    throw Object.assign(new Error('the session is stopped or offline'), { code: 'network' });
+    throw new CodedError('network', 'the session is stopped or offline');
   }
 }
 

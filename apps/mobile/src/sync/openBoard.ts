@@ -1,4 +1,4 @@
-import type { ApiError } from '../api/errors';
+import { CodedError } from '../api/errors';
 import type { ChangeSet } from '../records/types';
 import type { AppThunk } from '../state/store';
 import { updateLocalSummary } from './boardList';
@@ -84,7 +84,7 @@ export function flushBoard(boardId: string): AppThunk<Promise<boolean>> {
 export function ensureBoardSynced(boardId: string): AppThunk<Promise<void>> {
   return async dispatch => {
     if (!(await dispatch(flushBoard(boardId)))) {
-      throw { code: 'network', message: `board ${boardId} has unsent edits` } satisfies ApiError;
+      throw new CodedError('network', `board ${boardId} has unsent edits`);
     }
   };
 }

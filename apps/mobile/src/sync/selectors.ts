@@ -62,6 +62,11 @@ export function selectBoardSummary(state: RootState, boardId: string): BoardSumm
   return state.sync.summaries[boardId];
 }
 
+/** Whether a version of the board waits for the user's choice. */
+export function selectHasRecovery(state: RootState, boardId: string): boolean {
+  return Object.values(state.sync.recoveries).some(recovery => recovery.boardId === boardId);
+}
+
 /** Whether someone else has changed the board since the user last left it. */
 export function selectHasRecentChanges(state: RootState, boardId: string): boolean {
   return boardId in state.sync.recentChanges;

@@ -20,6 +20,7 @@ export interface Recovery {
 export type SyncNotice =
   | { kind: 'deletedCardEdited'; boardId: string; cardIds: string[]; title: string }
   | { kind: 'limitReached'; limitName: BoardLimitName }
+  | { kind: 'photosNotCopied'; count: number }
   | { kind: 'suggestionAlreadyDecided' }
   | { kind: 'editRefused' };
 

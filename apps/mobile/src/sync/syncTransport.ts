@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { io } from 'socket.io-client';
 
 import type { Credentials } from '../api/credentials';
-import { getErrorCode } from '../api/errors';
+import { CodedError, getErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
 import type { ChangeSet, Operation } from '../records/types';
 
@@ -85,7 +85,7 @@ function createSocket(
           throw error;
         })) as Response | Schemas['ErrorResponse'];
       if ('code' in response) {
-        throw Object.assign(new Error(response.message), { code: response.code });
+        throw new CodedError(response.code, response.message);
       }
       return response;
     },

@@ -13,6 +13,7 @@ import { SandboxBilling } from './sandboxBilling';
 
 export interface FakeServices extends AppServices {
   tokenStorage: FakeTokenStorage;
+  revocationStorage: FakeTokenStorage;
   keyValueStorage: FakeKeyValueStorage;
   network: FakeNetwork;
   links: FakeLinks;
@@ -31,6 +32,7 @@ export function createFakeServices(serverUrl: string): FakeServices {
   return {
     serverUrl,
     tokenStorage: new FakeTokenStorage(),
+    revocationStorage: new FakeTokenStorage(),
     keyValueStorage: new FakeKeyValueStorage(),
     network: new FakeNetwork(),
     links: new FakeLinks(),

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import type { Deployment, Service } from '../../../../scripts/deployment/deployment';
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
-import { createBoard, keepRecovery } from '../../src/sync/boardCommands';
+import { keepRecoveryWithPhotos } from '../../src/photos/keepRecoveryWithPhotos';
+import { createBoard } from '../../src/sync/boardCommands';
 import { buildIdea } from '../records/boardFixtures';
 import { getClientContent, getServerContent } from '../sync/boardContent';
 import { getServerTitles } from '../sync/serverFixtures';
@@ -16,7 +17,7 @@ async function keepOfferedVersions(device: SyncClient, account: TestAccount) {
   const titlesByBoard: Record<string, string[]> = {};
   for (const { id, title, reason } of Object.values(device.getState().sync.recoveries)) {
     assert.equal(reason, 'backupRestored');
-    const copyId = await device.store.dispatch(keepRecovery(id, title));
+    const copyId = await device.store.dispatch(keepRecoveryWithPhotos(id, title));
     await device.waitUntilIdle();
     titlesByBoard[title] = await getServerTitles(account, copyId);
   }

@@ -70,3 +70,16 @@ it('opens a join link after a restart, a first sign-in and the name question', a
 
   expect(await screen.findByText(/^View only/)).toBeOnTheScreen();
 });
+
+it('revokes the token of an offline sign-out once there is a connection', async () => {
+  const account = await TestAccount.create();
+  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  services.revocationStorage.token = account.token;
+  services.network.setConnected(false);
+  await renderApp({ services });
+  await screen.findByLabelText('Email address');
+
+  services.network.setConnected(true);
+
+  await waitFor(() => expect(account.api.get('/account')).rejects.toMatchObject({ status: 401 }));
+});

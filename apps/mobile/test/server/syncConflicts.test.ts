@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { keepRecoveryWithPhotos } from '../../src/photos/keepRecoveryWithPhotos';
 import { getConflictingValues } from '../../src/records/lookups';
 import {
   buildCardCreate,
@@ -7,12 +8,7 @@ import {
   buildCardUpdate,
 } from '../../src/records/operations/cardOperations';
 import { buildCommentAdd } from '../../src/records/operations/commentOperations';
-import {
-  discardRecovery,
-  keepRecovery,
-  refreshBoardList,
-  restoreCards,
-} from '../../src/sync/boardCommands';
+import { discardRecovery, refreshBoardList, restoreCards } from '../../src/sync/boardCommands';
 import { undoEdit } from '../../src/sync/edits';
 import {
   selectBoardStatus,
@@ -148,7 +144,9 @@ it.each([
   const recoveries = Object.values(editorDevice.getState().sync.recoveries);
   expect(recoveries).toMatchObject([{ boardId, reason }]);
   const recoveryId = recoveries[0]?.id ?? '';
-  const copyId = await editorDevice.store.dispatch(keepRecovery(recoveryId, 'My version'));
+  const copyId = await editorDevice.store.dispatch(
+    keepRecoveryWithPhotos(recoveryId, 'My version')
+  );
   await editorDevice.store.dispatch(discardRecovery(recoveryId));
   await editorDevice.waitUntilIdle();
 

@@ -12,7 +12,7 @@ import { createNotifications } from './notifications';
 import { photoPicker } from './photoPicker';
 import { platformSignIn } from './platformSignIn';
 import { shareSheet } from './shareSheet';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(serverUrl: string): AppServices {
   // The default reachability check polls a third-party host; the socket already probes the server.
@@ -20,7 +20,8 @@ export function createDeviceServices(serverUrl: string): AppServices {
 
   return {
     serverUrl,
-    tokenStorage,
+    tokenStorage: createTokenStorage('holt.sessionToken'),
+    revocationStorage: createTokenStorage('holt.pendingRevocations'),
     keyValueStorage: createAsyncStorage('holt'),
     network: {
       subscribe: listener =>

@@ -8,21 +8,25 @@ import {
 
 import type { TokenStorage } from '../tokenStorage';
 
-const KEYCHAIN_ITEM = { service: 'holt.sessionToken' };
-
-export const tokenStorage: TokenStorage = {
-  async readToken() {
-    const item = await getGenericPassword(KEYCHAIN_ITEM);
-    return item ? item.password : null;
-  },
-  async writeToken(token) {
-    await setGenericPassword('session', token, {
-      ...KEYCHAIN_ITEM,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-  },
-  async deleteToken() {
-    await resetGenericPassword(KEYCHAIN_ITEM);
-  },
-};
+/** `service` names the keychain item. */
+export function createTokenStorage(service: string): TokenStorage {
+  return {
+    async readToken() {
+      const item = await getGenericPassword({ service });
+      return item ? item.password : null;
+    },
+    async writeToken(token) {
+      const result = await setGenericPassword('session', token, {
+        service,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+      if (!result) {
+        throw new Error(`keychain item ${service} was not written`);
+      }
+    },
+    async deleteToken() {
+      await resetGenericPassword({ service });
+    },
+  };
+}
