@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, insert, select
+from sqlalchemy import Uuid, and_, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -31,7 +31,6 @@ SELECT_ROLES_AND_OUTCOMES = (
         Member.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
     )
 )
-INSERT_OUTCOMES = insert(AppliedOperation)
 
 Outcomes = dict[UUID, ErrorCode | None]
 
@@ -84,7 +83,7 @@ def build_results(batch: OperationBatch, outcomes: Outcomes) -> list[OperationRe
 async def apply_operations(
     connection: AsyncConnection, board: Row, revision: int, batches: Sequence[OperationBatch]
 ) -> list[list[OperationResult] | None]:
-    """Applies `batches` in order, and updates the locked `board` row in memory.
+    """Applies `batches` in order, and writes the changed rows, the locked `board` among them.
 
     Returns each batch's results, or None when its sender is not a member. An operation id seen
     before gets its earlier outcome.
@@ -118,7 +117,6 @@ async def apply_operations(
             {"board_id": board["id"], "id": operation.id, "error_code": outcomes[operation.id]}
         )
 
-    await write_working_set(connection, working_set)
-    if outcome_rows:
-        await connection.execute(INSERT_OUTCOMES, outcome_rows)
+    board["updated_at"] = batches[-1].received_at
+    await write_working_set(connection, working_set, outcome_rows)
     return [build_results(batch, outcomes) if batch.user_id in roles else None for batch in batches]

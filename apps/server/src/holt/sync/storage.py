@@ -1,17 +1,21 @@
-"""Loads and writes a working set, with one statement per table."""
+"""Loads and writes a working set, in a number of statements that does not grow with it."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, any_, bindparam, func, insert, select, update
+from sqlalchemy import Select, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from holt.models.base import Base
+from holt.models.board import Board
 from holt.models.card import Card, Category, Connection
 from holt.models.suggestion import Suggestion
+from holt.models.sync import AppliedOperation
 from holt.sync.handlers.photo_limit import count_unloaded_photo_cards
+from holt.sync.row_writer import write_rows
 from holt.sync.schemas.operations import Operation, SuggestionAcceptOperation
 from holt.sync.tables import (
     MODEL_BY_RECORD_TYPE,
@@ -40,10 +44,6 @@ def build_select_statement(model: RecordModel) -> Select[Any]:
 
 # Built once, because constructing a statement costs more than running it.
 SELECT_STATEMENTS = {model: build_select_statement(model) for model in RECORD_TABLES}
-INSERT_STATEMENTS = {model: insert(model) for model in RECORD_TABLES}
-UPDATE_STATEMENTS = {
-    model: update(model).where(model.id == bindparam("row_id")) for model in RECORD_TABLES
-}
 
 
 def collect_record_ids(operations: Sequence[Operation]) -> dict[RecordModel, set[UUID]]:
@@ -106,12 +106,20 @@ def can_add_record(model: RecordModel, ids: set[UUID], rows: Mapping[UUID, Row])
     return model is Connection or live_ids != ids
 
 
-async def write_working_set(connection: AsyncConnection, working_set: WorkingSet) -> None:
-    row_counts = working_set.board["row_counts"]
+async def write_working_set(
+    connection: AsyncConnection, working_set: WorkingSet, outcome_rows: Sequence[Row]
+) -> None:
+    """Also writes the board's row, if `working_set` changed anything."""
+    board = working_set.board
+    inserted_rows: dict[type[Base], Collection[Row]] = {AppliedOperation: outcome_rows}
+    updated_rows: dict[type[Base], Collection[Row]] = {}
     for model in RECORD_TABLES:
         if rows := working_set.inserted_rows.get(model):
-            await connection.execute(INSERT_STATEMENTS[model], list(rows.values()))
-            row_counts[model.__tablename__] = row_counts.get(model.__tablename__, 0) + len(rows)
+            inserted_rows[model] = rows.values()
+            row_count = board["row_counts"].get(model.__tablename__, 0)
+            board["row_counts"][model.__tablename__] = row_count + len(rows)
         if rows := working_set.updated_rows.get(model):
-            parameters = [{**row, "row_id": row_id} for row_id, row in rows.items()]
-            await connection.execute(UPDATE_STATEMENTS[model], parameters)
+            updated_rows[model] = rows.values()
+    if board["revision"] == working_set.revision:
+        updated_rows[Board] = [board]
+    await write_rows(connection, inserted_rows, updated_rows)

@@ -5,7 +5,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 import orjson
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.access.permissions import build_board_not_found_error
@@ -33,7 +33,6 @@ LOCK_BOARD = (
     .where(Board.id == bindparam("board_id"))
     .with_for_update(key_share=True)
 )
-UPDATE_BOARD = update(Board).where(Board.id == bindparam("board_id"))
 
 
 @dataclass(frozen=True)
@@ -82,11 +81,7 @@ async def write_batches(
     results_by_batch = await apply_operations(connection, board, previous_revision + 1, batches)
     if all(results is None for results in results_by_batch):
         raise build_board_not_found_error(board_id)
-    is_changed = board["revision"] != previous_revision
-    if is_changed:
-        values = {**board, "board_id": board_id, "updated_at": batches[-1].received_at}
-        await connection.execute(UPDATE_BOARD, values)
-    return WriteResult(previous_revision, is_changed, results_by_batch)
+    return WriteResult(previous_revision, board["revision"] != previous_revision, results_by_batch)
 
 
 async def submit_batches(
