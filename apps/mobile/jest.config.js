@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/react-native-skia',
   '@gorhom',
+  '@invertase',
   '@notifee',
   '@reduxjs/toolkit',
   'react-redux',

@@ -45,7 +45,7 @@ export async function chooseMenuItem(page: Page, label: string) {
 /** Waits until the element can be touched, which it cannot while the camera moves. */
 export async function getCenter(element: Locator): Promise<Point> {
   await element.tap({ trial: true });
-  const { x, y, width, height } = await element.boundingBox();
+  const { x, y, width, height } = (await element.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
 

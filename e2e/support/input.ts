@@ -65,6 +65,6 @@ export class InputDevice {
   async drawWithPen(path: Point[], force = 0.5) {
     await this.sendPen('mousePressed', path[0], force);
     for (const point of path.slice(1)) await this.sendPen('mouseMoved', point, force);
-    await this.sendPen('mouseReleased', path.at(-1), 0);
+    await this.sendPen('mouseReleased', path.at(-1)!, 0);
   }
 }

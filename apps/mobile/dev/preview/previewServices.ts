@@ -41,6 +41,8 @@ const shareSheet: ShareSheet = {
     const href = URL.createObjectURL(createBlob(content, encoding, mimeType));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  // A download leaves no copy in the app's storage.
+  deleteSharedFiles: async () => {},
 };
 
 export function createPreviewServices(serverUrl: string): AppServices {

@@ -37,6 +37,7 @@ export function endSession(
     const results = await Promise.allSettled([
       services.tokenStorage.deleteToken(),
       services.notifications.cancelNotifications(),
+      services.shareSheet.deleteSharedFiles(),
       deleteCachedAccount(services.keyValueStorage),
       erasedUserId !== null && deleteAccountStorage(services, erasedUserId),
     ]);

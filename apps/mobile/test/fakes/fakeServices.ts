@@ -28,7 +28,7 @@ export interface FakeServices extends AppServices {
 }
 
 /** Passing the same result to a second `App` simulates a restart on the same device. */
-export function createFakeServices(serverUrl: string): FakeServices {
+export function createFakeServices(serverUrl = process.env.TEST_SERVER_URL!): FakeServices {
   return {
     serverUrl,
     tokenStorage: new FakeTokenStorage(),

@@ -11,4 +11,8 @@ export class FakeShareSheet implements ShareSheet {
   async shareFile(file: SharedFile) {
     this.sharedFiles.push(file);
   }
+
+  async deleteSharedFiles() {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -26,7 +26,7 @@ export const SERVICE_SCENARIOS: Record<string, Scenario> = {
     const { photoDirectory } = context.deployment;
     const path = `/photos/${randomUUID()}`;
     const form = new FormData();
-    form.append('file', new Blob([ONE_PIXEL_PNG]), 'photo.png');
+    form.append('file', new File([ONE_PIXEL_PNG], 'photo.png'));
     rmSync(photoDirectory, { recursive: true, force: true });
     writeFileSync(photoDirectory, '');
     const failedStatus = await requestStatus(context, 'PUT', path, form);

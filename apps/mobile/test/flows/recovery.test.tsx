@@ -25,7 +25,7 @@ it('recovers from a render error in one screen', async () => {
 });
 
 it('offers a new sign-in when the stored token cannot be read', async () => {
-  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  const services = createFakeServices();
   jest
     .spyOn(services.tokenStorage, 'readToken')
     .mockRejectedValueOnce(new Error('keystore failed'));

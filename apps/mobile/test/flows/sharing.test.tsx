@@ -63,7 +63,7 @@ it('shares the link, and offers to turn it off after a removal', async () => {
 it('opens a view link that launches the app, where the viewer can only comment', async () => {
   const { owner, boardId, getSharing } = await createBoard();
   await owner.api.put(`/boards/${boardId}/sharing/link`, { linkAccess: 'view' });
-  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  const services = createFakeServices();
   services.links.openLink(new URL((await getSharing()).linkUrl).pathname);
 
   await renderApp({ account: await TestAccount.create('Viewer'), services });

@@ -57,7 +57,7 @@ it('opens a join link after a restart, a first sign-in and the name question', a
   const owner = await TestAccount.create();
   const boardId = await owner.createBoard('Coffee bike');
   const { data } = await owner.api.put(`/boards/${boardId}/sharing/link`, { linkAccess: 'view' });
-  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  const services = createFakeServices();
   services.links.openLink(new URL(data.linkUrl).pathname);
   await renderApp({ services });
   await waitFor(() => expect(services.keyValueStorage.entries.size).toBe(1));
@@ -73,7 +73,7 @@ it('opens a join link after a restart, a first sign-in and the name question', a
 
 it('revokes the token of an offline sign-out once there is a connection', async () => {
   const account = await TestAccount.create();
-  const services = createFakeServices(process.env.TEST_SERVER_URL);
+  const services = createFakeServices();
   services.revocationStorage.token = account.token;
   services.network.setConnected(false);
   await renderApp({ services });

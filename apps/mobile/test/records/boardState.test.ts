@@ -29,7 +29,7 @@ const initialState = buildBoardState([
   buildCommentAdd(randomUUID(), CARD_ID, 'Which council?'),
 ]);
 
-function getCard(state: BoardState, cardId = CARD_ID): Card {
+function getCard(state: BoardState, cardId: string = CARD_ID): Card {
   return getRecord(state.visible.records.cards, cardId) as Card;
 }
 

@@ -14,7 +14,7 @@ interface RenderAppOptions {
 /** Renders the whole app against the real test server, with fake device services. */
 export async function renderApp({
   account,
-  services = createFakeServices(process.env.TEST_SERVER_URL),
+  services = createFakeServices(),
 }: RenderAppOptions = {}) {
   if (account) {
     await services.tokenStorage.writeToken(account.token);

@@ -20,7 +20,7 @@ export async function startClient(
   options: Partial<SyncClientOptions> = {},
   services?: FakeServices
 ): Promise<SyncClient> {
-  const serverUrl = process.env.TEST_SERVER_URL;
+  const serverUrl = process.env.TEST_SERVER_URL!;
   const client = await SyncClient.start({ serverUrl, token: account.token, ...options }, services);
   clients.push(client);
   return client;
