@@ -2,6 +2,7 @@ from typing import Annotated
 
 import orjson
 from fastapi import APIRouter, Body, Query, Response
+from fastapi.responses import StreamingResponse
 
 from holt.access.permissions import Permission, require_permission
 from holt.auth.dependencies import CurrentUser
@@ -10,7 +11,7 @@ from holt.boards.schemas import BoardList, BoardSummary, CreateBoardRequest, Dup
 from holt.boards.summaries import load_board_list_json, load_board_summary_json
 from holt.dependencies import BoardId, Context, DatabaseSession
 from holt.sharing.joining import activate_invitations
-from holt.sync.changes import load_changes_json
+from holt.sync.changes import load_change_set_chunks
 from holt.sync.schemas.records import ChangeSet
 from holt.sync.schemas.requests import MAX_REVISION, OperationsRequest, OperationsResponse
 from holt.sync.submit import submit_operations
@@ -70,7 +71,8 @@ async def get_changes(
 ) -> Response:
     await require_permission(session, board_id, user.id, Permission.READ)
     connection = await session.connection()
-    return SerializedJsonResponse(await load_changes_json(connection, board_id, since_revision))
+    chunks = await load_change_set_chunks(connection, board_id, since_revision)
+    return StreamingResponse(chunks, media_type="application/json")
 
 
 @router.post("/{boardId}/operations", response_model=OperationsResponse)

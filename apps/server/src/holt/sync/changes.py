@@ -3,7 +3,7 @@
 One statement sees one snapshot, and a large board never becomes Python objects on the event loop.
 """
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -14,6 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from holt.access.permissions import build_board_not_found_error
 from holt.sync.schemas import records
 from holt.sync.tables import RECORD_TABLES
+
+CHUNK_BYTES = 256 * 1024
 
 # A board's id and the revision after which its changes are requested.
 ChangeSetKey = tuple[UUID, int]
@@ -76,6 +78,11 @@ def build_change_set_sql() -> str:
 
 
 SELECT_CHANGE_SETS = text(build_change_set_sql())
+# OFFSET keeps PostgreSQL from inlining the subquery, and so from building the JSON for each chunk.
+SELECT_CHUNKS = text(f"""
+    SELECT substr(content, generate_series(1, length(content), :chunk_size), :chunk_size)
+    FROM ({build_change_set_sql()} OFFSET 0) AS result (board_id, since_revision, content)
+""")
 
 
 async def load_change_sets(
@@ -90,10 +97,19 @@ async def load_change_sets(
     return {(board_id, revision): changes_json for board_id, revision, changes_json in result}
 
 
-async def load_changes_json(
+async def load_change_set_chunks(
     connection: AsyncConnection, board_id: UUID, since_revision: int
-) -> bytes:
-    change_sets = await load_change_sets(connection, [(board_id, since_revision)])
-    if not change_sets:
+) -> Sequence[bytes]:
+    """Returns a serialised `ChangeSet` in parts.
+
+    Copying a large board as one value would block the event loop. The caller checks roles.
+    """
+    parameters = {
+        "board_ids": [board_id],
+        "since_revisions": [since_revision],
+        "chunk_size": CHUNK_BYTES,
+    }
+    chunks: Sequence[bytes] = (await connection.scalars(SELECT_CHUNKS, parameters)).all()
+    if not chunks:
         raise build_board_not_found_error(board_id)
-    return change_sets[board_id, since_revision]
+    return chunks

@@ -1,0 +1,36 @@
+"""Rows reach PostgreSQL as JSON, which must change none of their values."""
+
+import pytest
+
+from tests.support.operations import (
+    build_card,
+    build_card_edit,
+    create_record,
+    get_only_record,
+    send_operations,
+)
+
+FIELD_CASES = [
+    {"title": "null", "notes": '{"id": 1}'},
+    {"title": "'\"\\ \\u0000 :ids $1", "notes": "\t\r\n\u2028\x7f"},
+    {"tags": ["NULL", "{a,b}", '"', "\\", ""]},
+    {"x": 0.1 + 0.2, "y": -5e-324},
+]
+
+
+@pytest.mark.parametrize("fields", FIELD_CASES)
+async def test_inserted_row_keeps_its_values(owner, board_id, fields):
+    await create_record(owner, board_id, build_card(**fields))
+
+    card = await get_only_record(owner, board_id, "cards")
+
+    assert {name: card[name] for name in fields} == fields
+
+
+@pytest.mark.parametrize("fields", FIELD_CASES)
+async def test_updated_row_keeps_its_values(owner, board_id, card_id, fields):
+    await send_operations(owner, board_id, build_card_edit(card_id, fields, {}))
+
+    card = await get_only_record(owner, board_id, "cards")
+
+    assert {name: card[name] for name in fields} == fields
