@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getButton, getCenter, openBoard } from './support/canvas';
 import { expect, test as base } from './support/fixtures';
+import { InputDevice } from './support/input';
 import {
   addPhoto,
   createPhoto,
@@ -31,6 +32,16 @@ async function expectThumbnail(page: Page) {
     .toBe(true);
 }
 
+/** Returns a function that measures the photo's width on screen. */
+async function openNewPhoto(page: Page) {
+  await addPhoto(page, await createPhoto(page));
+  await getPhotoCard(page).tap();
+  const image = page.getByRole('img', { name: 'Photo' });
+  const getWidth = async () => (await image.boundingBox())?.width;
+  await expect.poll(getWidth).toBe(390);
+  return getWidth;
+}
+
 test('a photo reaches another device, where it opens full screen', async ({
   page,
   account,
@@ -50,6 +61,32 @@ test('a photo reaches another device, where it opens full screen', async ({
     'naturalWidth',
     1600
   );
+});
+
+test('a pinch enlarges an open photo, and a pinch back restores it', async ({ page }) => {
+  const getWidth = await openNewPhoto(page);
+  const input = await InputDevice.connect(page);
+
+  await input.pinch({ x: 195, y: 420 }, 80, 320);
+  await expect.poll(getWidth).toBeGreaterThan(780);
+  await input.pinch({ x: 195, y: 420 }, 340, 20);
+
+  await expect.poll(getWidth).toBe(390);
+});
+
+test('a double tap enlarges an open photo', async ({ page }) => {
+  const getWidth = await openNewPhoto(page);
+  const input = await InputDevice.connect(page);
+
+  // Sent together, so that a slow machine cannot stretch them beyond a double tap's interval.
+  await Promise.all(
+    [0, 1].flatMap(() => [
+      input.sendTouch('touchStart', [{ x: 195, y: 420 }]),
+      input.sendTouch('touchEnd'),
+    ])
+  );
+
+  await expect.poll(getWidth).toBe(975);
 });
 
 test('a photo added offline shows at once and uploads after a restart', async ({

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     ...column,
     gap: spacing.sm,
     paddingHorizontal: screenPadding,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: screenPadding,
   },
 });

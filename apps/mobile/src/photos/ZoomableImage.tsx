@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -13,6 +14,7 @@ import { timings } from '../design/motion';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const MAX_TAP_DISTANCE = 24;
 
 function clampOffset(offset: number, length: number, scale: number): number {
   'worklet';
@@ -51,6 +53,7 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
       'worklet';
       const nextScale = scale.value > 1 ? 1 : DOUBLE_TAP_SCALE;
@@ -59,7 +62,8 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
       scale.value = withTiming(nextScale, timings.base);
     },
   });
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+  // Otherwise two quick pinches or drags would also count as a double tap.
+  const gesture = useCompetingGestures(useSimultaneousGestures(pinch, pan), doubleTap);
 
   const imageStyle = useAnimatedStyle(() => ({
     transform: [

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { TestAccount } from '../../../../scripts/testAccount';
 import type { PickedPhoto } from '../../src/native/photoPicker';
 import { activateCanvasElement } from '../support/canvas';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, typeText } from '../support/renderApp';
 
 function createPickedPhoto(): PickedPhoto {
   const surface = Skia.Surface.Make(80, 60)!;
@@ -40,6 +40,20 @@ it('keeps a photo added offline, and uploads it once there is a connection', asy
 
   await waitFor(() => expect(listOriginals()).toEqual([]));
   expect((await account.api.get('/photos')).data.photos).toHaveLength(1);
+});
+
+it('returns from a photo’s details to the photo', async () => {
+  const { services } = await openBoard();
+  services.photoPicker.result = { status: 'picked', photo: createPickedPhoto() };
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await activateCanvasElement(/^Photo: /);
+  await pressButton('Details and comments');
+  await typeText('Title', 'East exit');
+
+  await pressButton('View photo');
+
+  expect(await screen.findByLabelText('East exit')).toHaveProp('source');
 });
 
 it('keeps an unsent photo in the user’s version of a deleted board', async () => {
