@@ -33,7 +33,7 @@ export const BoardCanvas = memo(function BoardCanvas({ boardId, session }: Board
           <GridLayer camera={state.camera} colors={colors} />
           <SceneLayers state={state} colors={colors} remoteStrokes={remoteStrokes} />
         </Canvas>
-        <RemoteCursors boardId={boardId} camera={state.camera} />
+        <RemoteCursors boardId={boardId} camera={state.camera} viewport={state.viewport} />
         <AccessibilityLayer session={session} />
       </View>
     </GestureDetector>

@@ -5,6 +5,7 @@ import Animated, {
   ReduceMotion,
   type SharedValue,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withDelay,
   withTiming,
@@ -16,10 +17,12 @@ import { timings } from '../../design/motion';
 import { Text } from '../../design/Text';
 import { useTheme } from '../../design/theme';
 import { radii, spacing } from '../../design/tokens';
+import { barMaxFontScale } from '../../design/typography';
 import type { Member } from '../../records/types';
 import { usePresenceChannel } from '../../sync/hooks';
-import { type Camera, toScreenPoint } from '../camera/camera';
+import { type Camera, toScreenPoint, type Viewport } from '../camera/camera';
 import type { Point } from '../geometry';
+import { getLabelPlacement, LABEL_OFFSET } from './cursorLabel';
 import { usePresentMembers } from './usePresentMembers';
 
 /** Spans two or three packets, so that the cursor does not stop between them. */
@@ -31,14 +34,16 @@ const ARROW_PATH = 'M2 2L16 8.2L9.8 10L7.4 16Z';
 interface RemoteCursorProps {
   member: Member;
   camera: SharedValue<Camera>;
+  viewport: SharedValue<Viewport>;
 }
 
-function RemoteCursor({ member, camera }: RemoteCursorProps) {
+function RemoteCursor({ member, camera, viewport }: RemoteCursorProps) {
   const channel = usePresenceChannel();
   const { colors } = useTheme();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const opacity = useSharedValue(0);
+  const labelWidth = useSharedValue(0);
 
   useEffect(() => {
     let target: Point | null = null;
@@ -69,12 +74,14 @@ function RemoteCursor({ member, camera }: RemoteCursorProps) {
     return channel.subscribe(updateCursor);
   }, [channel, member.id, x, y, opacity]);
 
-  const positionStyle = useAnimatedStyle(() => {
-    const point = toScreenPoint(camera.value, { x: x.value, y: y.value });
-    return {
-      opacity: opacity.value,
-      transform: [{ translateX: point.x }, { translateY: point.y }],
-    };
+  const tip = useDerivedValue(() => toScreenPoint(camera.value, { x: x.value, y: y.value }));
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: opacity.value,
+    transform: [{ translateX: tip.value.x }, { translateY: tip.value.y }],
+  }));
+  const labelStyle = useAnimatedStyle(() => {
+    const { isVisible, shiftX } = getLabelPlacement(tip.value, labelWidth.value, viewport.value);
+    return { opacity: isVisible ? 1 : 0, transform: [{ translateX: shiftX }] };
   });
 
   const color = getMemberColor(member.id);
@@ -89,26 +96,33 @@ function RemoteCursor({ member, camera }: RemoteCursorProps) {
           strokeLinejoin="round"
         />
       </Svg>
-      <View style={[styles.label, { backgroundColor: color }]}>
-        <Text variant="captionMedium" color="onSwatch" numberOfLines={1} allowFontScaling={false}>
+      <Animated.View
+        style={[styles.label, { backgroundColor: color }, labelStyle]}
+        onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
+      >
+        <Text
+          variant="captionMedium"
+          color="onSwatch"
+          numberOfLines={1}
+          maxFontSizeMultiplier={barMaxFontScale}
+        >
           {member.displayName}
         </Text>
-      </View>
+      </Animated.View>
     </Animated.View>
   );
 }
 
-interface RemoteCursorsProps {
+interface RemoteCursorsProps extends Omit<RemoteCursorProps, 'member'> {
   boardId: string;
-  camera: SharedValue<Camera>;
 }
 
 /** Views above the canvas, so that a moving cursor does not repaint the board. */
-export function RemoteCursors({ boardId, camera }: RemoteCursorsProps) {
+export function RemoteCursors({ boardId, ...cursorProps }: RemoteCursorsProps) {
   return (
     <View aria-hidden style={styles.overlay}>
       {usePresentMembers(boardId).map(member => (
-        <RemoteCursor key={member.id} member={member} camera={camera} />
+        <RemoteCursor key={member.id} member={member} {...cursorProps} />
       ))}
     </View>
   );
@@ -119,8 +133,8 @@ const styles = StyleSheet.create({
   cursor: { position: 'absolute', left: -2, top: -2, alignItems: 'flex-start' },
   label: {
     maxWidth: 140,
-    marginLeft: spacing.md,
-    marginTop: -spacing.xs,
+    marginLeft: LABEL_OFFSET,
+    marginTop: -2,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.medium,

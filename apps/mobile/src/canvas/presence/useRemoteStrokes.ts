@@ -29,6 +29,7 @@ export function useRemoteStrokes(boardId: string): SharedValue<StrokeContent[]> 
       return getRecord(savedStrokes, strokeId) !== undefined;
     };
     const updateStrokes = () => remoteStrokes.update(channel.getPresences(), isSaved);
+    updateStrokes();
     const unsubscribers = [channel.subscribe(updateStrokes), store.subscribe(updateStrokes)];
     return () => {
       unsubscribers.forEach(unsubscribe => unsubscribe());
