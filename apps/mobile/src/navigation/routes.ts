@@ -23,6 +23,7 @@ export type RootStackParamList = {
   /** Return to it with `popTo`; the screen acts on an optional parameter once and clears it. */
   Board: BoardParams & {
     focusCardId?: string;
+    revealCardIds?: string[];
     openCardId?: string;
     focusSuggestionId?: string;
     connectFromCardId?: string;

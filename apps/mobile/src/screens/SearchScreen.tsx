@@ -41,7 +41,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const matches = hasFilter
     ? listRecords(records.cards).filter(card => matchesFilter(card, filter))
     : [];
-  const [firstMatch] = matches.sort(compareByPosition);
+  const matchIds = matches.sort(compareByPosition).map(card => card.id);
   const showCard = (focusCardId: string) => navigation.popTo('Board', { boardId, focusCardId });
   return (
     <Screen
@@ -61,9 +61,11 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
         hasFilter &&
         !hasQuery && (
           <Button
-            label={firstMatch ? `Show ${formatCount(matches.length, 'card')}` : 'No cards match'}
-            disabled={!firstMatch}
-            onPress={() => firstMatch && showCard(firstMatch.id)}
+            label={
+              matches.length > 0 ? `Show ${formatCount(matches.length, 'card')}` : 'No cards match'
+            }
+            disabled={matches.length === 0}
+            onPress={() => navigation.popTo('Board', { boardId, revealCardIds: matchIds })}
           />
         )
       }

@@ -1,26 +1,22 @@
 import { useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { EMPTY_FILTER, matchesFilter, type CardFilter } from '../canvas/filterSlice';
+import {
+  EMPTY_FILTER,
+  isFilterActive,
+  matchesFilter,
+  type CardFilter,
+} from '../canvas/filterSlice';
 import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
-import { Row } from '../design/Row';
 import { screenContentStyle } from '../design/Screen';
 import { LiveText } from '../design/LiveText';
 import { spacing } from '../design/tokens';
-import { ellipsizeText, formatCount } from '../design/unicode';
-import { CARD_KINDS, getCardTitle } from '../records/labels';
+import { formatCount } from '../design/unicode';
 import type { BoardRecords } from '../records/types';
-import { buildSearchIndex, searchCards, type MatchSource, type SearchResult } from './searchCards';
-
-const MAX_EXCERPT_LENGTH = 100;
-
-const SOURCE_PREFIXES: Record<Exclude<MatchSource, 'title'>, string> = {
-  tag: '',
-  notes: '',
-  checklist: 'Checklist: ',
-  comment: 'Comment: ',
-};
+import { buildSearchIndex, searchCards, type SearchResult } from './searchCards';
+import { SearchResultRow } from './SearchResultRow';
+import { getSearchTerms } from './searchText';
 
 interface SearchResultsProps {
   records: BoardRecords;
@@ -36,29 +32,17 @@ export function SearchResults({
   onSelectCard,
 }: SearchResultsProps) {
   const deferredQuery = useDeferredValue(query);
+  const terms = getSearchTerms(deferredQuery);
   const searchIndex = useMemo(() => buildSearchIndex(records), [records]);
   const results = useMemo(
     () => searchCards(searchIndex, deferredQuery).filter(({ card }) => matchesFilter(card, filter)),
     [searchIndex, deferredQuery, filter]
   );
 
-  function renderResult({
-    item: { card, source, excerpt },
-    index,
-  }: ListRenderItemInfo<SearchResult>) {
+  function renderResult({ item, index }: ListRenderItemInfo<SearchResult>) {
     return (
       <PanelItem isFirst={index === 0} isLast={index === results.length - 1}>
-        <Row
-          icon={CARD_KINDS[card.kind].icon}
-          title={getCardTitle(card)}
-          subtitle={
-            source === 'title'
-              ? undefined
-              : SOURCE_PREFIXES[source] + ellipsizeText(excerpt, MAX_EXCERPT_LENGTH)
-          }
-          hasChevron
-          onPress={() => onSelectCard(card.id)}
-        />
+        <SearchResultRow result={item} terms={terms} onPress={() => onSelectCard(item.card.id)} />
       </PanelItem>
     );
   }
@@ -83,7 +67,11 @@ export function SearchResults({
         <EmptyState
           expression="thinking"
           title="Nothing matches"
-          message="Try fewer words, or other ones."
+          message={
+            isFilterActive(filter)
+              ? 'A filter is on. Clear it, or try other words.'
+              : 'Try fewer words, or other ones.'
+          }
         />
       }
     />
