@@ -9,7 +9,7 @@ import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
-import { barMaxFontScale } from '../design/typography';
+import { useHasLargeText } from '../design/useHasLargeText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { isOpenQuestion } from '../records/lookups';
 import { buildCardDelete, buildCardRestore } from '../records/operations/cardOperations';
@@ -27,10 +27,16 @@ interface ActionProps {
 
 function Action({ label, icon, isDestructive, ...props }: ActionProps) {
   const color = isDestructive ? 'danger' : 'textMuted';
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable aria-label={label} feedback="highlight" style={styles.action} {...props}>
+    <Touchable
+      aria-label={label}
+      feedback="highlight"
+      style={[styles.action, hasLargeText && styles.halfWidth]}
+      {...props}
+    >
       <Icon name={icon} color={color} />
-      <Text variant="captionMedium" color={color} maxFontSizeMultiplier={barMaxFontScale}>
+      <Text variant="captionMedium" color={color}>
         {label}
       </Text>
     </Touchable>
@@ -113,6 +119,7 @@ const styles = StyleSheet.create({
   // The disabled label explains itself, so it keeps its contrast.
   offline: { opacity: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -spacing.xs },
+  halfWidth: { width: '50%' },
   action: {
     flexGrow: 1,
     minHeight: minTouchTarget,

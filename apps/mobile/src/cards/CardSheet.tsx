@@ -63,7 +63,7 @@ export function CardSheet({ records, card, isNew, onClose }: CardSheetProps) {
       title="Idea card"
       isCloseConfirming={isNew}
       header={
-        <View style={styles.header}>
+        <View style={[styles.header, !canEdit && styles.wrappingHeader]}>
           <CategoryChip records={records} card={card} canEdit={canEdit} />
           {canEdit ? <CardMenu boardId={boardId} card={card} /> : <Badge label="View only" />}
         </View>
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginRight: -spacing.sm,
   },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: 0 },
   back: { marginLeft: -spacing.md, marginRight: -spacing.xs },
 });

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../design/Chip';
+import { Text } from '../design/Text';
+import { barMaxFontScale } from '../design/typography';
 import { buildReactionSet } from '../records/operations/commentOperations';
 import { countReactions } from '../records/reactionCounts';
 import { selectCardReactions, selectUserId } from '../records/selectors';
@@ -57,10 +59,11 @@ export function ReactionBar({ boardId, cardId }: ReactionBarProps) {
             <Chip
               key={emoji}
               aria-label={`React with ${emoji}`}
-              label={emoji}
               variant="outlined"
               onPress={() => setReaction(emoji, true)}
-            />
+            >
+              <Text maxFontSizeMultiplier={barMaxFontScale}>{emoji}</Text>
+            </Chip>
           ))}
         </View>
       )}

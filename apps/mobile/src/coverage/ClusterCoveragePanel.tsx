@@ -9,8 +9,11 @@ import { Text } from '../design/Text';
 import { createThemedStyles, useTheme } from '../design/theme';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { useHasLargeText } from '../design/useHasLargeText';
 import { getCardTitle } from '../records/labels';
 import type { ClusterCoverage } from './perspectiveCoverage';
+
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
 interface ClusterCoveragePanelProps extends ClusterCoverage {
   color?: string;
@@ -26,6 +29,8 @@ export function ClusterCoveragePanel({
 }: ClusterCoveragePanelProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const perspectiveStyle = [styles.perspective, hasLargeText && styles.halfWidth];
   const title = getCardTitle(cluster);
   const coveredCount = BUILT_IN_PERSPECTIVES.filter(({ id }) => perspectiveIds.has(id)).length;
 
@@ -61,7 +66,7 @@ export function ClusterCoveragePanel({
                 variant="captionMedium"
                 color={isCovered ? 'text' : 'textMuted'}
                 align="center"
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={hasLargeText ? undefined : MAX_FOUR_COLUMN_FONT_SCALE}
               >
                 {name}
               </Text>
@@ -71,7 +76,7 @@ export function ClusterCoveragePanel({
             <Touchable
               key={id}
               aria-label={`Ask ${name} about ${title}`}
-              style={styles.perspective}
+              style={perspectiveStyle}
               onPress={() => onAsk(cluster.id, id)}
             >
               {content}
@@ -82,7 +87,7 @@ export function ClusterCoveragePanel({
               accessible
               role="img"
               aria-label={`${name} ${isCovered ? 'has seen' : 'has not seen'} ${title}`}
-              style={styles.perspective}
+              style={perspectiveStyle}
             >
               {content}
             </View>
@@ -98,8 +103,14 @@ const useStyles = createThemedStyles(({ colors }) =>
     panel: { marginBottom: spacing.md, paddingBottom: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     title: { flex: 1 },
-    perspectives: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-    perspective: { flex: 1, alignItems: 'center', gap: 6 },
+    perspectives: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      rowGap: spacing.md,
+      marginHorizontal: -spacing.sm,
+    },
+    perspective: { width: '25%', alignItems: 'center', gap: 6 },
+    halfWidth: { width: '50%' },
     uncoveredTile: {
       width: minTouchTarget,
       height: minTouchTarget,
