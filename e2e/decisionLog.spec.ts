@@ -26,3 +26,27 @@ test('the log filters decisions, which outlive their cards', async ({ page, acco
   await expect(entries).toHaveText(['Dropped · You']);
   await expect(page.getByText('Sell pastries')).toBeVisible();
 });
+
+test('scrolling reaches decisions beyond the first page', async ({ page, account, openApp }) => {
+  const cards = Array.from({ length: 120 }, (_, index) =>
+    buildCard({ title: `Idea ${index}`, y: index * 100 })
+  );
+  const boardId = await account.createBoard('Coffee bike', cards);
+  const [oldestEdit, ...edits] = cards.map(({ recordId }) => ({
+    type: 'card:upsert',
+    recordId,
+    fields: { status: 'dropped' },
+  }));
+  await account.applyOperations(boardId, [oldestEdit]);
+  await account.applyOperations(boardId, edits);
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+  await chooseMenuItem(page, 'Decision log');
+
+  await expect(async () => {
+    await page.getByText('Dropped · You').last().scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', { name: /^Idea 0, Dropped/ })).toBeVisible({
+      timeout: 500,
+    });
+  }).toPass();
+});

@@ -94,6 +94,27 @@ test('a stylus records pressure, and fingers then only pan', async ({ page, list
     .toMatchObject([{ points: [{ pressure: 0.25 }, { pressure: 0.5 }, { pressure: 0.75 }] }]);
 });
 
+test('fingers draw beside the stylus once the palette allows it', async ({ page, listStrokes }) => {
+  const input = await InputDevice.connect(page);
+  const path = interpolatePoints(LINE_START, LINE_END, 4);
+  await input.drawWithPen(path);
+  await page.getByRole('switch', { name: 'Draw with a finger' }).tap();
+
+  await input.drawWithPen(path);
+  await input.dragFingers(path);
+
+  await expect.poll(listStrokes).toHaveLength(3);
+});
+
+test('the stylus hint gives way to the drawing', async ({ page }) => {
+  const hint = page.getByText('Stylus draws · fingers move');
+
+  await (await InputDevice.connect(page)).drawWithPen([LINE_START, LINE_END]);
+
+  await expect(hint).toBeVisible();
+  await expect(hint).toBeHidden();
+});
+
 test('a palm during a pen stroke neither draws nor moves the view', async ({
   page,
   listStrokes,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildCard, buildConnection, TestAccount } from '../../scripts/testAccount';
-import { requestSuggestion } from '../../scripts/testAssistant';
+import { createStationBoard, requestSuggestion } from '../../scripts/testAssistant';
 import {
   addOffset,
   chooseMenuItem,
@@ -63,6 +63,27 @@ test('dragging, drawing and going offline', async ({ page, context, account, ope
   await getButton(page, 'Undo').tap();
   await expect(getButton(page, 'Needs a connection')).toBeVisible();
   await captureScreen(page, 'canvas-offline');
+});
+
+test('the longest suggestion', async ({ page, account, openApp }) => {
+  const { boardId, cardId } = await createStationBoard(account);
+  await requestSuggestion(account, boardId, cardId);
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.route('**/changes?*', async route => {
+    const changes = await (await route.fetch()).json();
+    const suggestions = changes.suggestions.map((suggestion: object) => ({
+      ...suggestion,
+      perspectiveName: 'The health inspector who has seen it all',
+      title: 'Who buys a coffee when it rains? '.repeat(4).slice(0, 120),
+      notes: 'Your whole week rests on five dry mornings. '.repeat(23).slice(0, 1000),
+    }));
+    await route.fulfill({ json: { ...changes, suggestions } });
+  });
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+  await captureScreen(page, 'canvas-suggestion-long');
+  await page.getByRole('button', { name: /^Suggestion: / }).tap();
+  await captureScreen(page, 'suggestion-sheet-long');
 });
 
 test('blank board, shapes and selection', async ({ page, account, openApp }) => {

@@ -94,3 +94,18 @@ test('idea card with the longest content', async ({ page, account, openApp }) =>
   await getButton(page, 'Show all 20 comments').tap();
   await captureScreen(page, 'card-comments');
 });
+
+test('a comment that is restored offline', async ({ page, account, openApp }) => {
+  await createBoard(account);
+  await openApp();
+  await openBoard(page, 'Coffee bike');
+  await openCard(page, TITLE);
+  await getButton(page, 'Options for comment by Viewer').tap();
+  await captureScreen(page, 'comment-options');
+  await getButton(page, 'Delete comment').tap();
+  await expect(page.getByText('Saved')).toBeAttached();
+  await page.context().setOffline(true);
+  await getButton(page, 'Undo').last().tap();
+  await page.getByText('Restoring…').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'comment-restoring');
+});

@@ -27,4 +27,10 @@ test('another person drawing', async ({ page, account, openApp, openDevice }) =>
 
   await expect(page.getByTestId('cursor-Editor')).toHaveCSS('opacity', '1');
   await captureScreen(page, 'canvas-presence');
+
+  const edgePoint = { x: width - 12, y: height / 2 };
+  await input.sendPen('mouseMoved', edgePoint);
+  await captureScreen(page, 'canvas-presence-edge');
+  await input.sendPen('mouseReleased', edgePoint, 0);
+  await captureScreen(editorPage, 'canvas-stylus');
 });

@@ -80,7 +80,7 @@ export function createSharedState(listener: (event: CanvasEvent) => void): Share
   return {
     camera: makeMutable({ x: 0, y: 0, zoom: 1 }),
     isCameraAnimating: makeMutable(false),
-    viewport: makeMutable({ width: 0, height: 0, contentArea: EMPTY_RECT }),
+    viewport: makeMutable({ width: 0, height: 0, contentArea: EMPTY_RECT, fontScale: 1 }),
     frame: makeMutable(createEmptyFrame()),
     isRegionRequested: makeMutable(false),
     transitionProgress: makeMutable(1),

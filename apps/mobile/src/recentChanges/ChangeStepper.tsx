@@ -66,7 +66,7 @@ export function ChangeStepper({
 
 const useStyles = createThemedStyles(({ colors, shadows }) =>
   StyleSheet.create({
-    layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', padding: spacing.sm },
+    layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', padding: spacing.xs },
     panel: {
       width: '100%',
       maxWidth: 520,

@@ -28,7 +28,7 @@ export function RecentChangesChip({ boardId }: RecentChangesChipProps) {
   return (
     <Chip
       variant="selected"
-      icon="history"
+      icon="update"
       maxFontSizeMultiplier={barMaxFontScale}
       label={`${formatCount(cardCount, 'change')} since your last visit`}
       onPress={() => navigation.navigate('RecentChanges', { boardId })}

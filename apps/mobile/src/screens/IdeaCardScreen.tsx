@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { finishBlankCard } from '../canvas/placement/blankCards';
 import { CardSheet } from '../cards/CardSheet';
 import { Button } from '../design/Button';
 import { RouteSheet } from '../design/RouteSheet';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { buildCardRestore } from '../records/operations/cardOperations';
 import { selectBoardRecords, selectCanEdit, selectCard } from '../records/selectors';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { applyEdit, discardEmptyCard } from '../sync/edits';
+import { applyEdit } from '../sync/edits';
 import { markCardSeen } from '../sync/openBoard';
 import { selectRecentCardChanges } from '../sync/selectors';
 
@@ -31,7 +32,7 @@ export function IdeaCardScreen({ route, navigation }: ScreenProps<'IdeaCard'>) {
       return;
     }
     // Deferred, because React runs this cleanup before the inputs commit their text in theirs.
-    return () => void Promise.resolve().then(() => dispatch(discardEmptyCard(boardId, cardId)));
+    return () => void Promise.resolve().then(() => dispatch(finishBlankCard(boardId, cardId)));
   }, [dispatch, boardId, cardId, isNew]);
 
   const closeSheet = () => navigation.goBack();

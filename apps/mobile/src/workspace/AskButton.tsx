@@ -10,26 +10,35 @@ import { barMaxFontScale } from '../design/typography';
 import { useIsOnline } from '../sync/hooks';
 
 interface AskButtonProps {
+  hasLabel: boolean;
   onPress: () => void;
 }
 
 /** Offline it still opens the chat, where earlier answers can be read. */
-export function AskButton({ onPress }: AskButtonProps) {
+export function AskButton({ hasLabel, onPress }: AskButtonProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const label = isOnline ? 'Ask' : OFFLINE_NOTICE;
   return (
-    <Touchable aria-label={label} style={styles.button} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={[styles.button, hasLabel && styles.labeledButton]}
+      onPress={onPress}
+    >
       <AssistantAvatar expression={isOnline ? 'curious' : 'asleep'} size={38} />
-      <Text
-        variant="smallStrong"
-        color={isOnline ? 'text' : 'textMuted'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={barMaxFontScale}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {hasLabel && (
+        <Text
+          variant="smallStrong"
+          color={isOnline ? 'text' : 'textMuted'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={barMaxFontScale}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -38,18 +47,17 @@ const useStyles = createThemedStyles(({ colors, shadows }) =>
   StyleSheet.create({
     button: {
       minHeight: minTouchTarget,
-      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      paddingLeft: spacing.sm,
-      paddingRight: spacing.lg,
+      paddingHorizontal: spacing.xs,
       borderRadius: radii.full,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
+    labeledButton: { flexShrink: 1, paddingLeft: spacing.sm, paddingRight: spacing.lg },
     label: { flexShrink: 1 },
   })
 );

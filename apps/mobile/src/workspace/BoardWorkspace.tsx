@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { BackToContentButton } from '../canvas/overlays/CameraButtons';
 import { ConnectionSheet } from '../canvas/overlays/ConnectionSheet';
 import { FilterChip } from '../canvas/overlays/FilterChip';
 import { PANEL_HEIGHT } from '../canvas/overlays/FloatingPanel';
+import { discardAbandonedCards } from '../canvas/placement/blankCards';
 import { selectEditorState } from '../canvas/tools/editorSlice';
 import { useCanvasSession } from '../canvas/useCanvasSession';
 import { DecisionLogPanel } from '../decisions/DecisionLogPanel';
@@ -23,7 +24,7 @@ import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 import { useThumbnailSource } from '../photos/useThumbnailSource';
 import { RecentChangesChip } from '../recentChanges/RecentChangesChip';
 import { selectBoardRecords, selectCanEdit } from '../records/selectors';
-import { useAppSelector } from '../state/hooks';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { BoardHeader } from './BoardHeader';
 import { BoardSkeleton } from './BoardSkeleton';
 import { BottomControls } from './BottomControls';
@@ -56,6 +57,7 @@ function getFirstToolPosition({ viewport, padding }: WorkspaceLayout) {
 export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   const { boardId } = params;
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
   const insets = useSafeAreaInsets();
@@ -81,6 +83,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   );
   useForceLayout(boardId, cardGeometry);
   useRouteFocus(session, params);
+  useEffect(() => void dispatch(discardAbandonedCards(boardId)), [dispatch, boardId]);
 
   function togglePanel(route: SidePanelRoute) {
     if (isTablet) {
@@ -116,7 +119,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
               onJump={point => session.cameraController.centerOn(point)}
               onOpenDecisionLog={() => togglePanel('DecisionLog')}
             />
-            <View style={styles.chips}>
+            <View style={[styles.chips, layout.isWide && styles.wideChips]}>
               <FilterChip boardId={boardId} />
               <RecentChangesChip boardId={boardId} />
               {!isBlank && <BackToContentButton session={session} />}
@@ -166,6 +169,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       columnGap: spacing.sm,
       pointerEvents: 'box-none',
     },
+    // A fitted board is centred, so a wide canvas has free space at its sides.
+    wideChips: { justifyContent: 'flex-start' },
     sidePanel: { width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderLeftColor: colors.border },
   })
 );

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { CanvasSession } from '../canvas/CanvasSession';
-import { ZoomButton } from '../canvas/overlays/CameraButtons';
-import { FirstUseHint } from '../canvas/overlays/FirstUseHint';
 import { FloatingPanel } from '../canvas/overlays/FloatingPanel';
 import { PenPalette } from '../canvas/overlays/PenPalette';
 import { SelectionBar } from '../canvas/overlays/SelectionBar';
@@ -14,9 +12,11 @@ import { selectSelectedCount } from '../canvas/tools/selectionEdits';
 import { Icon } from '../design/Icon';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { barMaxFontScale } from '../design/typography';
+import { useIsShort } from '../design/useIsShort';
 import { selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
-import { AskButton } from './AskButton';
+import { CornerControls } from './CornerControls';
 import { useToolExitOnBack } from './useToolExitOnBack';
 import { MAX_TOOLBAR_WIDTH } from './useWorkspaceLayout';
 
@@ -34,7 +34,12 @@ function ViewerBar() {
   return (
     <FloatingPanel style={styles.viewerBar}>
       <Icon name="eye-outline" color="textMuted" size={20} />
-      <Text variant="smallMedium" color="textMuted" style={styles.viewerText}>
+      <Text
+        variant="smallMedium"
+        color="textMuted"
+        maxFontSizeMultiplier={barMaxFontScale}
+        style={styles.viewerText}
+      >
         View only · tap a card to comment
       </Text>
     </FloatingPanel>
@@ -49,27 +54,25 @@ export function BottomControls(props: BottomControlsProps) {
   const isSelecting = tool === 'select' && selectedCount > 0;
   const isToolActive = tool !== 'select' || isSelecting;
   useToolExitOnBack(boardId, isToolActive);
-  const hasCornerButtons = isWide || (!isToolActive && !isBlank);
-
-  const cornerButtons = hasCornerButtons && (
-    <View style={[styles.cornerButtons, isWide && styles.wideCornerButtons]}>
-      <View style={[styles.corner, isWide && styles.wideCorner]}>
-        <ZoomButton session={session} />
-      </View>
-      {isWide && <View style={styles.toolbarSpace} />}
-      <View style={[styles.corner, styles.endCorner]}>
-        {canEdit && <AskButton onPress={onAsk} />}
-      </View>
-    </View>
-  );
+  const isDrawing = tool === 'pen' || tool === 'eraser';
+  // On a phone in landscape, two stacked bars would cover a third of the drawing area.
+  const hasBarsInRow = useIsShort() && isWide && isDrawing;
+  const hasCornerControls = isWide ? !hasBarsInRow : !isToolActive && !isBlank;
 
   return (
     <View style={styles.container}>
       {isToolActive && <ToolHint boardId={boardId} selectedCount={selectedCount} />}
-      {canEdit && !isToolActive && <FirstUseHint session={session} />}
-      {cornerButtons}
-      <View style={styles.bars}>
-        {(tool === 'pen' || tool === 'eraser') && <PenPalette boardId={boardId} />}
+      {hasCornerControls && (
+        <CornerControls
+          session={session}
+          canEdit={canEdit}
+          isToolActive={isToolActive}
+          isWide={isWide}
+          onAsk={onAsk}
+        />
+      )}
+      <View style={[styles.bars, hasBarsInRow && styles.barsInRow]}>
+        {isDrawing && <PenPalette boardId={boardId} />}
         {tool === 'shape' && <ShapePalette boardId={boardId} />}
         {isSelecting && <SelectionBar boardId={boardId} />}
         {canEdit && !isSelecting && <Toolbar boardId={boardId} onAddPhoto={onAddPhoto} />}
@@ -81,17 +84,6 @@ export function BottomControls(props: BottomControlsProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, pointerEvents: 'box-none' },
-  cornerButtons: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  wideCornerButtons: { position: 'absolute', left: 0, right: 0, bottom: 6 },
-  corner: { flexDirection: 'row', pointerEvents: 'box-none' },
-  wideCorner: { flex: 1 },
-  endCorner: { flex: 1, justifyContent: 'flex-end' },
-  toolbarSpace: { width: MAX_TOOLBAR_WIDTH, pointerEvents: 'none' },
   bars: {
     width: '100%',
     maxWidth: MAX_TOOLBAR_WIDTH,
@@ -99,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  barsInRow: { maxWidth: '100%', flexDirection: 'row', justifyContent: 'center' },
   viewerBar: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   viewerText: { flexShrink: 1, paddingVertical: spacing.sm },
 });

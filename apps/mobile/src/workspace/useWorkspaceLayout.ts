@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Viewport } from '../canvas/camera/camera';
-import { useHasUnseenHint } from '../canvas/overlays/FirstUseHint';
 import { PANEL_HEIGHT } from '../canvas/overlays/FloatingPanel';
 import { minTouchTarget, spacing } from '../design/tokens';
+import { useFontScale } from '../design/useFontScale';
 
 export const SIDE_PANEL_WIDTH = 380;
 export const MAX_TOOLBAR_WIDTH = 400;
@@ -23,7 +23,7 @@ export interface WorkspaceLayout {
 export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
   const { width: windowWidth, height } = useSafeAreaFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const hasHint = useHasUnseenHint();
+  const fontScale = useFontScale();
 
   return useMemo(() => {
     const width = windowWidth - (hasSidePanel ? SIDE_PANEL_WIDTH : 0);
@@ -36,15 +36,14 @@ export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
       paddingRight: (hasSidePanel ? 0 : right) + sidePadding,
     };
     const y = padding.paddingTop + PANEL_HEIGHT + spacing.sm;
-    // Above the toolbar: the zoom figure with the Ask button, and a first-use hint.
-    const rowCount = Number(!isWide) + Number(hasHint);
-    const controlsHeight = PANEL_HEIGHT + spacing.sm + rowCount * (minTouchTarget + spacing.sm);
+    const cornerRowHeight = isWide ? 0 : minTouchTarget + spacing.sm;
+    const controlsHeight = PANEL_HEIGHT + spacing.sm + cornerRowHeight;
     const contentArea = {
       x: left,
       y,
       width: width - left - (hasSidePanel ? 0 : right),
       height: height - y - padding.paddingBottom - controlsHeight,
     };
-    return { viewport: { width, height, contentArea }, isWide, padding };
-  }, [windowWidth, height, top, bottom, left, right, hasSidePanel, hasHint]);
+    return { viewport: { width, height, contentArea, fontScale }, isWide, padding };
+  }, [windowWidth, height, top, bottom, left, right, hasSidePanel, fontScale]);
 }

@@ -21,8 +21,9 @@ async function openBoard(operations: TestOperation[]) {
   return { boardId, getSavedBoard: () => account.getBoard(boardId) };
 }
 
-function pinchBy(boardId: string, scale: number) {
+function pinchTo(boardId: string, zoom: number) {
   const { state } = openCanvases.get(boardId) as OpenCanvas;
+  const scale = zoom / state.camera.value.zoom;
   const getTouches = (span: number) =>
     [-1, 1].map(id => ({ id, x: 160 + (id * span) / 2, y: 290 }));
   handleTouchesDown(state, getTouches(100), false);
@@ -39,9 +40,9 @@ it('shows the title alone at 0.4× and the details at 1.5×', async () => {
   };
   const { boardId } = await openBoard([buildCard(fields)]);
 
-  pinchBy(boardId, 0.4);
+  pinchTo(boardId, 0.4);
   expect(await screen.findByLabelText('Idea: Station exit')).toBeOnTheScreen();
-  pinchBy(boardId, 1.5 / 0.4);
+  pinchTo(boardId, 1.5);
 
   expect(await screen.findByText('150%')).toBeOnTheScreen();
   expect(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildCard, buildConnection, TestAccount } from '../../../../scripts/testAccount';
 import { activateCanvasElement } from '../support/canvas';
@@ -42,6 +42,21 @@ it('answers a question with a connected idea, and marks it decided', async () =>
 
   await expectSavedRecord('cards', { title: 'Ask the council' });
   await expectSavedRecord('cards', { id: cardId, status: 'decided' });
+});
+
+it('adds an idea that is connected to the card', async () => {
+  const { cardId, expectSavedRecord } = await openCard();
+
+  fireEvent.press(
+    within(await screen.findByLabelText('Idea card')).getByRole('button', { name: 'Add idea' })
+  );
+  await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
+  await typeText('Title', 'Ask the council');
+  await pressButton('Connections, 1');
+
+  expect(await screen.findByRole('button', { name: 'Permit' })).toBeOnTheScreen();
+  await expectSavedRecord('cards', { title: 'Ask the council' });
+  await expectSavedRecord('cards', { id: cardId, title: 'Permit', status: 'open' });
 });
 
 it('connects the card to one that is then chosen on the canvas', async () => {

@@ -22,6 +22,8 @@ import { startCameraFlight } from './cameraAnimation';
 const MIN_READABLE_ZOOM = 0.33;
 /** A board that fits only below MIN_READABLE_ZOOM opens in part, at this zoom. */
 const LARGE_BOARD_ZOOM = 0.45;
+/** Large text raises both up to this zoom, the highest at which cards show an enlarged title. */
+const MAX_OVERVIEW_ZOOM = 0.58;
 /** A revealed suggestion is large enough to show its notes and buttons. */
 const MIN_SUGGESTION_ZOOM = 0.68;
 /** Board units left around a revealed item; they include its "+" handle. */
@@ -78,7 +80,7 @@ export class CameraController {
   focusCard(cardId: string): boolean {
     const rect = this.layout.getCard(cardId)?.rect;
     if (!rect) return false;
-    const maxZoom = Math.max(1, this.camera.zoom);
+    const maxZoom = Math.max(this.viewport.fontScale, this.camera.zoom);
     this.flyTo(fitCamera(inflateRect(rect, REVEAL_MARGIN), this.viewport.contentArea, maxZoom));
     return true;
   }
@@ -91,11 +93,13 @@ export class CameraController {
   revealSuggestion(suggestionId: string): void {
     const item = this.layout.getSuggestion(suggestionId);
     if (!item) return;
+    const { contentArea, fontScale } = this.viewport;
+    const readableZoom = MIN_SUGGESTION_ZOOM * fontScale;
     const pair = inflateRect(uniteRects(item.rect, item.anchor.rect), REVEAL_MARGIN);
-    const isPairFitting = getFittingZoom(pair, this.viewport.contentArea) >= MIN_SUGGESTION_ZOOM;
+    const isPairFitting = getFittingZoom(pair, contentArea) >= readableZoom;
     const bounds = isPairFitting ? pair : inflateRect(item.rect, REVEAL_MARGIN);
-    if (this.camera.zoom < MIN_SUGGESTION_ZOOM) {
-      this.flyTo(fitCamera(bounds, this.viewport.contentArea, 1));
+    if (this.camera.zoom < readableZoom) {
+      this.flyTo(fitCamera(bounds, contentArea, fontScale));
     } else {
       this.reveal(bounds, MIN_SUGGESTION_ZOOM);
     }
@@ -113,27 +117,31 @@ export class CameraController {
   }
 
   private fitReadableCamera(): Camera {
-    const { width } = this.viewport.contentArea;
+    const { contentArea, fontScale } = this.viewport;
+    const readableZoom = Math.min(MIN_READABLE_ZOOM * fontScale, MAX_OVERVIEW_ZOOM);
+    const largeBoardZoom = Math.min(LARGE_BOARD_ZOOM * fontScale, MAX_OVERVIEW_ZOOM);
     this.fittedCamera = this.getContentCamera((zoom, bounds) => {
-      if (zoom >= MIN_READABLE_ZOOM) return zoom;
+      if (zoom >= readableZoom) return zoom;
       // A board that is only too tall keeps both sides in view.
-      const widthZoom = width / bounds.width;
-      return widthZoom >= MIN_READABLE_ZOOM
-        ? Math.min(widthZoom, LARGE_BOARD_ZOOM)
-        : LARGE_BOARD_ZOOM;
+      const widthZoom = contentArea.width / bounds.width;
+      return widthZoom >= readableZoom ? Math.min(widthZoom, largeBoardZoom) : largeBoardZoom;
     });
     return this.fittedCamera;
   }
 
   private getContentCamera(chooseZoom: (fittingZoom: number, bounds: Rect) => number): Camera {
-    const area = this.viewport.contentArea;
+    const { contentArea: area, fontScale } = this.viewport;
     const screenCenter = getCenter(area);
     const bounds = getContentBounds(this.layout);
     if (!bounds) return alignCamera(ORIGIN, screenCenter, 1);
 
     const paddedBounds = inflateRect(bounds, REVEAL_MARGIN);
-    const zoom = Math.min(1, chooseZoom(getFittingZoom(paddedBounds, area), paddedBounds));
-    const camera = alignCamera(getCenter(bounds), screenCenter, zoom);
+    const zoom = Math.min(fontScale, chooseZoom(getFittingZoom(paddedBounds, area), paddedBounds));
+    // A board that is a little too tall starts below the header, so that only its end is covered.
+    const overflow = paddedBounds.height * zoom - area.height;
+    const offsetY = overflow > 0 && overflow < area.height / 2 ? overflow / 2 : 0;
+    const screenPoint = { x: screenCenter.x, y: screenCenter.y + offsetY };
+    const camera = alignCamera(getCenter(bounds), screenPoint, zoom);
     if (hasContentIn(this.layout, toBoardRect(camera, area))) return camera;
     // The content is too far apart to fit, and its centre is empty.
     const nearestRect = findNearestContent(this.layout, getCenter(bounds)) ?? bounds;

@@ -11,6 +11,8 @@ export interface Camera extends Point {
 export interface Viewport extends Size {
   /** The part of the viewport that header and toolbar leave uncovered, in screen coordinates. */
   contentArea: Rect;
+  /** The system's text size. All members share a card's size, so the zoom follows it instead. */
+  fontScale: number;
 }
 
 export function toBoardPoint(camera: Camera, screenPoint: Point): Point {

@@ -16,7 +16,14 @@ interface LabeledButtonProps {
 /** An icon above its label, for a bar that replaces or accompanies the toolbar. */
 export function LabeledButton({ icon, label, color = 'text', onPress }: LabeledButtonProps) {
   return (
-    <Touchable aria-label={label} feedback="highlight" style={styles.button} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      feedback="highlight"
+      style={styles.button}
+      onPress={onPress}
+    >
       <Icon name={icon} color={color} />
       <Text
         variant="captionMedium"

@@ -69,6 +69,16 @@ export function PenPalette({ boardId }: PenPaletteProps) {
         variant={isErasing ? 'tonal' : 'plain'}
         onPress={() => dispatch(setEditorState({ boardId, tool: isErasing ? 'pen' : 'eraser' }))}
       />
+      {(pen.isStylusOnly || pen.hasInputChoice) && (
+        <IconButton
+          icon="gesture-tap"
+          label="Draw with a finger"
+          role="switch"
+          aria-checked={!pen.isStylusOnly}
+          variant={pen.isStylusOnly ? 'plain' : 'tonal'}
+          onPress={() => setPen({ ...pen, isStylusOnly: !pen.isStylusOnly, hasInputChoice: true })}
+        />
+      )}
     </ScrollingPanel>
   );
 }

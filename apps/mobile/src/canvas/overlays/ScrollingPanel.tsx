@@ -27,7 +27,7 @@ export function ScrollingPanel({ label, gap, children }: ScrollingPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: 0, overflow: 'hidden' },
+  panel: { flexShrink: 1, paddingHorizontal: 0, overflow: 'hidden' },
   content: {
     flexGrow: 1,
     alignItems: 'center',

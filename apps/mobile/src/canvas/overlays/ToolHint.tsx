@@ -27,7 +27,7 @@ function BriefHint(props: HintProps) {
 export function ToolHint({ boardId, selectedCount }: ToolHintProps) {
   const dispatch = useAppDispatch();
   const { tool, selection } = useAppSelector(state => selectEditorState(state, boardId));
-  const [pen, setPen] = usePreference(PEN_SETTINGS);
+  const [pen] = usePreference(PEN_SETTINGS);
 
   switch (tool) {
     case 'select':
@@ -48,14 +48,10 @@ export function ToolHint({ boardId, selectedCount }: ToolHintProps) {
     case 'pen':
     case 'eraser': {
       const [verb, thirdPersonVerb] = tool === 'pen' ? ['Draw', 'draws'] : ['Erase', 'erases'];
-      return pen.isStylusOnly ? (
-        <Hint
-          message={`Stylus ${thirdPersonVerb} · fingers move`}
-          action={{ label: 'Use finger', onPress: () => setPen({ ...pen, isStylusOnly: false }) }}
-        />
-      ) : (
-        <BriefHint key={tool} message={`${verb} with one finger · move with two`} />
-      );
+      const message = pen.isStylusOnly
+        ? `Stylus ${thirdPersonVerb} · fingers move`
+        : `${verb} with one finger · move with two`;
+      return <BriefHint key={message} message={message} />;
     }
   }
 }

@@ -1,59 +1,77 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import { usePreference, type Preference } from '../../state/preferences';
 import type { CanvasSession } from '../CanvasSession';
-import { useCanvasView } from '../useCanvasSession';
-import { Hint } from './Hint';
+import type { HitTarget } from '../gestures/hitTest';
 
 const HINT_DURATION_MS = 9000;
+const MIN_LASSO_CARD_COUNT = 3;
 
-/** Each is shown once, in this order, when an element of `targetKind` is on screen. */
-const HINTS = [
-  { id: 'addHandle', targetKind: 'addHandle', message: 'Tap + on a card to add a connected idea.' },
-  { id: 'perspective', targetKind: 'card', message: 'Open a card and let Quibble challenge it.' },
-  { id: 'lasso', targetKind: 'card', message: 'Hold, then drag, to select several things.' },
+interface HintDefinition {
+  id: string;
+  message: string;
+  isRelevant(session: CanvasSession): boolean;
+}
+
+function countElements(session: CanvasSession, kind: HitTarget['kind']): number {
+  return session.getView().elements.filter(({ target }) => target.kind === kind).length;
+}
+
+/** In order of priority. */
+const HINTS: HintDefinition[] = [
+  {
+    id: 'addHandle',
+    message: 'Tap + on a card to add a connected idea.',
+    isRelevant: session => countElements(session, 'addHandle') > 0,
+  },
+  {
+    id: 'perspective',
+    message: 'Open a card and let me challenge it.',
+    isRelevant: session =>
+      session.layout.records.suggestions.size === 0 && countElements(session, 'card') > 0,
+  },
+  {
+    id: 'lasso',
+    message: 'Hold, then drag, to select several cards.',
+    isRelevant: session => countElements(session, 'card') >= MIN_LASSO_CARD_COUNT,
+  },
 ];
 
 const SEEN_HINT_IDS: Preference<string[]> = { key: 'seenCanvasHintIds', defaultValue: [] };
 
-/** Whether a hint may still appear above the toolbar. */
-export function useHasUnseenHint(): boolean {
-  const [seenIds] = usePreference(SEEN_HINT_IDS);
-  return HINTS.some(({ id }) => !seenIds.includes(id));
+function findHint(session: CanvasSession, seenIds: readonly string[]): HintDefinition | undefined {
+  const hint = HINTS.find(({ id, isRelevant }) => !seenIds.includes(id) && isRelevant(session));
+  // A suggestion that waits for an answer has the user's attention.
+  return hint && countElements(session, 'acceptButton') === 0 ? hint : undefined;
 }
 
-interface FirstUseHintProps {
-  session: CanvasSession;
+export interface FirstUseHint {
+  message: string;
+  dismiss: () => void;
 }
 
-export function FirstUseHint({ session }: FirstUseHintProps) {
+/** Each hint shows once. After one ends, the next waits until the user returns to the canvas. */
+export function useFirstUseHint(session: CanvasSession, isEnabled: boolean): FirstUseHint | null {
   const [seenIds, setSeenIds] = usePreference(SEEN_HINT_IDS);
-  const elements = useCanvasView(session, 'elements');
-  const hasUsedPerspective = session.layout.records.suggestions.size > 0;
-  const hint = HINTS.find(
-    ({ id, targetKind }) =>
-      !seenIds.includes(id) &&
-      !(id === 'perspective' && hasUsedPerspective) &&
-      elements.some(({ target }) => target.kind === targetKind)
+  const isFocused = useIsFocused();
+  const [isPaused, setIsPaused] = useState(false);
+  if (isPaused && !isFocused) setIsPaused(false);
+  const hint = useSyncExternalStore(session.subscribeToView, () =>
+    isEnabled && isFocused && !isPaused ? findHint(session, seenIds) : undefined
   );
-  // A hint could cover a suggestion's buttons.
-  const hasSuggestionButtons = elements.some(({ target }) => target.kind === 'acceptButton');
-  const visibleHintId = useIsFocused() && !hasSuggestionButtons ? hint?.id : undefined;
 
-  function markSeen(hintId: string) {
-    setSeenIds([...seenIds, hintId]);
+  function markSeen({ id }: HintDefinition) {
+    setSeenIds([...seenIds, id]);
+    setIsPaused(true);
   }
 
   const expireHint = useEffectEvent(markSeen);
   useEffect(() => {
-    if (!visibleHintId) return undefined;
-    const timer = setTimeout(() => expireHint(visibleHintId), HINT_DURATION_MS);
+    if (!hint) return undefined;
+    const timer = setTimeout(() => expireHint(hint), HINT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [visibleHintId]);
+  }, [hint]);
 
-  if (!hint || !visibleHintId) return null;
-  return (
-    <Hint message={hint.message} action={{ label: 'Got it', onPress: () => markSeen(hint.id) }} />
-  );
+  return hint ? { message: hint.message, dismiss: () => markSeen(hint) } : null;
 }

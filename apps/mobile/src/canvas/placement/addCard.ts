@@ -14,6 +14,7 @@ import { getCenter, ORIGIN, type Point, type Rect, type Size } from '../geometry
 import { openCanvases, type OpenCanvas } from '../openCanvases';
 import { getMaxCardRect, SceneIndex } from '../scene/SceneIndex';
 import { hasContentIn, isContent } from '../scene/sceneQueries';
+import { trackBlankCard } from './blankCards';
 import { findFreeRect } from './findFreeRect';
 
 /** Board units reserved for a card that grows with its text. */
@@ -76,6 +77,10 @@ export function addCard(boardId: string, options: AddCardOptions): AppThunk<stri
       ? buildChildCard(parent, cardId, newFields)
       : [buildCardCreate(cardId, newFields)];
     if (!dispatch(applyEdit(boardId, operations))) return null;
+    if (kind !== 'photo' && !fields?.title) {
+      const questionCardId = isAnswer ? parentCardId : undefined;
+      dispatch(trackBlankCard(boardId, { cardId, questionCardId }));
+    }
     canvas?.cameraController.revealRect({ x, y, ...size });
     return cardId;
   };

@@ -80,7 +80,7 @@ export class InputHandler {
 
   private recordPointerType(isStylus: boolean): void {
     const settings = this.getPenSettings();
-    if (!isStylus || settings.isStylusOnly) return;
+    if (!isStylus || settings.isStylusOnly || settings.hasInputChoice) return;
     this.context.store.dispatch(savePreference(PEN_SETTINGS, { ...settings, isStylusOnly: true }));
   }
 

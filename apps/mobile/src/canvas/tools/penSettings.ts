@@ -14,6 +14,8 @@ export interface PenSettings {
   width: number;
   /** Set by the first use of a stylus; fingers then only pan and zoom while the pen is active. */
   isStylusOnly: boolean;
+  /** The user has set `isStylusOnly` in the palette, so a stylus no longer changes it. */
+  hasInputChoice?: boolean;
 }
 
 export const PEN_SETTINGS: Preference<PenSettings> = {

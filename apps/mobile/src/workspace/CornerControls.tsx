@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { CanvasSession } from '../canvas/CanvasSession';
+import { ZoomButton } from '../canvas/overlays/CameraButtons';
+import { useFirstUseHint } from '../canvas/overlays/useFirstUseHint';
+import { spacing } from '../design/tokens';
+import { AskButton } from './AskButton';
+import { AssistantHint } from './AssistantHint';
+import { MAX_TOOLBAR_WIDTH } from './useWorkspaceLayout';
+
+interface CornerControlsProps {
+  session: CanvasSession;
+  canEdit: boolean;
+  isToolActive: boolean;
+  /** The controls flank the toolbar instead of forming a row above it. */
+  isWide: boolean;
+  onAsk: () => void;
+}
+
+/** The zoom figure and the Ask button. A first-use hint shares their row, so it covers no card. */
+export function CornerControls(props: CornerControlsProps) {
+  const { session, canEdit, isToolActive, isWide, onAsk } = props;
+  const hint = useFirstUseHint(session, canEdit && !isToolActive);
+  return (
+    <View style={[styles.row, isWide && styles.wideRow]}>
+      {(isWide || !hint) && (
+        <View style={[styles.corner, isWide && styles.wideCorner]}>
+          <ZoomButton session={session} />
+        </View>
+      )}
+      {isWide && <View style={styles.toolbarSpace} />}
+      <View style={[styles.corner, styles.endCorner, isWide && styles.wideEndCorner]}>
+        {hint && <AssistantHint hint={hint} />}
+        {canEdit && <AskButton hasLabel={!hint} onPress={onAsk} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+  wideRow: { position: 'absolute', left: 0, right: 0, bottom: 6 },
+  corner: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  wideCorner: { flex: 1 },
+  endCorner: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  // In a corner that is too narrow for both, the hint moves above the Ask button.
+  wideEndCorner: { flexWrap: 'wrap' },
+  toolbarSpace: { width: MAX_TOOLBAR_WIDTH, pointerEvents: 'none' },
+});

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildCard, TestAccount } from '../../../../scripts/testAccount';
+import { createFakeServices } from '../fakes/fakeServices';
+import { activateCanvasElement } from '../support/canvas';
+import { pressButton, renderApp } from '../support/renderApp';
+
+/** Starts to answer a question, and kills the app before anything is typed. */
+async function killAppWithBlankAnswer() {
+  const account = await TestAccount.create();
+  const questionId = randomUUID();
+  const boardId = await account.createBoard('Coffee bike', [
+    buildCard({ kind: 'sticky', title: 'Who pays?' }, questionId),
+  ]);
+  const listCards = async () => (await account.getBoard(boardId)).cards;
+  const services = await renderApp({ account });
+  await pressButton(/^Coffee bike/);
+  await activateCanvasElement(/^Sticky note: Who pays/);
+  await pressButton('Answer');
+  await waitFor(async () => expect(await listCards()).toHaveLength(2));
+
+  // Unmounting runs cleanups that a killed app does not, so their effects are cut off.
+  const restartedServices = createFakeServices(process.env.TEST_SERVER_URL);
+  await restartedServices.keyValueStorage.setMany(
+    Object.fromEntries(services.keyValueStorage.entries)
+  );
+  services.network.setConnected(false);
+  screen.unmount();
+
+  async function reopenBoard() {
+    await renderApp({ account, services: restartedServices });
+    await pressButton(/^Coffee bike/);
+  }
+  const answerId: string = (await listCards()).find(
+    ({ id }: { id: string }) => id !== questionId
+  ).id;
+  return { account, boardId, questionId, answerId, listCards, reopenBoard };
+}
+
+it('discards a card that was empty when the app was killed, and reopens its question', async () => {
+  const { questionId, answerId, listCards, reopenBoard } = await killAppWithBlankAnswer();
+
+  await reopenBoard();
+
+  await waitFor(async () =>
+    expect(await listCards()).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ id: answerId, deletedAt: expect.any(String) }),
+        expect.objectContaining({ id: questionId, status: 'open' }),
+      ])
+    )
+  );
+});
+
+it('keeps such a card if someone has written in it since', async () => {
+  const { account, boardId, answerId, listCards, reopenBoard } = await killAppWithBlankAnswer();
+  await account.applyOperations(boardId, [
+    { type: 'card:upsert', recordId: answerId, fields: { title: 'The council' } },
+  ]);
+
+  await reopenBoard();
+  await screen.findByLabelText(/^Idea: The council/);
+  await screen.findByText('Saved');
+
+  expect(await listCards()).toContainEqual(
+    expect.objectContaining({ id: answerId, deletedAt: null })
+  );
+});
