@@ -98,27 +98,29 @@ export class PresenceChannel {
     this.presences.forEach(({ userId }) => this.removePresence(userId));
   }
 
-  receiveCursor({ userId, pointer, draggedCards = [], stroke }: Schemas['CursorEvent']): void {
-    const previous = this.presences.find(presence => presence.userId === userId);
-    const next: Presence = {
-      userId,
-      pointer,
-      lastPointer: pointer ?? previous?.lastPointer ?? null,
-      draggedCards,
-      stroke: stroke ? extendStroke(previous?.stroke, stroke) : null,
-    };
-    clearTimeout(this.silenceTimers.get(userId));
-    this.silenceTimers.set(
-      userId,
-      setTimeout(() => this.removePresence(userId), SILENCE_TIMEOUT_MS)
-    );
-    if (previous) {
-      this.setPresences(this.presences.map(presence => (presence === previous ? next : presence)));
-    } else {
-      this.setPresences([...this.presences, next]);
+  /** Notifies once, since each person on the board has a listener that reads the whole list. */
+  receiveCursors(events: readonly Schemas['CursorEvent'][]): void {
+    const presences = new Map(this.presences.map(presence => [presence.userId, presence]));
+    for (const { userId, pointer, draggedCards = [], stroke } of events) {
+      const previous = presences.get(userId);
+      presences.set(userId, {
+        userId,
+        pointer,
+        lastPointer: pointer ?? previous?.lastPointer ?? null,
+        draggedCards,
+        stroke: stroke ? extendStroke(previous?.stroke, stroke) : null,
+      });
+      clearTimeout(this.silenceTimers.get(userId));
+      this.silenceTimers.set(
+        userId,
+        setTimeout(() => this.removePresence(userId), SILENCE_TIMEOUT_MS)
+      );
+    }
+    if (presences.size > this.presences.length) {
       // A member who has just joined learns who is here without waiting for a heartbeat.
       this.scheduleSend();
     }
+    this.setPresences([...presences.values()]);
   }
 
   removePresence(userId: string): void {

@@ -60,9 +60,12 @@ export function receiveChanges(session: SyncSession, changes: ChangeSet): void {
   }
 }
 
-function receiveCursor(session: SyncSession, event: Schemas['CursorEvent']): void {
-  if (event.boardId === session.joinedBoardId && event.userId !== session.userId) {
-    session.presence.receiveCursor(event);
+function receiveCursors(session: SyncSession, events: Schemas['CursorEvent'][]): void {
+  const remoteEvents = events.filter(
+    ({ boardId, userId }) => boardId === session.joinedBoardId && userId !== session.userId
+  );
+  if (remoteEvents.length > 0) {
+    session.presence.receiveCursors(remoteEvents);
   }
 }
 
@@ -73,15 +76,8 @@ function receiveAccessChange(session: SyncSession, event: Schemas['AccessChanged
   void refreshBoard(session, event.boardId);
 }
 
-export function handleSocketEvent(session: SyncSession, name: string, payload: unknown): void {
+function receiveEvent(session: SyncSession, name: string, payload: unknown): void {
   switch (name) {
-    case 'batch':
-      for (const [eventName, eventPayload] of payload as [string, unknown][]) {
-        handleSocketEvent(session, eventName, eventPayload);
-      }
-      return;
-    case 'cursor':
-      return receiveCursor(session, payload as Schemas['CursorEvent']);
     case 'presence:leave':
       return session.presence.removePresence((payload as Schemas['PresenceLeaveEvent']).userId);
     case 'access:changed':
@@ -92,4 +88,19 @@ export function handleSocketEvent(session: SyncSession, name: string, payload: u
         receiveChanges(session, payload as ChangeSet);
       }
   }
+}
+
+/** Consecutive cursors apply together. They keep their order with other events, which end drags. */
+export function handleSocketEvent(session: SyncSession, name: string, payload: unknown): void {
+  const events = (name === 'batch' ? payload : [[name, payload]]) as [string, unknown][];
+  const cursors: Schemas['CursorEvent'][] = [];
+  for (const [eventName, eventPayload] of events) {
+    if (eventName === 'cursor') {
+      cursors.push(eventPayload as Schemas['CursorEvent']);
+    } else {
+      receiveCursors(session, cursors.splice(0));
+      receiveEvent(session, eventName, eventPayload);
+    }
+  }
+  receiveCursors(session, cursors);
 }

@@ -3,7 +3,7 @@ import { PresenceChannel } from '../../src/sync/presenceChannel';
 function connectChannels() {
   const [sender, receiver] = [new PresenceChannel(), new PresenceChannel()];
   const sendMessage = jest.fn(message =>
-    receiver.receiveCursor({ ...message, boardId: 'board', userId: 'sender' })
+    receiver.receiveCursors([{ ...message, boardId: 'board', userId: 'sender' }])
   );
   sender.open(sendMessage);
   return { sender, receiver, sendMessage };
