@@ -3,13 +3,11 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from holt.errors import ApiError, ErrorCode
-from holt.models.member import Member, Role
-from holt.models.sync import AppliedOperation
+from holt.models.member import Role
 from holt.sync.handlers.dispatch import apply_operation
 from holt.sync.merge import correct_edit_time
 from holt.sync.schemas.operations import InvalidOperation, Operation
@@ -17,20 +15,18 @@ from holt.sync.schemas.requests import OperationResult
 from holt.sync.storage import load_working_set, write_working_set
 from holt.sync.working_set import Edit, Row
 
-SELECT_ROLES_AND_OUTCOMES = (
-    select(Member.user_id, Member.role, AppliedOperation.id, AppliedOperation.error_code)
-    .outerjoin(
-        AppliedOperation,
-        and_(
-            AppliedOperation.board_id == Member.board_id,
-            AppliedOperation.id == any_(bindparam("operation_ids", type_=ARRAY(Uuid))),
-        ),
-    )
-    .where(
-        Member.board_id == bindparam("board_id"),
-        Member.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
-    )
-)
+# The limit forces one index lookup per id. Until a fast-growing table is analysed again, the
+# planner would answer `id = ANY(…)` by reading the board's whole history.
+SELECT_ROLES_AND_OUTCOMES = text("""
+    SELECT members.user_id, members.role, outcome.id, outcome.error_code
+    FROM members LEFT JOIN (
+        unnest((SELECT CAST(:operation_ids AS uuid[]))) AS operation (id) CROSS JOIN LATERAL (
+            SELECT id, error_code FROM applied_operations
+            WHERE board_id = :board_id AND id = operation.id LIMIT 1
+        ) AS outcome
+    ) ON true
+    WHERE members.board_id = :board_id AND members.user_id = ANY(:user_ids)
+""")
 
 Outcomes = dict[UUID, ErrorCode | None]
 
@@ -63,7 +59,7 @@ async def load_roles_and_outcomes(
         for _, _, operation_id, error_code in rows
         if operation_id is not None
     }
-    return {user_id: role for user_id, role, _, _ in rows}, outcomes
+    return {user_id: Role(role) for user_id, role, _, _ in rows}, outcomes
 
 
 def build_edit(operation: Operation, batch: OperationBatch, role: Role) -> Edit:
