@@ -19,6 +19,8 @@ from holt.realtime.batcher import Packet
 logger = structlog.get_logger()
 
 MAX_QUEUED_MESSAGE_COUNT = 1_000
+# An envelope costs each process about as much as a packet, however many packets it holds.
+PUBLISH_INTERVAL_SECONDS = 0.01
 PUBLISH_TIMEOUT_SECONDS = 1.0
 RESUBSCRIBE_DELAY_SECONDS = 1.0
 
@@ -67,6 +69,7 @@ class RedisRelay:
                     await self._redis.publish(self._channel, envelope)
             except (RedisError, OSError) as error:
                 logger.warning("redis_publish_failed", error_type=type(error).__name__)
+            await asyncio.sleep(PUBLISH_INTERVAL_SECONDS)
 
     async def _listen_with_retries(self) -> None:
         while True:
