@@ -59,7 +59,7 @@ class RedisRelay:
             tasks.create_task(self._listen_with_retries())
 
     async def _publish_queued_messages(self) -> None:
-        """Publishes all that is waiting as one envelope, so a busy process keeps up."""
+        """Publishes all that is waiting as one envelope, and at once after an idle interval."""
         while True:
             messages = [await self._queue.get()]
             messages += [self._queue.get_nowait() for _ in range(self._queue.qsize())]
