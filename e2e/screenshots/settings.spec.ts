@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { chooseMenuItem, openBoard } from '../support/canvas';
+import { chooseMenuItem, getButton, openBoard } from '../support/canvas';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
@@ -39,6 +39,16 @@ test('settings of a subscriber with a long name', async ({ page, account, openAp
   await page.getByRole('button', { name: 'Settings' }).tap();
   await expect(page.getByRole('link', { name: 'Manage subscription' })).toBeVisible();
   await captureScreen(page, 'settings-subscriber');
+});
+
+test('a refused account deletion', async ({ page, openApp }) => {
+  await openApp();
+  await getButton(page, 'Settings').tap();
+  await page.route('**/api/v1/account', route => route.abort());
+  await getButton(page, 'Delete account').tap();
+  await getButton(page, 'Delete my account').tap();
+  await expect(page.getByText('Needs a connection. Try again')).toBeInViewport();
+  await captureScreen(page, 'settings-delete-account-error');
 });
 
 test('report', async ({ page, account, openApp }) => {

@@ -21,6 +21,15 @@ test('share as the owner', async ({ page, context, account, openApp }) => {
   await expect(getButton(page, 'Share link')).toBeVisible();
   await captureScreen(page, 'share');
 
+  await page.getByRole('textbox', { name: 'Email address' }).fill('guest@');
+  await getButton(page, 'Send invitation').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'share-invitation-error');
+  await page.getByRole('textbox', { name: 'Email address' }).fill('visitor@example.com');
+  await getButton(page, 'Send invitation').tap();
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen(page, 'share-invitation-sent');
+
   await getButton(page, 'Role of Member: Viewer').tap();
   await captureScreen(page, 'share-role-menu');
   await getButton(page, 'Remove from board').tap();

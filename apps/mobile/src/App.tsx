@@ -9,7 +9,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { AppContent } from './AppContent';
 import { createAppStore } from './createAppStore';
 import { createThemedStyles, useTheme } from './design/theme';
-import { ToastHost } from './design/ToastHost';
+import { RootToastHost } from './design/ToastHost';
 import { ServicesContext, type AppServices } from './native/services';
 import { AppRecoveryScreen } from './screens/AppRecoveryScreen';
 
@@ -31,7 +31,7 @@ export function App({ services }: AppProps) {
               <ErrorBoundary FallbackComponent={AppRecoveryScreen}>
                 <AppContent />
               </ErrorBoundary>
-              <ToastHost />
+              <RootToastHost />
             </StoreProvider>
           </ServicesContext>
         </KeyboardProvider>

@@ -5,12 +5,17 @@ import { minTouchTarget, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useServices } from '../native/services';
 
-interface LegalLinkProps {
+interface LegalLinksProps {
+  /** Matches a link button beside them. */
+  isProminent?: boolean;
+}
+
+interface LegalLinkProps extends LegalLinksProps {
   label: string;
   path: string;
 }
 
-function LegalLink({ label, path }: LegalLinkProps) {
+function LegalLink({ label, path, isProminent }: LegalLinkProps) {
   const { serverUrl } = useServices();
   return (
     <Touchable
@@ -19,21 +24,24 @@ function LegalLink({ label, path }: LegalLinkProps) {
       style={styles.link}
       onPress={() => Linking.openURL(serverUrl + path)}
     >
-      <Text variant="caption" color="textMuted">
+      <Text
+        variant={isProminent ? 'smallStrong' : 'caption'}
+        color={isProminent ? 'accent' : 'textMuted'}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
 
-export function LegalLinks() {
+export function LegalLinks({ isProminent }: LegalLinksProps) {
   return (
     <View style={styles.row}>
-      <LegalLink label="Terms" path="/terms" />
+      <LegalLink label="Terms" path="/terms" isProminent={isProminent} />
       <Text aria-hidden variant="caption" color="textMuted">
         ·
       </Text>
-      <LegalLink label="Privacy" path="/privacy" />
+      <LegalLink label="Privacy" path="/privacy" isProminent={isProminent} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AssistantExpression } from '../design/assistantArtwork';
 import { AssistantFigure } from '../design/AssistantFigure';
@@ -7,6 +7,8 @@ import { Screen } from '../design/Screen';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import type { TextVariant } from '../design/typography';
+import { useAvailableHeight } from '../design/useAvailableHeight';
+import { useIsShort } from '../design/useIsShort';
 import { useIsTablet } from '../design/useIsTablet';
 
 interface SignInLayoutProps {
@@ -28,12 +30,14 @@ export function SignInLayout({
   expression,
   children,
 }: SignInLayoutProps) {
-  const { height } = useWindowDimensions();
+  const availableHeight = useAvailableHeight();
+  const isShort = useIsShort();
+  const figureSize = Math.min(190, availableHeight * (isShort ? 0.34 : 0.22));
   const isTablet = useIsTablet();
   return (
-    <Screen header={null} hasGrid contentStyle={styles.content}>
-      <View style={[styles.hero, !isTablet && styles.phoneHero]}>
-        <AssistantFigure expression={expression} size={Math.min(190, height * 0.22)} />
+    <Screen header={null} hasGrid contentStyle={[styles.content, isShort && styles.shortContent]}>
+      <View style={[styles.hero, !isTablet && styles.phoneHero, isShort && styles.column]}>
+        <AssistantFigure expression={expression} size={figureSize} />
         <Text role="heading" variant="heading" align="center" style={isWordmark && styles.wordmark}>
           {title}
         </Text>
@@ -41,13 +45,16 @@ export function SignInLayout({
           {message}
         </Text>
       </View>
-      {children}
+      {children && <View style={[styles.form, isShort && styles.column]}>{children}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { maxWidth: 440, justifyContent: 'center', paddingBottom: spacing.lg },
+  shortContent: { maxWidth: 760, flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  column: { flex: 1 },
+  form: { gap: spacing.md },
   hero: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,11 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollEdge } from '../design/ScrollEdge';
 import { useTheme } from '../design/theme';
 import { formatRelativeTime } from '../design/time';
 import { screenPadding, spacing } from '../design/tokens';
 import { useFontScale } from '../design/useFontScale';
 import { useIsTablet } from '../design/useIsTablet';
+import { useScrollEdges } from '../design/useScrollEdges';
 import type { BoardSummary } from '../sync/syncSlice';
 import { BoardTile, BoardTileSkeleton } from './BoardTile';
 
@@ -52,6 +54,7 @@ interface BoardGridProps {
 export function BoardGrid({ boards, emptyState, footer, onRefresh, ...handlers }: BoardGridProps) {
   const { colors } = useTheme();
   const { columnCount, tileWidth } = useGridLayout();
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   const now = useCurrentTime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -62,38 +65,42 @@ export function BoardGrid({ boards, emptyState, footer, onRefresh, ...handlers }
   }
 
   return (
-    <FlatList
-      // FlatList cannot change its column count while it is mounted.
-      key={columnCount}
-      data={boards}
-      numColumns={columnCount}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, boards.length > 0 && styles.buttonClearance]}
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={{ maxWidth: 2 * tileWidth + GAP }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.textMuted}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-          onRefresh={refreshBoards}
-        />
-      }
-      renderItem={({ item }) => (
-        <BoardTile
-          board={item}
-          updatedLabel={formatRelativeTime(item.updatedAt, now)}
-          width={tileWidth}
-          {...handlers}
-        />
-      )}
-    />
+    <>
+      <ScrollEdge isVisible={hasContentAbove} />
+      <FlatList
+        // FlatList cannot change its column count while it is mounted.
+        key={columnCount}
+        {...scrollProps}
+        data={boards}
+        numColumns={columnCount}
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, boards.length > 0 && styles.buttonClearance]}
+        columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={{ gap: GAP, maxWidth: 2 * tileWidth + GAP }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            tintColor={colors.textMuted}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+            onRefresh={refreshBoards}
+          />
+        }
+        renderItem={({ item }) => (
+          <BoardTile
+            board={item}
+            updatedLabel={formatRelativeTime(item.updatedAt, now)}
+            width={tileWidth}
+            {...handlers}
+          />
+        )}
+      />
+    </>
   );
 }
 

@@ -1,11 +1,7 @@
-import { useState } from 'react';
-
 import { getErrorMessage } from '../api/errors';
 import { LIMITS } from '../api/generated/limits';
 import { ConfirmSheet } from '../design/ConfirmSheet';
-import { Panel } from '../design/Panel';
-import { Row } from '../design/Row';
-import { Sheet } from '../design/Sheet';
+import { type MenuItem, MenuSheet } from '../design/MenuSheet';
 import { showToast } from '../design/toast';
 import { truncateText } from '../design/unicode';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -20,15 +16,18 @@ function getCopyTitle(title: string): string {
   return truncateText(title, LIMITS.maxBoardTitleLength - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 
+export type BoardMenuStep = 'menu' | 'rename' | 'delete';
+
 interface BoardMenuProps {
   board: BoardSummary;
+  step: BoardMenuStep;
+  onStepChange: (step: BoardMenuStep) => void;
   onClose: () => void;
 }
 
-export function BoardMenu({ board, onClose }: BoardMenuProps) {
+export function BoardMenu({ board, step, onStepChange, onClose }: BoardMenuProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const isOwner = board.role === 'owner';
   const ownerName = board.members.find(member => member.role === 'owner')?.displayName;
 
@@ -59,46 +58,37 @@ export function BoardMenu({ board, onClose }: BoardMenuProps) {
     );
   }
 
+  const ownerItems: MenuItem[] = [
+    { label: 'Rename', icon: 'pencil-outline', onPress: () => onStepChange('rename') },
+    {
+      label: 'Duplicate',
+      icon: 'content-copy',
+      onPress: () =>
+        runCommand(
+          dispatch(duplicateBoard(board.id, getCopyTitle(board.title))),
+          'Board duplicated'
+        ),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => onStepChange('delete'),
+    },
+  ];
+  const memberItem: MenuItem = {
+    label: 'See people or leave',
+    icon: 'account-multiple-outline',
+    onPress: () => navigation.navigate('Share', { boardId: board.id }),
+  };
+
   return (
-    <Sheet
+    <MenuSheet
       isOpen
       title={board.title}
       subtitle={isOwner ? undefined : `Shared by ${ownerName ?? 'its owner'}`}
+      items={isOwner ? ownerItems : [memberItem]}
       onClose={onClose}
-    >
-      {isOwner ? (
-        <Panel>
-          <Row title="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />
-          <Row
-            title="Duplicate"
-            icon="content-copy"
-            onPress={() =>
-              runCommand(
-                dispatch(duplicateBoard(board.id, getCopyTitle(board.title))),
-                'Board duplicated'
-              )
-            }
-          />
-          <Row
-            title="Delete"
-            icon="trash-can-outline"
-            color="danger"
-            onPress={() => setStep('delete')}
-          />
-        </Panel>
-      ) : (
-        <Panel>
-          <Row
-            title="See people or leave"
-            icon="account-multiple-outline"
-            hasChevron
-            onPress={() => {
-              onClose();
-              navigation.navigate('Share', { boardId: board.id });
-            }}
-          />
-        </Panel>
-      )}
-    </Sheet>
+    />
   );
 }

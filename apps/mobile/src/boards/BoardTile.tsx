@@ -71,7 +71,7 @@ export function BoardTileSkeleton({ width }: { width: number }) {
     <View style={[styles.tile, { width }]}>
       <Skeleton height="auto" radius={radii.medium} style={styles.miniatureSkeleton} />
       <View style={styles.caption}>
-        <Skeleton width="70%" height={21} />
+        <Skeleton width="70%" height={22} />
         <View style={styles.details}>
           <Skeleton width="40%" height={12} />
         </View>

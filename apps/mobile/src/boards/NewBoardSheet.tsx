@@ -4,6 +4,7 @@ import { IconTile } from '../design/IconTile';
 import { Panel } from '../design/Panel';
 import { Row } from '../design/Row';
 import { Sheet } from '../design/Sheet';
+import { useSheet } from '../design/useSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAppDispatch } from '../state/hooks';
 import { createBoard } from '../sync/boardCommands';
@@ -18,16 +19,18 @@ export function NewBoardSheet({ isOpen, onClose }: NewBoardSheetProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const { sheetRef, closeSheet } = useSheet();
 
   function getOnlineRowProps(routeName: 'DraftInterview' | 'Import' | 'Join', subtitle?: string) {
     return {
       subtitle: isOnline ? subtitle : OFFLINE_NOTICE,
       disabled: !isOnline,
       hasChevron: true,
-      onPress: () => {
-        onClose();
-        navigation.navigate(routeName);
-      },
+      onPress: () =>
+        closeSheet(() => {
+          onClose();
+          navigation.navigate(routeName);
+        }),
     };
   }
 
@@ -37,7 +40,7 @@ export function NewBoardSheet({ isOpen, onClose }: NewBoardSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} title="New board" onClose={onClose}>
+    <Sheet ref={sheetRef} isOpen={isOpen} title="New board" onClose={onClose}>
       <Panel>
         <Row
           title="Start with the assistant"
@@ -49,7 +52,7 @@ export function NewBoardSheet({ isOpen, onClose }: NewBoardSheetProps) {
           subtitle="Just you and the paper"
           leading={<IconTile icon="file-outline" tone="accent" />}
           hasChevron
-          onPress={openBlankBoard}
+          onPress={() => closeSheet(openBlankBoard)}
         />
       </Panel>
       <Panel>

@@ -4,6 +4,7 @@ import { LIMITS } from '../api/generated/limits';
 import { Button } from '../design/Button';
 import { Sheet } from '../design/Sheet';
 import { TextField } from '../design/TextField';
+import { useSheet } from '../design/useSheet';
 import { useAppDispatch } from '../state/hooks';
 import { renameBoard } from '../sync/boardCommands';
 
@@ -15,6 +16,7 @@ interface RenameBoardSheetProps {
 
 export function RenameBoardSheet({ boardId, title, onClose }: RenameBoardSheetProps) {
   const dispatch = useAppDispatch();
+  const { sheetRef, closeSheet } = useSheet();
   const [text, setText] = useState(title);
   const [error, setError] = useState<string | null>(null);
   const nextTitle = text.trim();
@@ -24,7 +26,7 @@ export function RenameBoardSheet({ boardId, title, onClose }: RenameBoardSheetPr
       return;
     }
     if (await dispatch(renameBoard(boardId, nextTitle))) {
-      onClose();
+      closeSheet();
     } else {
       setError('That wasn’t saved. Check your connection and try again.');
     }
@@ -32,6 +34,7 @@ export function RenameBoardSheet({ boardId, title, onClose }: RenameBoardSheetPr
 
   return (
     <Sheet
+      ref={sheetRef}
       isOpen
       title="Rename board"
       footer={<Button label="Save" disabled={!nextTitle} onPress={saveTitle} />}

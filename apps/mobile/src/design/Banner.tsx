@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, toneColors } from './color';
-import { Icon, type IconName } from './Icon';
+import { type IconName, LabelIcon } from './Icon';
 import { LiveText } from './LiveText';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
@@ -31,7 +31,7 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.message, { flexBasis }]}>
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && <LabelIcon name={icon} size={20} color={foreground} />}
         <LiveText variant="small" color={foreground} style={styles.text}>
           {message}
         </LiveText>
@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    rowGap: spacing.sm,
     borderRadius: radii.large,
   },
   message: {
@@ -56,9 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.md,
   },
   text: { flex: 1 },
   // Offsets the button's own padding.
-  action: { marginRight: -spacing.sm },
+  action: { marginRight: -spacing.sm, marginVertical: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import { type IconName, LabelIcon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { type ColorName, minTouchTarget, radii, spacing } from './tokens';
@@ -19,6 +19,8 @@ const variants = {
 } satisfies Record<string, Record<'background' | 'foreground' | 'border', ColorName>>;
 
 export type ButtonVariant = keyof typeof variants;
+
+const solidVariants: ButtonVariant[] = ['primary', 'inverse', 'danger'];
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -43,7 +45,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { background, foreground, border } = variants[variant];
+  // A translucent fill would let the paper's dots show through.
+  const isMuted = Boolean(props.disabled) && solidVariants.includes(variant);
+  const { background, foreground, border } = variants[isMuted ? 'muted' : variant];
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -54,6 +58,7 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.small,
+        isMuted && styles.opaque,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}
@@ -61,7 +66,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isLoading && leading}
-      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 22} color={foreground} />}
+      {!isLoading && icon && <LabelIcon name={icon} size={isSmall ? 18 : 22} color={foreground} />}
       <Text
         variant={isSmall ? 'smallStrong' : 'bodyStrong'}
         color={foreground}
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: { minHeight: minTouchTarget, gap: 6, paddingHorizontal: spacing.md },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { spacing } from './tokens';
+import { useIsShort } from './useIsShort';
+import { useSheet } from './useSheet';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -10,9 +15,13 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  leading?: ReactNode;
+  /** Stays beside the buttons, however long the message is. */
+  error?: string | null;
   isDestructive?: boolean;
+  /** When defined, the sheet stays on screen during `onConfirm`, to show progress and failure. */
   isLoading?: boolean;
-  /** The caller closes the sheet, so that it can stay open while a request runs or fails. */
+  /** The caller closes the sheet. */
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
@@ -22,24 +31,38 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  error,
   isDestructive,
   isLoading,
   onConfirm,
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
+  const { sheetRef, closeSheet } = useSheet();
+  const isShort = useIsShort();
+  const buttonStyle = isShort && styles.shortButton;
   return (
     <Sheet
+      ref={sheetRef}
       {...sheetProps}
       footer={
         <>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+          {error && <Banner tone="danger" message={error} />}
+          <View style={[styles.actions, isShort && styles.shortActions]}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={isLoading}
+              style={buttonStyle}
+              onPress={() => (isLoading === undefined ? closeSheet(onConfirm) : onConfirm())}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              style={buttonStyle}
+              onPress={() => closeSheet()}
+            />
+          </View>
         </>
       }
     >
@@ -48,3 +71,9 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  shortActions: { flexDirection: 'row-reverse' },
+  shortButton: { flex: 1 },
+});

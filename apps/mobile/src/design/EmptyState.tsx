@@ -5,6 +5,10 @@ import type { AssistantExpression } from './assistantArtwork';
 import { AssistantFigure } from './AssistantFigure';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsShort } from './useIsShort';
+
+const maxFigureSize = 160;
+const shortFigureSize = 132;
 
 interface EmptyStateProps {
   title: string;
@@ -23,22 +27,20 @@ export function EmptyState({
   isPlain,
   children,
 }: EmptyStateProps) {
-  const { height } = useWindowDimensions();
+  const figureSize = Math.min(maxFigureSize, useWindowDimensions().height * 0.2);
+  const isShort = useIsShort();
   return (
-    <View style={styles.container}>
-      <AssistantFigure expression={expression} size={Math.min(160, height * 0.2)} />
-      <Text role="heading" variant="heading" align="center" style={styles.text}>
-        {title}
-      </Text>
-      <Text
-        variant={isPlain ? 'body' : 'assistant'}
-        color="textMuted"
-        align="center"
-        style={styles.text}
-      >
-        {message}
-      </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <AssistantFigure expression={expression} size={isShort ? shortFigureSize : figureSize} />
+      <View style={[styles.content, isShort && styles.shortContent]}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text variant={isPlain ? 'body' : 'assistant'} color="textMuted" align="center">
+          {message}
+        </Text>
+        {children && <View style={styles.actions}>{children}</View>}
+      </View>
     </View>
   );
 }
@@ -52,6 +54,13 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.xxxl,
   },
-  text: { maxWidth: 320 },
+  shortContainer: {
+    flexDirection: 'row',
+    gap: spacing.xl,
+    paddingTop: 0,
+    paddingBottom: spacing.sm,
+  },
+  content: { width: '100%', maxWidth: 320, alignItems: 'center', gap: spacing.sm },
+  shortContent: { maxWidth: 360, flexShrink: 1 },
   actions: { marginTop: spacing.lg, gap: spacing.sm, maxWidth: '100%' },
 });

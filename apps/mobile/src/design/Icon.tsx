@@ -5,6 +5,8 @@ import {
 
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
+import { barMaxFontScale } from './typography';
+import { useFontScale } from './useFontScale';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -16,8 +18,15 @@ interface IconProps {
   tint?: string;
 }
 
+const defaultSize = 22;
+
 /** Decorative: the control that contains an icon carries the label. */
-export function Icon({ name, size = 22, color = 'text', tint }: IconProps) {
+export function Icon({ name, size = defaultSize, color = 'text', tint }: IconProps) {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
+}
+
+/** An icon beside a label, which grows with the text size. */
+export function LabelIcon({ size = defaultSize, ...props }: IconProps) {
+  return <Icon size={Math.round(size * Math.min(useFontScale(), barMaxFontScale))} {...props} />;
 }

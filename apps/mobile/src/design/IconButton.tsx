@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const variants = {
   plain: { background: 'transparent', foreground: 'text' },
   tonal: { background: 'accentMuted', foreground: 'accent' },
+  muted: { background: 'surfaceMuted', foreground: 'textMuted' },
   primary: { background: 'accent', foreground: 'onAccent' },
 } satisfies Record<string, Record<'background' | 'foreground', ColorName>>;
 
@@ -30,12 +31,20 @@ export function IconButton({
   ...props
 }: IconButtonProps) {
   const { colors } = useTheme();
-  const { background, foreground } = variants[variant];
+  const isMuted = Boolean(props.disabled) && variant === 'primary';
+  const { background, foreground } = variants[isMuted ? 'muted' : variant];
   return (
     <Touchable
       aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       feedback={variant === 'plain' ? 'highlight' : 'scale'}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isMuted && styles.opaque,
+        style,
+      ]}
       {...props}
     >
       <Icon name={icon} size={iconSize} color={color ?? foreground} />
@@ -51,4 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.large,
   },
+  opaque: { opacity: 1 },
 });

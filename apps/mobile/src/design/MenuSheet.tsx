@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
+import { useSheet } from './useSheet';
 
 export interface MenuItem {
   label: string;
@@ -22,13 +23,14 @@ interface MenuSheetProps {
   title: string;
   subtitle?: string;
   items: readonly MenuItem[];
-  /** Also called when an item is chosen, before that item's `onPress`. */
+  /** Also called when an item is chosen: after the exit animation, before the item's `onPress`. */
   onClose: () => void;
 }
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
+  const { sheetRef, closeSheet } = useSheet();
   return (
-    <Sheet {...sheetProps}>
+    <Sheet ref={sheetRef} {...sheetProps}>
       <Panel>
         {items.map((item, index) => (
           <Row
@@ -42,10 +44,12 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
             trailing={item.isSelected && <Icon name="check" color="accent" />}
             color={item.isDestructive ? 'danger' : 'text'}
             disabled={item.disabled}
-            onPress={() => {
-              sheetProps.onClose();
-              item.onPress();
-            }}
+            onPress={() =>
+              closeSheet(() => {
+                sheetProps.onClose();
+                item.onPress();
+              })
+            }
           />
         ))}
       </Panel>

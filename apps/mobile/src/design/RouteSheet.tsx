@@ -1,7 +1,15 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -11,13 +19,19 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { durationsMs, radii, screenPadding, spacing } from './tokens';
 import { useBottomInset } from './useBottomInset';
+import { useFontScale } from './useFontScale';
 import { useIsTablet } from './useIsTablet';
+
+export interface SheetHandle {
+  /** Slides the sheet out, then calls `onClosed` in place of the sheet's `onClose`. */
+  close: (onClosed?: () => void) => void;
+}
 
 export interface RouteSheetProps {
   /** The heading, and the accessible name of the dialog. */
   title: string;
   subtitle?: string;
-  /** Artwork shown before the title. */
+  /** Artwork shown before the title, unless large text needs its room. */
   leading?: ReactNode;
   /** Replaces the visible title. The close button stays. */
   header?: ReactNode;
@@ -31,12 +45,14 @@ export interface RouteSheetProps {
   isCloseConfirming?: boolean;
   onClose: () => void;
   children?: ReactNode;
+  ref?: Ref<SheetHandle>;
 }
 
 // The library slides a transparent full-height layer. Flexbox sizes and positions the visible
 // panel inside it, so the panel follows its content and the keyboard with no measuring.
 const snapPoints = ['100%'];
 const panActivationOffset: [number, number] = [-12, 12];
+const maxFontScaleForArtwork = 1.5;
 
 function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const styles = useStyles();
@@ -56,17 +72,25 @@ export function RouteSheet({
   isCloseConfirming,
   onClose,
   children,
+  ref,
   isInModal,
 }: RouteSheetProps & { isInModal?: boolean }) {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
+  const onClosedRef = useRef<(() => void) | undefined>(undefined);
+  const closeDurationMs = useReducedMotion() ? 0 : durationsMs.base;
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const hasRoomForArtwork = useFontScale() <= maxFontScaleForArtwork;
   const isCentered = useIsTablet() || placement === 'center';
 
   // The library reports no close when it is dismissed before its first layout, so a timer does.
-  const finishClosing = useEffectEvent(onClose);
+  const finishClosing = useEffectEvent(() => {
+    const onClosed = onClosedRef.current ?? onClose;
+    onClosedRef.current = undefined;
+    onClosed();
+  });
   useEffect(() => {
     if (phase === 'closed') {
       // `onClose` left the sheet mounted, so it returns instead of blocking the screen unseen.
@@ -78,15 +102,20 @@ export function RouteSheet({
     const timer = setTimeout(() => {
       finishClosing();
       setPhase('closed');
-    }, durationsMs.base);
+    }, closeDurationMs);
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [phase, closeDurationMs]);
 
-  function startClosing() {
+  function startClosing(onClosed?: () => void) {
+    onClosedRef.current ??= onClosed;
     Keyboard.dismiss();
     sheetRef.current?.close(timings.base);
     setPhase('closing');
   }
+
+  useImperativeHandle(ref, () => ({ close: startClosing }));
+  const dismissSheet = () => startClosing();
+  const isClosing = phase === 'closing';
 
   // A `Modal` is already the dialog.
   const dialogProps: ViewProps = isInModal
@@ -121,11 +150,17 @@ export function RouteSheet({
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={startClosing}
+          onResponderRelease={dismissSheet}
         />
-        <View {...dialogProps} onAccessibilityEscape={startClosing} style={styles.panel}>
+        <View
+          {...dialogProps}
+          testID={isClosing ? 'closing-sheet' : undefined}
+          aria-hidden={isClosing}
+          onAccessibilityEscape={dismissSheet}
+          style={[styles.panel, isClosing && styles.closingPanel]}
+        >
           <View style={[styles.header, subtitle !== undefined && styles.tallHeader]}>
-            {leading}
+            {hasRoomForArtwork && leading}
             <View style={styles.headerContent}>
               {header ?? (
                 <Text role="heading" variant="title" numberOfLines={3}>
@@ -142,10 +177,14 @@ export function RouteSheet({
               icon={isCloseConfirming ? 'check' : 'close'}
               label="Close"
               color={isCloseConfirming ? 'accent' : 'textMuted'}
-              onPress={startClosing}
+              onPress={dismissSheet}
             />
           </View>
-          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
+          {isScrollable ? (
+            <SheetScrollView hasFooter={Boolean(footer)}>{children}</SheetScrollView>
+          ) : (
+            children
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
@@ -168,6 +207,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
+    closingPanel: { pointerEvents: 'none' },
     header: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -181,7 +221,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
     headerContent: { flex: 1, alignItems: 'flex-start' },
     footer: {
       gap: spacing.sm,
-      paddingTop: spacing.sm,
+      paddingTop: spacing.md,
       paddingHorizontal: screenPadding,
       paddingBottom: screenPadding,
     },

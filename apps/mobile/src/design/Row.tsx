@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import { type IconName, LabelIcon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,6 +16,8 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Cuts both texts in the middle, for those with no spaces to wrap at, such as an address. */
+  isSingleLine?: boolean;
   color?: ColorName;
 }
 
@@ -28,21 +30,29 @@ export function Row({
   leading,
   trailing,
   hasChevron,
+  isSingleLine,
   color = 'text',
   style,
   ...props
 }: RowProps) {
   const maxLineCount = Math.ceil(4 * useFontScale());
+  const lineProps = isSingleLine
+    ? ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const)
+    : { numberOfLines: maxLineCount };
   const content = (
     <>
-      {icon && <Icon name={icon} color={color === 'text' ? 'textMuted' : color} />}
+      {icon && <LabelIcon name={icon} color={color === 'text' ? 'textMuted' : color} />}
       {leading}
       <View style={styles.text}>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} numberOfLines={maxLineCount}>
+        <Text
+          variant={subtitle || color === 'accent' ? 'bodyStrong' : 'body'}
+          color={color}
+          {...lineProps}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textMuted" numberOfLines={maxLineCount}>
+          <Text variant="small" color="textMuted" {...lineProps}>
             {subtitle}
           </Text>
         ) : null}
@@ -53,7 +63,7 @@ export function Row({
         </Text>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+      {hasChevron && <LabelIcon name="chevron-right" color="textMuted" />}
     </>
   );
   return props.onPress ? (

@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DotGrid } from './DotGrid';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollEdge } from './ScrollEdge';
 import { useTheme } from './theme';
+import { ScreenToastHost } from './ToastHost';
 import { readableWidth, screenPadding, spacing } from './tokens';
 import { useBottomInset } from './useBottomInset';
+import { useScrollEdges } from './useScrollEdges';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -23,6 +26,9 @@ interface ScreenProps extends ScreenHeaderProps {
 
 /** Leaves room for a footer button between the caret and the keyboard. */
 const caretBottomOffset = 96;
+
+/** Keeps a toast above a floating button or a composer. */
+const bottomControlClearance = 96;
 
 const readableColumn = {
   width: '100%',
@@ -50,6 +56,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -61,19 +68,25 @@ export function Screen({
       {hasGrid && <DotGrid />}
       <View style={[styles.fill, safeAreaStyle]}>
         {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            style={styles.fill}
-            contentContainerStyle={[screenContentStyle, styles.content, contentStyle]}
-            keyboardShouldPersistTaps="handled"
-            bottomOffset={caretBottomOffset}
-            extraKeyboardSpace={-bottomInset}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
+        {isScrollable && header !== null && <ScrollEdge isVisible={hasContentAbove} />}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              style={styles.fill}
+              contentContainerStyle={[screenContentStyle, styles.content, contentStyle]}
+              keyboardShouldPersistTaps="handled"
+              bottomOffset={caretBottomOffset}
+              extraKeyboardSpace={-bottomInset}
+              {...scrollProps}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          <ScreenToastHost bottomOffset={footer ? spacing.lg : bottomControlClearance} />
+        </View>
+        {footer && <ScrollEdge isVisible={hasContentBelow} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
@@ -83,5 +96,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md },
-  footer: { ...readableColumn, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footer: { ...readableColumn, gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

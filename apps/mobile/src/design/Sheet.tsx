@@ -1,9 +1,10 @@
-import { useLayoutEffect } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { RouteSheet, type RouteSheetProps } from './RouteSheet';
+import { RouteSheet, type RouteSheetProps, type SheetHandle } from './RouteSheet';
+import { SheetToastHost } from './ToastHost';
 
 interface SheetProps extends RouteSheetProps {
   isOpen: boolean;
@@ -22,31 +23,35 @@ function OverlaySheet(props: RouteSheetProps) {
       {/* The overlay ignores the order of its direct children, so it gets only one. */}
       <GestureHandlerRootView collapsable={false} style={styles.root}>
         <RouteSheet {...props} />
+        <SheetToastHost />
       </GestureHandlerRootView>
     </FullWindowOverlay>
   );
 }
 
 /** The modal window receives Android's back button. */
-function ModalSheet(props: RouteSheetProps) {
+function ModalSheet({ ref, ...props }: RouteSheetProps) {
+  const sheetRef = useRef<SheetHandle>(null);
+  useImperativeHandle(ref, () => ({ close: onClosed => sheetRef.current?.close(onClosed) }), []);
   return (
     <Modal
       aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={props.onClose}
+      onRequestClose={() => sheetRef.current?.close()}
     >
       <GestureHandlerRootView style={styles.root}>
-        <RouteSheet isInModal {...props} />
+        <RouteSheet ref={sheetRef} isInModal {...props} />
+        <SheetToastHost />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 /**
- * A sheet that any component can open. It covers the screen and hides it from screen readers. Close
- * it before navigating or opening a system picker: it covers those too.
+ * A sheet that any component can open. It covers the screen and hides it from screen readers. It also
+ * covers routes and system pickers, so open those after `closeSheet` from `useSheet`.
  */
 export function Sheet({ isOpen, ...props }: SheetProps) {
   if (!isOpen) {

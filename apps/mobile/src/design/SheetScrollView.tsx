@@ -3,9 +3,12 @@ import { type ReactNode, useCallback, useRef } from 'react';
 import { StyleSheet, type TextInput, View, type ViewStyle } from 'react-native';
 
 import { InputFocusContext } from './InputFocusContext';
+import { ScrollEdge } from './ScrollEdge';
 import { screenPadding, spacing } from './tokens';
+import { useScrollEdges } from './useScrollEdges';
 
 interface SheetScrollViewProps {
+  hasFooter: boolean;
   children: ReactNode;
 }
 
@@ -22,23 +25,23 @@ export const sheetContentStyle = {
 } satisfies ViewStyle;
 
 /** Keeps the focused input in view when the keyboard shortens the sheet or the content grows. */
-export function SheetScrollView({ children }: SheetScrollViewProps) {
+export function SheetScrollView({ hasFooter, children }: SheetScrollViewProps) {
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<TextInput>(null);
-  const viewportRef = useRef({ offset: 0, height: Infinity });
+  const { hasContentAbove, hasContentBelow, metricsRef, scrollProps } = useScrollEdges();
 
   const revealFocusedInput = useCallback(() => {
     if (!contentRef.current) {
       return;
     }
     focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + spacing.sm - viewportRef.current.height;
-      if (minOffset > viewportRef.current.offset) {
+      const minOffset = top + height + spacing.sm - metricsRef.current.viewportHeight;
+      if (minOffset > metricsRef.current.offset) {
         scrollRef.current?.scrollTo({ y: minOffset, animated: false });
       }
     });
-  }, []);
+  }, [metricsRef]);
 
   const setFocusedInput = useCallback(
     (input: TextInput | null) => {
@@ -49,24 +52,29 @@ export function SheetScrollView({ children }: SheetScrollViewProps) {
   );
 
   return (
-    <BottomSheetScrollView
-      ref={scrollRef}
-      style={sheetScrollableStyle}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="none"
-      onScroll={event => {
-        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-      }}
-      onLayout={event => {
-        viewportRef.current.height = event.nativeEvent.layout.height;
-        revealFocusedInput();
-      }}
-      onContentSizeChange={revealFocusedInput}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <InputFocusContext value={setFocusedInput}>{children}</InputFocusContext>
-      </View>
-    </BottomSheetScrollView>
+    <>
+      <ScrollEdge isVisible={hasContentAbove} />
+      <BottomSheetScrollView
+        ref={scrollRef}
+        style={sheetScrollableStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="none"
+        onScroll={scrollProps.onScroll}
+        onLayout={event => {
+          scrollProps.onLayout(event);
+          revealFocusedInput();
+        }}
+        onContentSizeChange={(width, height) => {
+          scrollProps.onContentSizeChange(width, height);
+          revealFocusedInput();
+        }}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <InputFocusContext value={setFocusedInput}>{children}</InputFocusContext>
+        </View>
+      </BottomSheetScrollView>
+      {hasFooter && <ScrollEdge isVisible={hasContentBelow} />}
+    </>
   );
 }
 

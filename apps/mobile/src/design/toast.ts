@@ -10,11 +10,23 @@ export interface ToastOptions {
 const messageDurationMs = 3500;
 const actionDurationMs = 8000;
 
+let currentToast: { options: ToastOptions; expiresAtMs: number } | null = null;
+
+export function forgetToast(): void {
+  currentToast = null;
+}
+
+/** Passes the current toast to the mounted `Toast`, for the time that it has left. */
+export function presentToast(): void {
+  const visibilityTime = currentToast ? currentToast.expiresAtMs - Date.now() : 0;
+  if (currentToast && visibilityTime > 0) {
+    Toast.show({ props: currentToast.options, visibilityTime, onHide: forgetToast });
+  }
+}
+
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
-  Toast.show({
-    type: 'notice',
-    props: options,
-    visibilityTime: options.action || options.isError ? actionDurationMs : messageDurationMs,
-  });
+  const durationMs = options.action || options.isError ? actionDurationMs : messageDurationMs;
+  currentToast = { options, expiresAtMs: Date.now() + durationMs };
+  presentToast();
 }

@@ -6,7 +6,7 @@ export const textVariants = {
   display: { fontFamily: fonts.heading, fontSize: fontSizes.display, lineHeight: 42 },
   heading: { fontFamily: fonts.heading, fontSize: fontSizes.heading, lineHeight: 31 },
   title: { fontFamily: fonts.heading, fontSize: fontSizes.title, lineHeight: 26 },
-  subtitle: { fontFamily: fonts.heading, fontSize: fontSizes.body, lineHeight: 21 },
+  subtitle: { fontFamily: fonts.heading, fontSize: 17, lineHeight: 22 },
   assistant: { fontFamily: fonts.assistant, fontSize: 17, lineHeight: 23 },
   body: { fontFamily: fonts.regular, fontSize: fontSizes.body, lineHeight: 23 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: fontSizes.body, lineHeight: 21 },
@@ -26,11 +26,14 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** Headings start large and grow less, as the system's own do, so that their words stay whole. */
+/**
+ * Headings start large and grow less, as the system's own do, so that their words stay whole.
+ * Each still ends larger than the next smaller variant.
+ */
 const headingMaxFontScales: Partial<Record<TextVariant, number>> = {
-  display: 1.3,
-  heading: 1.45,
-  title: 1.6,
+  display: 1.5,
+  heading: 1.6,
+  title: 1.85,
 };
 
 /** For labels in a fixed row of controls, which cannot wrap and must leave the canvas its room. */

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { type BoardScope, filterBoards } from '../boards/boardFilter';
 import { BoardGrid, BoardGridSkeleton } from '../boards/BoardGrid';
-import { BoardMenu } from '../boards/BoardMenu';
+import { BoardMenu, type BoardMenuStep } from '../boards/BoardMenu';
+import { BOARD_MENU_OPENED, BoardMenuHint } from '../boards/BoardMenuHint';
 import { BoardsHeader } from '../boards/BoardsHeader';
 import { NewBoardSheet } from '../boards/NewBoardSheet';
 import { Button } from '../design/Button';
@@ -16,6 +17,7 @@ import { radii, screenPadding } from '../design/tokens';
 import type { ScreenProps } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { savePreference } from '../state/preferences';
 import { refreshBoardList } from '../sync/boardCommands';
 import { selectBoardListStatus, selectBoardSummaries } from '../sync/selectors';
 import { useIsOnline } from '../sync/hooks';
@@ -41,7 +43,7 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const [query, setQuery] = useState<string | null>(null);
   const [scope, setScope] = useState<BoardScope>('all');
   const [isNewBoardOpen, setIsNewBoardOpen] = useState(false);
-  const [menuBoardId, setMenuBoardId] = useState<string | null>(null);
+  const [menu, setMenu] = useState<{ boardId: string; step: BoardMenuStep } | null>(null);
 
   const visibleBoards = useMemo(
     () => filterBoards(boards, scope, query ?? ''),
@@ -51,12 +53,19 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
     (boardId: string) => navigation.navigate('Board', { boardId }),
     [navigation]
   );
+  const openMenu = useCallback(
+    (boardId: string) => {
+      setMenu({ boardId, step: 'menu' });
+      dispatch(savePreference(BOARD_MENU_OPENED, true));
+    },
+    [dispatch]
+  );
   const refreshBoards = useCallback(() => dispatch(refreshBoardList()), [dispatch]);
   useFocusEffect(useCallback(() => void refreshBoards(), [refreshBoards]));
 
   const hasBoards = boards.length > 0;
   const isFiltered = query !== null || scope !== 'all';
-  const menuBoard = boards.find(board => board.id === menuBoardId);
+  const menuBoard = boards.find(board => board.id === menu?.boardId);
   const newBoardProps = {
     label: 'New board',
     icon: 'plus',
@@ -108,15 +117,29 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
         <BoardGrid
           boards={visibleBoards}
           emptyState={renderEmptyState()}
-          footer={isFiltered ? null : <ReminderOffer />}
+          footer={
+            isFiltered ? null : (
+              <>
+                <BoardMenuHint />
+                <ReminderOffer />
+              </>
+            )
+          }
           onRefresh={refreshBoards}
           onOpen={openBoard}
-          onOpenMenu={setMenuBoardId}
+          onOpenMenu={openMenu}
         />
       )}
       {hasBoards && query === null && <Button style={styles.floatingButton} {...newBoardProps} />}
       <NewBoardSheet isOpen={isNewBoardOpen} onClose={() => setIsNewBoardOpen(false)} />
-      {menuBoard && <BoardMenu board={menuBoard} onClose={() => setMenuBoardId(null)} />}
+      {menu && menuBoard && (
+        <BoardMenu
+          board={menuBoard}
+          step={menu.step}
+          onStepChange={step => setMenu({ ...menu, step })}
+          onClose={() => setMenu(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -103,8 +103,8 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
     >
       <Text color="textMuted">{EXPLANATIONS[recovery.reason]}</Text>
       <Text variant="small" color="textMuted">
-        A new board keeps the cards, connections, sketches and your unsent photos. Other photos and
-        other people’s comments belong to the original.
+        A new board keeps the cards, connections, sketches and photos. If the original is gone, its
+        photos keep the smaller size this device has. Other people’s comments stay behind.
       </Text>
       {error && <Banner tone="danger" message="Your version couldn’t be read. Try again." />}
     </RouteSheet>

@@ -7,6 +7,7 @@ import { RouteSheet } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
+import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
 import { getCardTitle } from '../records/labels';
 import {
@@ -27,6 +28,7 @@ const STATE_NOTICES = {
 export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'>) {
   const { boardId, suggestionId } = route.params;
   const styles = useStyles();
+  const { sheetRef, closeSheet } = useSheet();
   const applyEdit = useApplyEdit(boardId);
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const suggestion = useAppSelector(state => selectSuggestion(state, boardId, suggestionId));
@@ -43,9 +45,12 @@ export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'
   }
 
   function decideSuggestion(operation: OperationDraft) {
-    if (applyEdit([operation])) {
-      navigation.goBack();
-    }
+    // The canvas animates the outcome, so the sheet leaves first.
+    closeSheet(() => {
+      if (applyEdit([operation])) {
+        navigation.goBack();
+      }
+    });
   }
 
   const footer =
@@ -71,6 +76,7 @@ export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'
 
   return (
     <RouteSheet
+      ref={sheetRef}
       title={suggestion.perspectiveName}
       subtitle={`On “${getCardTitle(anchor)}”`}
       leading={<AssistantAvatar expression="sceptical" size={56} />}

@@ -33,12 +33,12 @@ export function DeleteAccountRow({ disabled }: DeleteAccountRowProps) {
         message="The boards you own are deleted for everyone, with their photos. Your comments and chats go too, and you leave every shared board. This can’t be undone."
         confirmLabel="Delete my account"
         cancelLabel="Keep my account"
+        error={error && getErrorMessage(error)}
         isDestructive
         isLoading={isLoading}
         onConfirm={() => runRequest(() => dispatch(deleteAccount()))}
         onClose={() => setIsConfirming(false)}
       >
-        {error && <Banner tone="danger" message={getErrorMessage(error)} />}
         <Banner
           icon="credit-card-outline"
           message="If you subscribe, billing continues until you cancel in your app store."

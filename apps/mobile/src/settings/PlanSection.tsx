@@ -76,6 +76,6 @@ export function PlanSection({ account, disabled }: PlanSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   action: { flexGrow: 1, minHeight: 44 },
 });

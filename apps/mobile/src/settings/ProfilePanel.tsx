@@ -6,6 +6,7 @@ import { Avatar } from '../design/Avatar';
 import { Panel } from '../design/Panel';
 import { Row } from '../design/Row';
 import { Sheet } from '../design/Sheet';
+import { useSheet } from '../design/useSheet';
 
 interface ProfilePanelProps {
   account: Account;
@@ -13,7 +14,7 @@ interface ProfilePanelProps {
 
 export function ProfilePanel({ account }: ProfilePanelProps) {
   const [isEditing, setIsEditing] = useState(false);
-  const closeSheet = () => setIsEditing(false);
+  const { sheetRef, closeSheet } = useSheet();
   return (
     <>
       <Panel>
@@ -23,14 +24,16 @@ export function ProfilePanel({ account }: ProfilePanelProps) {
           accessibilityHint="Changes your name"
           leading={<Avatar userId={account.id} name={account.displayName} size={40} />}
           hasChevron
+          isSingleLine
           onPress={() => setIsEditing(true)}
         />
       </Panel>
       <Sheet
+        ref={sheetRef}
         isOpen={isEditing}
         title="Change your name"
         subtitle="People you share a board with see it."
-        onClose={closeSheet}
+        onClose={() => setIsEditing(false)}
       >
         <DisplayNameForm
           initialName={account.displayName}

@@ -4,14 +4,14 @@ import { signOut } from '../auth/session';
 import { ConfirmSheet } from '../design/ConfirmSheet';
 import { Row } from '../design/Row';
 import { formatCount } from '../design/unicode';
-import { selectPhotoUploads } from '../photos/photoUploadsSlice';
+import { selectUnsentPhotoCount } from '../photos/obsoleteUploads';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectUnsentCount } from '../sync/selectors';
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(
-    state => selectUnsentCount(state) + selectPhotoUploads(state).length
+    state => selectUnsentCount(state) + selectUnsentPhotoCount(state)
   );
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentChanges = unsentCount > 0;
@@ -29,7 +29,10 @@ export function SignOutRow() {
         confirmLabel={hasUnsentChanges ? 'Delete and sign out' : 'Sign out'}
         cancelLabel="Stay signed in"
         isDestructive={hasUnsentChanges}
-        onConfirm={() => dispatch(signOut())}
+        onConfirm={() => {
+          setIsConfirming(false);
+          void dispatch(signOut());
+        }}
         onClose={() => setIsConfirming(false)}
       />
     </>

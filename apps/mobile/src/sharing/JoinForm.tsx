@@ -6,8 +6,11 @@ import { Button } from '../design/Button';
 import { Text } from '../design/Text';
 import { TextField } from '../design/TextField';
 import { spacing } from '../design/tokens';
+import { useAvailableHeight } from '../design/useAvailableHeight';
 import { useServices } from '../native/services';
 import { findJoinToken } from './membership';
+
+const MIN_HEIGHT_FOR_FIGURE = 480;
 
 interface JoinFormProps {
   onSubmit: (token: string) => void;
@@ -15,6 +18,7 @@ interface JoinFormProps {
 
 export function JoinForm({ onSubmit }: JoinFormProps) {
   const { clipboard } = useServices();
+  const hasRoomForFigure = useAvailableHeight() >= MIN_HEIGHT_FOR_FIGURE;
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -35,7 +39,7 @@ export function JoinForm({ onSubmit }: JoinFormProps) {
   return (
     <>
       <View style={styles.introduction}>
-        <AssistantFigure expression="curious" size={120} />
+        {hasRoomForFigure && <AssistantFigure expression="curious" size={120} />}
         <Text color="textMuted" align="center">
           Paste the link that someone shared with you to open their board.
         </Text>

@@ -3,8 +3,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PanelItem } from '../design/Panel';
 import { screenContentStyle } from '../design/Screen';
+import { ScrollEdge } from '../design/ScrollEdge';
 import { SectionHeader } from '../design/SectionHeader';
 import { spacing } from '../design/tokens';
+import { useScrollEdges } from '../design/useScrollEdges';
 import type { Recipient } from './recipients';
 import { RecipientRow } from './RecipientRow';
 
@@ -24,25 +26,30 @@ export function RecipientList({
   disabled = false,
   onSelect,
 }: RecipientListProps) {
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   return (
-    <FlatList
-      data={recipients}
-      contentContainerStyle={screenContentStyle}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <SectionHeader title="People" />
-        </View>
-      }
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      renderItem={({ item, index }) => (
-        <PanelItem isFirst={index === 0} isLast={index === recipients.length - 1}>
-          <RecipientRow recipient={item} disabled={disabled} onSelect={onSelect} />
-        </PanelItem>
-      )}
-    />
+    <>
+      <ScrollEdge isVisible={hasContentAbove} />
+      <FlatList
+        {...scrollProps}
+        data={recipients}
+        contentContainerStyle={screenContentStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <SectionHeader title="People" />
+          </View>
+        }
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        renderItem={({ item, index }) => (
+          <PanelItem isFirst={index === 0} isLast={index === recipients.length - 1}>
+            <RecipientRow recipient={item} disabled={disabled} onSelect={onSelect} />
+          </PanelItem>
+        )}
+      />
+    </>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ComponentProps } from 'react';
 
 import { getErrorMessage } from '../api/errors';
 import { useRequest } from '../api/useRequest';
-import { Banner } from '../design/Banner';
 import { ConfirmSheet } from '../design/ConfirmSheet';
 
 type SheetText = Pick<
@@ -25,9 +24,8 @@ export function RequestSheet({ onConfirm, ...props }: RequestSheetProps) {
       isDestructive
       isLoading={isLoading}
       onConfirm={() => void runRequest(onConfirm)}
+      error={error && getErrorMessage(error)}
       {...props}
-    >
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-    </ConfirmSheet>
+    />
   );
 }

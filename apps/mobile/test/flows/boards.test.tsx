@@ -44,3 +44,14 @@ it('keeps a shared board out of Mine and offers no owner actions on it', async (
   await screen.findByText('Shared by Owner');
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
+
+it('names the long-press gesture until it has been used', async () => {
+  const account = await TestAccount.create();
+  await account.createBoard('Coffee bike');
+  await renderApp({ account });
+  await screen.findByText(/^Touch and hold a board/);
+
+  await openBoardOptions(/^Coffee bike/);
+
+  expect(screen.queryByText(/^Touch and hold a board/)).toBeNull();
+});

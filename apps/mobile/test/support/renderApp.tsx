@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestAccount } from '../../../../scripts/testAccount';
 import { App } from '../../src/App';
@@ -25,9 +25,17 @@ export async function renderApp({
   return services;
 }
 
+/** A closing sheet covers the screen, and runs the chosen action once it has gone. */
+async function waitForSheetExit() {
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('closing-sheet', { includeHiddenElements: true }).length).toBe(0)
+  );
+}
+
 /** Waits for an enabled control, then presses it. */
 export async function pressButton(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitForSheetExit();
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -14,6 +14,7 @@ import { DiscardSheet } from '../../design/DiscardSheet';
 import { Sheet } from '../../design/Sheet';
 import { TextField } from '../../design/TextField';
 import { showToast } from '../../design/toast';
+import { useSheet } from '../../design/useSheet';
 import { useAppDispatch } from '../../state/hooks';
 import { generateRecordId } from '../../sync/edits';
 
@@ -25,6 +26,7 @@ interface PerspectiveEditorSheetProps {
 
 export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEditorSheetProps) {
   const dispatch = useAppDispatch();
+  const { sheetRef, closeSheet } = useSheet();
   const [initialForm] = useState(
     () => perspective ?? { id: dispatch(generateRecordId()), name: '', instruction: '' }
   );
@@ -41,7 +43,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
   async function submitForm() {
     setIsValidated(true);
     if (name && instruction && !(await savePerspective({ ...form, name, instruction })).error) {
-      onClose();
+      closeSheet(onClose);
     }
   }
 
@@ -49,7 +51,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
     if ((await deletePerspective(deleted.id)).error) {
       return;
     }
-    onClose();
+    closeSheet(onClose);
     const restorePerspective = () =>
       savePerspective(deleted)
         .unwrap()
@@ -62,6 +64,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
 
   return (
     <Sheet
+      ref={sheetRef}
       isOpen
       title={perspective ? 'Edit perspective' : 'New perspective'}
       onClose={isChanged ? () => setIsConfirmingDiscard(true) : onClose}

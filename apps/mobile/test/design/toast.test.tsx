@@ -1,0 +1,55 @@
+import { act, render, screen, within } from '@testing-library/react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import '../support/failOnConsole';
+import { Sheet } from '../../src/design/Sheet';
+import { showToast } from '../../src/design/toast';
+import { RootToastHost } from '../../src/design/ToastHost';
+
+function Hosts({ isSheetOpen }: { isSheetOpen: boolean }) {
+  return (
+    <>
+      <Sheet isOpen={isSheetOpen} title="Options" onClose={() => undefined} />
+      <RootToastHost />
+    </>
+  );
+}
+
+function getSheetOverlay() {
+  const overlays = screen.UNSAFE_getAllByType(FullWindowOverlay);
+  return within(overlays.find(overlay => within(overlay).queryByText('Options')));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('shows a toast in the layer of an open sheet', () => {
+  render(<Hosts isSheetOpen />);
+  act(() => showToast({ message: 'Card deleted' }));
+
+  expect(getSheetOverlay().getByText('Card deleted')).toBeOnTheScreen();
+});
+
+it('moves a visible toast above a sheet that opens', () => {
+  render(<Hosts isSheetOpen={false} />);
+  act(() => showToast({ message: 'Card deleted' }));
+  screen.rerender(<Hosts isSheetOpen />);
+
+  expect(getSheetOverlay().getByText('Card deleted')).toBeOnTheScreen();
+});
+
+it('keeps a toast when its sheet closes', () => {
+  render(<Hosts isSheetOpen />);
+  act(() => showToast({ message: 'Card deleted' }));
+  screen.rerender(<Hosts isSheetOpen={false} />);
+
+  expect(screen.getByText('Card deleted')).toBeOnTheScreen();
+});
+
+it('does not repeat an expired toast in the next sheet', () => {
+  render(<Hosts isSheetOpen={false} />);
+  act(() => showToast({ message: 'Card deleted' }));
+  act(() => jest.advanceTimersByTime(3500));
+  screen.rerender(<Hosts isSheetOpen />);
+
+  expect(screen.queryByText('Card deleted')).toBeNull();
+});
