@@ -123,6 +123,15 @@ test('perspectives, paywall and interview without a server', async ({ page, open
   await captureScreen(page, 'interview-offline');
 });
 
+test('paywall with no products', async ({ page, openApp }) => {
+  await openApp();
+  await page.goto('/?store=empty');
+  await getButton(page, 'Settings').tap();
+  await getButton(page, 'Upgrade').tap();
+  await expect(page.getByText(/^Subscriptions aren’t available/)).toBeVisible();
+  await captureScreen(page, 'paywall-no-products');
+});
+
 test('recovery from a render error', async ({ page, account, openApp, consoleProblems }) => {
   await createStationBoard(account);
   await openApp();

@@ -45,6 +45,15 @@ const shareSheet: ShareSheet = {
   deleteSharedFiles: async () => {},
 };
 
+/** Opening the preview with `?store=empty` shows the paywall as a release with no store does. */
+function createBilling(): SandboxBilling {
+  const billing = new SandboxBilling();
+  if (new URLSearchParams(location.search).get('store') === 'empty') {
+    billing.products = [];
+  }
+  return billing;
+}
+
 export function createPreviewServices(serverUrl: string): AppServices {
   return {
     serverUrl,
@@ -61,7 +70,7 @@ export function createPreviewServices(serverUrl: string): AppServices {
     systemSettings: new FakeSystemSettings(),
     notifications: new FakeNotifications(),
     platformSignIn: null,
-    billing: new SandboxBilling(),
+    billing: createBilling(),
     fallbackFonts,
   };
 }

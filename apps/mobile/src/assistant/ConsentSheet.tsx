@@ -1,4 +1,7 @@
+import { AssistantAvatar } from '../design/AssistantAvatar';
 import { ConfirmSheet } from '../design/ConfirmSheet';
+import { Panel } from '../design/Panel';
+import { Row } from '../design/Row';
 import { Disclosure } from './Disclosure';
 
 interface ConsentSheetProps {
@@ -11,11 +14,24 @@ export function ConsentSheet(props: ConsentSheetProps) {
   return (
     <ConfirmSheet
       {...props}
-      title="Before Quibble reads along"
-      message="When you ask Quibble for something, what you type and the text on that board go to the assistant’s AI provider. Comments, photos, sketches and your account details are never sent."
+      title="What Quibble reads"
+      message="Each request goes to the assistant’s AI provider."
+      leading={<AssistantAvatar size={44} />}
       confirmLabel="Agree and continue"
       cancelLabel="Not now"
     >
+      <Panel>
+        <Row
+          icon="text-box-outline"
+          title="Sent"
+          subtitle="What you type, and the text on that board"
+        />
+        <Row
+          icon="lock-outline"
+          title="Never sent"
+          subtitle="Comments, photos, sketches and account details"
+        />
+      </Panel>
       <Disclosure isCentered={false} />
     </ConfirmSheet>
   );

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { AssistantFigure } from '../design/AssistantFigure';
 import { IconTile } from '../design/IconTile';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { useAvailableHeight } from '../design/useAvailableHeight';
 import type { PaywallReason } from '../navigation/routes';
 
 const EXPLANATIONS: Record<PaywallReason, string> = {
@@ -21,28 +22,35 @@ const BENEFITS = [
   'A plan draft you can share',
 ];
 
+const MIN_REGULAR_HEIGHT = 620;
+const MIN_HEIGHT_FOR_FIGURE = 740;
+
 interface PaywallIntroProps {
   reason: PaywallReason;
 }
 
 export function PaywallIntro({ reason }: PaywallIntroProps) {
-  const { height } = useWindowDimensions();
+  const availableHeight = useAvailableHeight();
+  const isCompact = availableHeight < MIN_REGULAR_HEIGHT;
+  const textVariant = isCompact ? 'small' : 'body';
   return (
     <>
       <View style={styles.heading}>
-        {height > 640 && <AssistantFigure size={124} />}
-        <Text role="heading" variant="heading" align="center">
+        {availableHeight >= MIN_HEIGHT_FOR_FIGURE && <AssistantFigure size={124} />}
+        <Text role="heading" variant={isCompact ? 'title' : 'heading'} align="center">
           Keep the argument going
         </Text>
-        <Text color="textMuted" align="center">
+        <Text variant={textVariant} color="textMuted" align="center">
           {EXPLANATIONS[reason]}
         </Text>
       </View>
       <View style={styles.benefits}>
         {BENEFITS.map(benefit => (
           <View key={benefit} style={styles.benefit}>
-            <IconTile icon="check" tone="accent" size={26} isRound />
-            <Text style={styles.benefitText}>{benefit}</Text>
+            <IconTile icon="check" tone="accent" size={isCompact ? 22 : 26} isRound />
+            <Text variant={textVariant} style={styles.benefitText}>
+              {benefit}
+            </Text>
           </View>
         ))}
       </View>
@@ -52,7 +60,13 @@ export function PaywallIntro({ reason }: PaywallIntroProps) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
-  benefits: { gap: 10, padding: spacing.sm },
+  benefits: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    gap: 10,
+    marginTop: spacing.sm,
+    padding: spacing.sm,
+  },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  benefitText: { flex: 1 },
+  benefitText: { flexShrink: 1 },
 });

@@ -7,10 +7,12 @@ import {
   exhaustSuggestionQuota,
   requestSuggestion,
   STATION_TITLE,
+  subscribeAccount,
 } from '../../../../scripts/testAssistant';
 import { activateCanvasElement } from '../support/canvas';
 import { pressButton, renderApp, typeText } from '../support/renderApp';
 
+const HIDDEN = { includeHiddenElements: true };
 const SUGGESTION = /^Suggestion: /;
 
 let account: TestAccount;
@@ -36,6 +38,17 @@ async function openPlanPaywall() {
   await pressButton('Board menu');
   await pressButton(/^Plan draft/);
   await screen.findByRole('button', { name: /^Subscribe for/ });
+  return services;
+}
+
+async function openPlan() {
+  await createStationBoard(account);
+  await subscribeAccount(account);
+  const services = await openBoard();
+  await pressButton('Board menu');
+  await pressButton(/^Plan draft/);
+  await pressButton('Agree and continue');
+  await screen.findByText('Open gaps');
   return services;
 }
 
@@ -101,6 +114,7 @@ it('edits and deletes a custom perspective', async () => {
   await pressButton(/^Mayor/);
   await typeText('Name', 'Landlord');
   await pressButton('Save');
+  await waitFor(() => expect(screen.queryByText('Edit perspective', HIDDEN)).toBeNull());
   await pressButton(/^Landlord/);
   await pressButton('Delete perspective');
 
@@ -182,6 +196,26 @@ it('continues to the plan after a sandbox purchase', async () => {
   expect(await clipboard.readText()).toMatch(/\n\nOpen gaps(\n• .+)+$/);
 });
 
+it('shares the whole plan under the board’s title', async () => {
+  const { shareSheet } = await openPlan();
+  await pressButton('Share');
+
+  expect(shareSheet.sharedTexts).toEqual([
+    {
+      title: 'Coffee bike',
+      text: expect.stringMatching(/^Coffee bike\n[^]+\nOpen gaps(\n• .+)+$/),
+    },
+  ]);
+});
+
+it('says when the plan could not be shared', async () => {
+  const { shareSheet } = await openPlan();
+  jest.spyOn(shareSheet, 'shareText').mockRejectedValue(new Error('no share target'));
+  await pressButton('Share');
+
+  expect(await screen.findByText('The plan couldn’t be shared. Try again.')).toBeOnTheScreen();
+});
+
 it('continues to the plan after restoring a purchase', async () => {
   const { billing } = await openPlanPaywall();
   billing.receipt = `sandbox:yearly:${randomUUID()}`;
@@ -205,6 +239,13 @@ it('keeps the free plan through cancelled, failed and pending purchases', async 
   }
 
   expect((await account.api.get('/account')).data.plan).toBe('free');
+});
+
+it('says that the plan needs a subscription after the Paywall is closed', async () => {
+  await openPlanPaywall();
+  await pressButton('Close');
+
+  expect(await screen.findByText('Comes with a subscription')).toBeOnTheScreen();
 });
 
 it('says when the store has no products', async () => {

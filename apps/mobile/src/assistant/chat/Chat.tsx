@@ -1,14 +1,16 @@
-import { useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useListChatMessagesInfiniteQuery } from '../../api/assistantApi';
+import { useListChatMessagesInfiniteQuery, type ChatMessage } from '../../api/assistantApi';
 import { toApiError } from '../../api/errors';
 import { Banner } from '../../design/Banner';
 import { Button } from '../../design/Button';
+import { FadeIn } from '../../design/FadeIn';
 import { screenContentStyle } from '../../design/Screen';
+import { ScrollEdge } from '../../design/ScrollEdge';
 import { Skeleton } from '../../design/Skeleton';
 import { LiveText } from '../../design/LiveText';
 import { spacing } from '../../design/tokens';
+import { useScrollEdges } from '../../design/useScrollEdges';
 import { selectCanEdit } from '../../records/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { useStoredDraft } from '../../state/useStoredDraft';
@@ -24,6 +26,7 @@ import { AssistantMessage } from './AssistantMessage';
 import { ChatComposer } from './ChatComposer';
 import { ChatIntro } from './ChatIntro';
 import { QuestionBubble } from './QuestionBubble';
+import { useThreadScroll } from './useThreadScroll';
 
 interface ChatProps {
   boardId: string;
@@ -34,8 +37,8 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
   const isOnline = useIsOnline();
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const { text, setText, clearText } = useStoredDraft(`question/${boardId}`);
-  const scrollRef = useRef<ScrollView>(null);
-  const isFollowingRef = useRef(true);
+  const { scrollRef, scrollToLatest, setIsFollowing, measureEarlierContent } = useThreadScroll();
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
 
   const history = useListChatMessagesInfiniteQuery(boardId);
   useReconnectEffect(history.refetch);
@@ -45,7 +48,7 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
     action: 'chat',
     buildRequest: (question: string, attempt) => requestAnswer(boardId, question, attempt),
     onSend: question => {
-      isFollowingRef.current = true;
+      setIsFollowing(true);
       if (text.trim() === question) {
         clearText();
       }
@@ -55,40 +58,56 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
   const hasPendingQuestion = state.status === 'loading' || state.status === 'failed';
   const isEmpty = messages.length === 0 && !hasPendingQuestion;
 
-  function scrollToLatest() {
-    if (isFollowingRef.current && !isEmpty) {
-      scrollRef.current?.scrollToEnd({ animated: false });
-    }
+  const latestAnswer = hasPendingQuestion ? undefined : messages.at(-1);
+
+  function renderMessage(message: ChatMessage) {
+    return message.role === 'user' ? (
+      <QuestionBubble key={message.id} text={message.text} />
+    ) : (
+      <Answer key={message.id} {...{ boardId, message, onSelectCard }} />
+    );
   }
 
   function loadEarlierMessages() {
-    isFollowingRef.current = false;
+    setIsFollowing(false);
     void history.fetchNextPage();
   }
 
   return (
     <>
+      <ScrollEdge isVisible={hasContentAbove} />
       <ScrollView
         ref={scrollRef}
+        {...scrollProps}
         contentContainerStyle={styles.thread}
         keyboardShouldPersistTaps="handled"
-        onLayout={scrollToLatest}
-        onContentSizeChange={scrollToLatest}
-        onScrollBeginDrag={() => (isFollowingRef.current = false)}
+        onLayout={event => {
+          scrollProps.onLayout(event);
+          scrollToLatest();
+        }}
+        onContentSizeChange={(width, height) => {
+          scrollProps.onContentSizeChange(width, height);
+          scrollToLatest();
+        }}
+        onScrollBeginDrag={() => setIsFollowing(false)}
       >
-        <Disclosure />
-        {history.error && isOnline && (
-          <RequestErrorBanner error={toApiError(history.error)} onRetry={history.refetch} />
-        )}
-        {history.hasNextPage && (
-          <Button
-            label="Show earlier questions"
-            variant="link"
-            size="small"
-            isLoading={history.isFetchingNextPage}
-            onPress={loadEarlierMessages}
-          />
-        )}
+        <View style={styles.earlierContent} onLayout={measureEarlierContent}>
+          <Disclosure />
+          {history.error && isOnline && (
+            <RequestErrorBanner error={toApiError(history.error)} onRetry={history.refetch} />
+          )}
+          {history.hasNextPage && (
+            <Button
+              label="Show earlier questions"
+              variant="link"
+              size="small"
+              isLoading={history.isFetchingNextPage}
+              onPress={loadEarlierMessages}
+            />
+          )}
+          {messages.filter(message => message !== latestAnswer).map(renderMessage)}
+          {hasPendingQuestion && <QuestionBubble text={state.input} />}
+        </View>
         {history.isLoading && (
           <>
             <Skeleton width="60%" height={42} radius={18} style={styles.questionSkeleton} />
@@ -98,14 +117,7 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
         {isEmpty && !history.isLoading && (
           <ChatIntro canAsk={isOnline && canEdit} onAsk={startRequest} />
         )}
-        {messages.map(message =>
-          message.role === 'user' ? (
-            <QuestionBubble key={message.id} text={message.text} />
-          ) : (
-            <Answer key={message.id} {...{ boardId, message, onSelectCard }} />
-          )
-        )}
-        {hasPendingQuestion && <QuestionBubble text={state.input} />}
+        {latestAnswer && <FadeIn key={latestAnswer.id}>{renderMessage(latestAnswer)}</FadeIn>}
         {state.status === 'loading' && (
           <AssistantMessage expression="thinking">
             <LiveText variant="assistant" color="textMuted">
@@ -119,6 +131,7 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
           <RequestErrorBanner error={state.error} onRetry={retryRequest} />
         )}
       </ScrollView>
+      <ScrollEdge isVisible={hasContentBelow} />
       {canEdit ? (
         <ChatComposer
           text={text}
@@ -138,6 +151,7 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
 
 const styles = StyleSheet.create({
   thread: { ...screenContentStyle, gap: spacing.md, paddingBottom: spacing.lg },
+  earlierContent: { gap: spacing.md },
   questionSkeleton: { alignSelf: 'flex-end' },
   notice: { ...screenContentStyle, flexGrow: 0 },
 });

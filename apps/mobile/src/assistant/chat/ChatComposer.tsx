@@ -64,6 +64,12 @@ export function ChatComposer({ text, isBusy, onChangeText, onAsk }: ChatComposer
 }
 
 const styles = StyleSheet.create({
-  composer: { ...screenContentStyle, flexGrow: 0, gap: spacing.sm, paddingBottom: spacing.lg },
+  composer: {
+    ...screenContentStyle,
+    flexGrow: 0,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   input: { maxHeight: 140 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../design/Chip';
 import { EmptyState } from '../../design/EmptyState';
+import { spacing } from '../../design/tokens';
 
 const STARTER_QUESTIONS = ['What’s missing?', 'What will it cost?', 'What do I do next?'];
 
@@ -32,5 +33,10 @@ export function ChatIntro({ canAsk, onAsk }: ChatIntroProps) {
 }
 
 const styles = StyleSheet.create({
-  starters: { alignItems: 'center' },
+  starters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
 });

@@ -10,6 +10,9 @@ import { selectBoardRecords, selectCanEdit, selectCard } from '../../records/sel
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import type { RootState } from '../../state/store';
 
+/** A longer gap takes the full width, with its action below it. */
+const MAX_INLINE_LENGTH = 48;
+
 interface GapRowProps {
   boardId: string;
   gap: string;
@@ -41,7 +44,10 @@ export function GapRow({ boardId, gap, onSelectCard }: GapRowProps) {
 
   return (
     <View style={styles.row}>
-      <Text variant="small" style={styles.text}>
+      <Text
+        variant="small"
+        style={[styles.text, gap.length > MAX_INLINE_LENGTH && styles.longText]}
+      >
         {gap}
       </Text>
       {isOnBoard && stickyId !== null ? (
@@ -70,5 +76,6 @@ export function GapRow({ boardId, gap, onSelectCard }: GapRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.xs },
+  text: { flexGrow: 1, flexBasis: 120, minWidth: 0, paddingVertical: spacing.xs },
+  longText: { flexBasis: '100%', paddingRight: spacing.md },
 });

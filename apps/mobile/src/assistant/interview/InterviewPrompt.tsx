@@ -1,14 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AssistantExpression } from '../../design/assistantArtwork';
+import { AssistantAvatar } from '../../design/AssistantAvatar';
 import { AssistantFigure } from '../../design/AssistantFigure';
+import { FadeIn } from '../../design/FadeIn';
 import { LiveText } from '../../design/LiveText';
 import { Text } from '../../design/Text';
 import { spacing } from '../../design/tokens';
-import { useBottomInset } from '../../design/useBottomInset';
+import { useAvailableHeight } from '../../design/useAvailableHeight';
 
-/** Below this visible height the figure would push the text field under the keyboard. */
+/** Below this height the figure would push the text field under the keyboard. */
 const MIN_HEIGHT_FOR_FIGURE = 620;
+const MAX_HEADING_LENGTH = 120;
 
 interface InterviewPromptProps {
   overline: string;
@@ -17,25 +20,31 @@ interface InterviewPromptProps {
 }
 
 export function InterviewPrompt({ overline, question, expression }: InterviewPromptProps) {
-  const hasRoom = useWindowDimensions().height - useBottomInset() >= MIN_HEIGHT_FOR_FIGURE;
+  const hasRoom = useAvailableHeight() >= MIN_HEIGHT_FOR_FIGURE;
+  const isLong = question.length > MAX_HEADING_LENGTH;
   return (
-    <View style={styles.prompt}>
+    <FadeIn style={styles.prompt}>
       {hasRoom && (
         <View style={styles.figure}>
           <AssistantFigure expression={expression} size={108} />
         </View>
       )}
-      <Text variant="overline" color="textMuted">
-        {overline}
-      </Text>
-      <LiveText role="heading" variant={hasRoom ? 'heading' : 'title'}>
+      <View style={styles.speaker}>
+        {!hasRoom && <AssistantAvatar expression={expression} size={32} />}
+        <Text variant="overline" color="textMuted" style={styles.overline}>
+          {overline}
+        </Text>
+      </View>
+      <LiveText role="heading" variant={hasRoom && !isLong ? 'heading' : 'title'}>
         {question}
       </LiveText>
-    </View>
+    </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { gap: 6 },
+  speaker: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  overline: { flexShrink: 1 },
   figure: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

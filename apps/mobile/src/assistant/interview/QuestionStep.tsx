@@ -8,11 +8,14 @@ import { Screen } from '../../design/Screen';
 import { Text } from '../../design/Text';
 import { TextField } from '../../design/TextField';
 import { spacing } from '../../design/tokens';
-import { useIsShort } from '../../design/useIsShort';
+import { useAvailableHeight } from '../../design/useAvailableHeight';
 import { useIsOnline } from '../../sync/hooks';
 import { OfflineBanner } from '../OfflineBanner';
 import { InterviewHeader } from './InterviewHeader';
 import { InterviewPrompt } from './InterviewPrompt';
+
+/** Below this height, as with an open keyboard, the question and its field get all the room. */
+const MIN_HEIGHT_FOR_SENTENCE = 540;
 
 interface QuestionStepProps {
   sentence: string;
@@ -32,7 +35,7 @@ export function QuestionStep({
   onSubmit,
   onBack,
 }: QuestionStepProps) {
-  const isShort = useIsShort();
+  const isShort = useAvailableHeight() < MIN_HEIGHT_FOR_SENTENCE;
   const isLast = questionIndex === LIMITS.interviewQuestionCount - 1;
   const isBlocked = !useIsOnline() && isLast;
   return (
@@ -79,6 +82,7 @@ export function QuestionStep({
         placeholder="Say it plainly. I’ll know if you’re dodging."
         multiline
         hasCounter
+        autoFocus
         value={entry.answer}
         maxLength={LIMITS.maxInterviewAnswerLength}
         style={styles.input}
@@ -90,8 +94,8 @@ export function QuestionStep({
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  shortActions: { flexDirection: 'row-reverse' },
-  shortSubmitButton: { flex: 1 },
+  shortActions: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  shortSubmitButton: { flexGrow: 1 },
   sentence: { gap: spacing.xs, paddingVertical: spacing.md },
   input: { minHeight: 96 },
 });

@@ -1,5 +1,7 @@
+import { useRemainingCount } from '../../billing/useRemainingCount';
 import { Button } from '../../design/Button';
 import { EmptyState } from '../../design/EmptyState';
+import { Text } from '../../design/Text';
 
 interface MissingPlanStateProps {
   canEdit: boolean;
@@ -8,6 +10,7 @@ interface MissingPlanStateProps {
 }
 
 export function MissingPlanState({ canEdit, hasCards, onGenerate }: MissingPlanStateProps) {
+  const needsSubscription = useRemainingCount('plan') === 0;
   if (!canEdit) {
     return (
       <EmptyState
@@ -28,6 +31,11 @@ export function MissingPlanState({ canEdit, hasCards, onGenerate }: MissingPlanS
       message="I’ll boil your board down to one page, with the gaps in plain sight."
     >
       <Button label="Draft the plan" onPress={onGenerate} />
+      {needsSubscription && (
+        <Text variant="caption" color="textMuted" align="center">
+          Comes with a subscription
+        </Text>
+      )}
     </EmptyState>
   );
 }

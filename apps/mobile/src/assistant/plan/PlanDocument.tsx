@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { PlanDraft } from '../../api/assistantApi';
+import { FadeIn } from '../../design/FadeIn';
 import { Panel } from '../../design/Panel';
 import { Skeleton } from '../../design/Skeleton';
 import { LiveText } from '../../design/LiveText';
@@ -42,34 +43,37 @@ export function PlanDocument({ plan }: PlanDocumentProps) {
   const styles = useStyles();
   const coverage = formatCoverage(plan);
   return (
-    <Panel isPadded style={styles.page}>
-      <View style={styles.section}>
-        <Text role="heading" variant="heading" selectable>
-          {plan.title || 'Untitled'}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          From {formatCount(plan.readCardCount, 'card')} · {formatDayAndTime(plan.generatedAt)}
-          {coverage && `\n${coverage}`}
-        </Text>
-      </View>
-      {plan.sections.map((section, index) => (
-        <View key={index} style={styles.section}>
-          <Text role="heading" variant="subtitle" selectable>
-            {section.heading}
+    // Focusable, so that a hardware keyboard can scroll it.
+    <FadeIn tabIndex={0} style={styles.frame}>
+      <Panel isPadded style={styles.page}>
+        <View style={styles.section}>
+          <Text role="heading" variant="heading" selectable>
+            {plan.title || 'Untitled'}
           </Text>
-          <SectionText text={section.text} />
+          <Text variant="caption" color="textMuted">
+            From {formatCount(plan.readCardCount, 'card')} · {formatDayAndTime(plan.generatedAt)}
+            {coverage && `\n${coverage}`}
+          </Text>
         </View>
-      ))}
-      <View style={[styles.section, styles.gaps]}>
-        <Text role="heading" variant="subtitle">
-          Open gaps
-        </Text>
-        {plan.gaps.length === 0 && <Text>None found in the cards that were read.</Text>}
-        {plan.gaps.map(gap => (
-          <ListItem key={gap} text={gap} />
+        {plan.sections.map((section, index) => (
+          <View key={index} style={styles.section}>
+            <Text role="heading" variant="subtitle" selectable>
+              {section.heading}
+            </Text>
+            <SectionText text={section.text} />
+          </View>
         ))}
-      </View>
-    </Panel>
+        <View style={[styles.section, styles.gaps]}>
+          <Text role="heading" variant="subtitle">
+            Open gaps
+          </Text>
+          {plan.gaps.length === 0 && <Text>None found in the cards that were read.</Text>}
+          {plan.gaps.map(gap => (
+            <ListItem key={gap} text={gap} />
+          ))}
+        </View>
+      </Panel>
+    </FadeIn>
   );
 }
 
@@ -102,11 +106,12 @@ export function PlanSkeleton({ caption }: PlanSkeletonProps) {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    frame: { flexGrow: 1 },
     page: { flexGrow: 1, gap: spacing.lg, padding: 20 },
     section: { gap: spacing.xs },
     skeletonSection: { gap: spacing.sm },
     listItem: { flexDirection: 'row', gap: 6 },
-    listItemText: { flex: 1 },
+    listItemText: { flex: 1, minWidth: 0 },
     gaps: { padding: 14, borderRadius: radii.medium, backgroundColor: colors.warningMuted },
   })
 );

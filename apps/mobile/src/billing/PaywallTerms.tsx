@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LIMITS } from '../api/generated/limits';
+import { LegalLinks } from '../auth/LegalLinks';
+import { Button } from '../design/Button';
+import { Text } from '../design/Text';
+import { spacing } from '../design/tokens';
+import { useIsOnline } from '../sync/hooks';
+import { useRestorePurchases } from './useRestorePurchases';
+
+const RENEWAL_TERMS = `Renews until cancelled. Fair use: ${LIMITS.fairUseRequestsPerHour} requests an hour.`;
+
+interface PaywallTermsProps {
+  hasProducts: boolean;
+}
+
+export function PaywallTerms({ hasProducts }: PaywallTermsProps) {
+  const isOnline = useIsOnline();
+  const { restorePurchases, isRestoring } = useRestorePurchases();
+  return (
+    <View>
+      <Text variant="caption" color="textMuted" align="center">
+        {hasProducts && `${RENEWAL_TERMS}\n`}Boards, sketches and sharing stay free.
+      </Text>
+      <View style={styles.links}>
+        <Button
+          label="Restore"
+          variant="link"
+          size="small"
+          isLoading={isRestoring}
+          disabled={!isOnline}
+          style={styles.restoreButton}
+          onPress={restorePurchases}
+        />
+        <Text aria-hidden variant="caption" color="textMuted">
+          ·
+        </Text>
+        <LegalLinks isProminent />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  restoreButton: { paddingHorizontal: spacing.sm },
+});
