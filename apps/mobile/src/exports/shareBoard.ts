@@ -1,5 +1,8 @@
+import { LIMITS } from '../api/generated/limits';
+import { getUtf8Length } from '../api/utf8';
 import { getFontStore } from '../canvas/render/renderContext';
 import { renderBoardImage } from '../canvas/renderBoardImage';
+import { showToast } from '../design/toast';
 import type { Colors } from '../design/tokens';
 import { truncateText } from '../design/unicode';
 import { loadThumbnail } from '../photos/thumbnails';
@@ -13,6 +16,7 @@ const TEXT_FORMATS = {
 };
 /** At 4 bytes a code point, this stays within a file system's 255 bytes for a name. */
 const MAX_FILE_NAME_LENGTH = 60;
+const LARGE_EXPORT_MESSAGE = `This file is over the ${LIMITS.maxImportBytes / 1e6} MB that Holt can import again. Other apps can still open it.`;
 
 export type TextFormat = keyof typeof TEXT_FORMATS;
 
@@ -49,11 +53,12 @@ export function shareBoardText(
       params: { format },
     });
     const { extension, mimeType } = TEXT_FORMATS[format];
-    await services.shareSheet.shareFile({
-      name: buildFileName(board.title, extension),
-      mimeType,
-      content: typeof response.data === 'string' ? response.data : JSON.stringify(response.data),
-      encoding: 'utf8',
-    });
+    const content =
+      typeof response.data === 'string' ? response.data : JSON.stringify(response.data);
+    const name = buildFileName(board.title, extension);
+    await services.shareSheet.shareFile({ name, mimeType, content, encoding: 'utf8' });
+    if (format === 'canvas' && getUtf8Length(content) > LIMITS.maxImportBytes) {
+      showToast({ message: LARGE_EXPORT_MESSAGE, isError: true });
+    }
   };
 }

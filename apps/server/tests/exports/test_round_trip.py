@@ -116,3 +116,31 @@ async def test_card_at_the_coordinate_limit_is_kept(owner, board_id):
 
     (card,) = (await get_changes(owner, copy_id))["cards"]
     assert (card["x"], card["y"]) == (-10_000_000, 10_000_000)
+
+
+async def test_plain_card_stores_its_text_once(owner, board_id):
+    await create_record(owner, board_id, build_card(title="Permit", notes="Ask", w=200, h=96))
+
+    document = (await owner.client.get(f"/boards/{board_id}/export?format=canvas")).json()
+
+    assert document["nodes"] == [
+        {
+            "id": "0",
+            "type": "text",
+            "x": 0,
+            "y": 0,
+            "width": 200,
+            "height": 117,
+            "text": "Permit\n\nAsk",
+            "holt": {"height": 96},
+        }
+    ]
+
+
+async def test_size_outside_the_card_limits_is_clamped(owner):
+    node = {"id": "0", "x": 0, "y": 0, "width": 0, "height": 200_000, "text": "A", "holt": {}}
+
+    response = await import_content(owner, json.dumps({"nodes": [node]}), "board.canvas")
+
+    (card,) = (await get_changes(owner, response.json()["boardId"]))["cards"]
+    assert (card["w"], card["h"]) == (1, 100_000)

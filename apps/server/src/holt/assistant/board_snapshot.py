@@ -5,7 +5,8 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, true
+from sqlalchemy import ColumnElement, Uuid, any_, exists, literal, or_, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.access.permissions import build_board_not_found_error
@@ -54,18 +55,19 @@ async def load_board_snapshot(
         .where(is_selected)
         .order_by(Card.y, Card.x, Card.id),
     )
+    # Not a join: while statistics are stale, PostgreSQL may compare every row with every card.
+    selected_id = any_(literal([row.id for row in card_rows], ARRAY(Uuid)))
     checklist_rows = await fetch_rows(
         session,
         select(ChecklistItem.card_id, ChecklistItem.text, ChecklistItem.is_done)
-        .join(Card, Card.id == ChecklistItem.card_id)
-        .where(ChecklistItem.board_id == board_id, ChecklistItem.deleted_at.is_(None), is_selected)
+        .where(ChecklistItem.card_id == selected_id, ChecklistItem.deleted_at.is_(None))
         .order_by(ChecklistItem.sort_order, ChecklistItem.id),
     )
     connection_rows = await fetch_rows(
         session,
-        select(Connection.from_card_id, Connection.to_card_id, Connection.label)
-        .join(Card, Card.id == Connection.from_card_id)
-        .where(Connection.board_id == board_id, Connection.deleted_at.is_(None), is_selected),
+        select(Connection.from_card_id, Connection.to_card_id, Connection.label).where(
+            Connection.from_card_id == selected_id, Connection.deleted_at.is_(None)
+        ),
     )
     await session.commit()
 

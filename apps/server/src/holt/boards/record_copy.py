@@ -16,11 +16,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from holt.limits import MAX_OPERATIONS_PER_REQUEST
+from holt.boards.initial_content import INSERT_ROW_COUNT
 from holt.models.board import Board
 from holt.models.card import Card, Category, ChecklistItem, Connection
 from holt.models.stroke import Stroke
 from holt.sync.record_ids import get_connection_id
+from holt.sync.row_writer import write_rows
 from holt.sync.tables import RecordModel, build_live_conditions
 
 REMAPPED_COLUMNS = frozenset({"id", "card_id", "category_id", "from_card_id", "to_card_id"})
@@ -64,13 +65,11 @@ async def copy_records(session: AsyncSession, source: Board, copy: Board) -> Non
         await connection.execute(insert(model).from_select(rows.selected_columns.keys(), rows))
 
     # A connection's id is a SHA-1 UUID, which PostgreSQL cannot compute without an extension.
-    result = await connection.execute(select_copied_rows(Connection, source, copy))
-    for partition in result.mappings().partitions(MAX_OPERATIONS_PER_REQUEST):
-        await connection.execute(
-            insert(Connection),
-            [
-                {**row, "id": get_connection_id(row["from_card_id"], row["to_card_id"])}
-                for row in partition
-            ],
-        )
+    result = await connection.stream(select_copied_rows(Connection, source, copy))
+    async for partition in result.mappings().partitions(INSERT_ROW_COUNT):
+        connection_rows = [
+            {**row, "id": get_connection_id(row["from_card_id"], row["to_card_id"])}
+            for row in partition
+        ]
+        await write_rows(connection, {Connection: connection_rows}, {})
     copy.row_counts = source.row_counts

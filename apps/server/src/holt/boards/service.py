@@ -12,17 +12,15 @@ from holt.access.permissions import (
     lock_board,
     require_permission,
 )
+from holt.boards.initial_content import insert_initial_content
 from holt.boards.record_copy import copy_records
 from holt.boards.schemas import DuplicateBoardRequest
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
-from holt.limits import MAX_OPERATIONS_PER_REQUEST
 from holt.models.board import Board, DeletedBoard
 from holt.models.member import Member, Role
 from holt.photos.storage import copy_live_photos, delete_board_photos
-from holt.sync.apply import OperationBatch
 from holt.sync.schemas.operations import Operation
-from holt.sync.submit import write_batches
 
 
 def _hash_board_id(board_id: UUID) -> bytes:
@@ -69,19 +67,10 @@ async def create_board_with_operations(
 
     No socket can be in the room yet, so no change set is built or broadcast.
     """
-    if await insert_board(context, session, board_id, owner_id, title) is None:
+    board = await insert_board(context, session, board_id, owner_id, title)
+    if board is None:
         raise ApiError(ErrorCode.CONFLICT, f"board {board_id} already exists")
-    now = context.services.clock()
-    # In slices, because one batch of a whole import would block the event loop.
-    for start in range(0, len(operations), MAX_OPERATIONS_PER_REQUEST):
-        batch = OperationBatch(
-            user_id=owner_id,
-            operations=operations[start : start + MAX_OPERATIONS_PER_REQUEST],
-            sent_at=now,
-            received_at=now,
-            is_atomic=True,
-        )
-        await write_batches(session, board_id, [batch])
+    await insert_initial_content(session, board, operations)
     await session.commit()
 
 

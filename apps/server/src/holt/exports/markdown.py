@@ -5,8 +5,7 @@ from collections import defaultdict, deque
 from collections.abc import Iterator
 from uuid import UUID
 
-from holt.exports.canvas_format import CanvasCard
-from holt.exports.snapshot import ExportedBoard
+from holt.exports.snapshot import ExportedBoard, ExportedCard
 from holt.models.card import CardKind, CardStatus
 from holt.text import collapse_whitespace
 
@@ -47,7 +46,7 @@ def _find_parents(board: ExportedBoard) -> dict[UUID, UUID | None]:
     return parents
 
 
-def _format_title(card: CanvasCard) -> str:
+def _format_title(card: ExportedCard) -> str:
     return _escape_line(card.title) or f"Untitled {card.kind}"
 
 

@@ -1,6 +1,6 @@
 from holt import limits
 from holt.category_colors import DISTINCT_CATEGORY_COLORS
-from holt.exports.canvas_format import CanvasCategory
+from holt.formats.json_canvas import CanvasCategory
 from holt.imports.document import ImportedBoard
 from holt.imports.overflow import split_text
 from holt.models.card import CardKind

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 from holt import limits
 from holt.errors import ApiError, ErrorCode
-from holt.exports.canvas_format import CanvasCategory, CanvasChecklistItem
+from holt.formats.json_canvas import CanvasCategory, CanvasChecklistItem
 from holt.layout.geometry import Point, Size
 from holt.models.card import CardKind, CardStatus, ShapeType
 

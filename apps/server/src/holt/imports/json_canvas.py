@@ -5,7 +5,14 @@ from pydantic import ValidationError
 
 from holt import limits
 from holt.errors import build_validation_error
-from holt.exports.canvas_format import CanvasCard, CanvasCategory, CanvasDocument, CanvasNode
+from holt.formats.json_canvas import (
+    CanvasCard,
+    CanvasCategory,
+    CanvasDocument,
+    CanvasNode,
+    format_node_text,
+    parse_node_text,
+)
 from holt.imports.document import (
     ImportedBoard,
     ImportedCard,
@@ -13,7 +20,6 @@ from holt.imports.document import (
     check_count,
     join_paragraphs,
 )
-from holt.imports.markup import convert_inline_markdown
 from holt.layout.geometry import Point, Size
 from holt.models.card import CardKind
 
@@ -27,7 +33,6 @@ _PRESET_CATEGORIES = {
     "6": CanvasCategory(name="Purple", color="#7B66B5"),
 }
 _HEX_COLOR = re.compile(r"#([0-9A-F]{3}|[0-9A-F]{6})")
-_HEADING_MARKER = re.compile(r"^#{1,6}\s+")
 _MIN_CARD_WIDTH = 160
 _MAX_CARD_WIDTH = 340
 # A group's cluster sits above the group's frame, where other apps draw its label.
@@ -67,14 +72,7 @@ def _get_title_and_notes(node: CanvasNode) -> tuple[str, str]:
     target = node.url or (node.file or "") + (node.subpath or "")
     if target:
         return target, join_paragraphs(node.label or "", node.text or "")
-    lines = []
-    is_in_fence = False
-    for line in join_paragraphs(node.label or "", node.text or "").splitlines():
-        is_in_fence ^= line.startswith("```")
-        is_code = is_in_fence or line.startswith("```")
-        lines.append(line if is_code else convert_inline_markdown(_HEADING_MARKER.sub("", line)))
-    title, _, notes = "\n".join(lines).strip().partition("\n")
-    return title.strip(), notes.strip()
+    return parse_node_text(join_paragraphs(node.label or "", node.text or ""))
 
 
 def _build_card(board: ImportedBoard, node: CanvasNode) -> ImportedCard:
@@ -90,11 +88,20 @@ def _build_card(board: ImportedBoard, node: CanvasNode) -> ImportedCard:
     )
 
 
+def _restore_coordinate(saved_value: float | None, node_value: float) -> float:
+    return node_value if saved_value is None or round(saved_value) != node_value else saved_value
+
+
+def _restore_length(saved_value: float | None, node_value: float) -> float:
+    return saved_value or min(max(node_value, 1), limits.MAX_CARD_SIZE)
+
+
 def _restore_card(board: ImportedBoard, node: CanvasNode, saved: CanvasCard) -> ImportedCard:
     """Rebuilds a card that Holt exported. What another app has changed since then wins."""
-    is_text_unchanged = node.text == saved.format_text()
-    title, notes = (saved.title, saved.notes) if is_text_unchanged else _get_title_and_notes(node)
-    is_unmoved = (node.x, node.y) == (round(saved.x), round(saved.y))
+    title, notes, checklist = saved.title, saved.notes, saved.checklist
+    if title is None or node.text != format_node_text(title, notes, checklist):
+        title, notes = _get_title_and_notes(node)
+        checklist = []
     index = saved.category_index
     is_color_unchanged = (
         index is not None
@@ -109,9 +116,11 @@ def _restore_card(board: ImportedBoard, node: CanvasNode, saved: CanvasCard) -> 
         tags=saved.tags,
         category_index=index if is_color_unchanged else _get_category_index(board, node),
         shape_type=saved.shape_type,
-        checklist=saved.checklist if is_text_unchanged else [],
-        position=Point(saved.x, saved.y) if is_unmoved else Point(node.x, node.y),
-        exact_size=Size(saved.width, saved.height),
+        checklist=checklist,
+        position=Point(_restore_coordinate(saved.x, node.x), _restore_coordinate(saved.y, node.y)),
+        exact_size=Size(
+            _restore_length(saved.width, node.width), _restore_length(saved.height, node.height)
+        ),
     )
 
 

@@ -8,8 +8,8 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass
 
+from holt.formats.markup import convert_inline_markdown
 from holt.imports.document import ImportedBoard, ImportedCard, check_depth, join_paragraphs
-from holt.imports.markup import convert_inline_markdown
 from holt.models.card import CardStatus
 
 _TAB_WIDTH = 4

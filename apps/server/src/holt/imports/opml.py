@@ -5,6 +5,7 @@ from xml.etree.ElementTree import Element, ParseError
 from defusedxml import DefusedXmlException
 from defusedxml.ElementTree import fromstring
 
+from holt.formats.markup import convert_html
 from holt.imports.document import (
     ImportedBoard,
     ImportedCard,
@@ -12,7 +13,6 @@ from holt.imports.document import (
     check_depth,
     join_paragraphs,
 )
-from holt.imports.markup import convert_html
 from holt.models.card import CardStatus
 
 _NAMED_ENTITY = re.compile(r"&(\w{2,32};)")

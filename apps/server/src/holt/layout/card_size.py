@@ -61,6 +61,8 @@ def _estimate_cluster_size(title: str) -> Size:
 
 
 def _measure_text(text: str, font_size: float) -> float:
+    if text.isascii():
+        return font_size * _NARROW_GLYPH_WIDTH * len(text)
     return font_size * sum(
         _WIDE_GLYPH_WIDTH
         if unicodedata.east_asian_width(character) in "WF"

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import structlog
@@ -17,6 +18,9 @@ from holt.photos.store import PhotoStore
 from holt.sync.tables import build_live_conditions
 
 logger = structlog.get_logger()
+
+# Copies wait on the disk or the network. A pool of their own keeps them from delaying reads.
+_copy_executor = ThreadPoolExecutor(max_workers=8, thread_name_prefix="photo-copy")
 
 
 def build_object_path(board_id: UUID, key: str, variant: PhotoVariant) -> str:
@@ -83,8 +87,15 @@ async def copy_live_photos(
         for photo in photos
     ]
     await session.commit()
-    for photo in copies:
-        await asyncio.to_thread(_copy_objects, store, source_id, target_id, photo.key)
+    loop = asyncio.get_running_loop()
+    await asyncio.gather(
+        *(
+            loop.run_in_executor(
+                _copy_executor, _copy_objects, store, source_id, target_id, photo.key
+            )
+            for photo in copies
+        )
+    )
     return copies
 
 
