@@ -1,8 +1,9 @@
 import { LIMITS } from '../api/generated/limits';
+import { beginTransaction, type BoardState } from './boardState';
 import { OPERATION_TYPES } from './operationTypes';
 import { isCreation } from './patches';
 import { listRecords } from './recordTable';
-import type { BoardRecords, Operation } from './types';
+import type { Operation } from './types';
 
 export const BOARD_LIMITS = {
   cards: LIMITS.maxCardsPerBoard,
@@ -39,8 +40,13 @@ function getCountChange(operation: Operation, table: (typeof COUNTED_TABLES)[num
   return description.action === 'restore' || isCreation(operation) ? 1 : 0;
 }
 
-function exceedsPhotoLimit(records: BoardRecords, operations: readonly Operation[]): boolean {
-  const addedCount = operations.filter(({ fields }) => fields.kind === 'photo').length;
+function exceedsPhotoLimit(state: BoardState, operations: readonly Operation[]): boolean {
+  const { records } = state.visible;
+  const addedCount = operations.filter(({ type, recordId, fields }) => {
+    const card =
+      type === 'card:restore' ? beginTransaction(state).getRecord('cards', recordId) : fields;
+    return card?.kind === 'photo';
+  }).length;
   return (
     addedCount > 0 &&
     listRecords(records.cards).filter(card => card.kind === 'photo').length + addedCount >
@@ -50,12 +56,13 @@ function exceedsPhotoLimit(records: BoardRecords, operations: readonly Operation
 
 /** The first board limit that `operations` would exceed, or null. */
 export function findExceededLimit(
-  records: BoardRecords,
+  state: BoardState,
   operations: readonly Operation[]
 ): BoardLimitName | null {
+  const { records } = state.visible;
   const table = COUNTED_TABLES.find(name => {
     const change = operations.reduce((sum, operation) => sum + getCountChange(operation, name), 0);
     return change > 0 && records[name].size + change > BOARD_LIMITS[name];
   });
-  return table ?? (exceedsPhotoLimit(records, operations) ? 'photos' : null);
+  return table ?? (exceedsPhotoLimit(state, operations) ? 'photos' : null);
 }

@@ -1,4 +1,4 @@
-import { beginTransaction } from '../records/boardState';
+import { beginTransaction, type BoardState } from '../records/boardState';
 import { findExceededLimit } from '../records/editLimits';
 import { prepareInverseOperations } from '../records/inverseOperations';
 import { getCardComments, getChecklistItems } from '../records/lookups';
@@ -29,13 +29,13 @@ import { noticeAdded } from './syncSlice';
 /** Tells the user when a limit is the reason for a refusal. */
 function checkOperations(
   session: SyncSession,
-  records: BoardRecords,
+  state: BoardState,
   operations: readonly Operation[]
 ): boolean {
   const isPermitted =
-    selectCanEdit(session.getState(), records.board.id) ||
+    selectCanEdit(session.getState(), state.confirmed.board.id) ||
     operations.every(({ type }) => isAllowedForViewer(type));
-  const limitName = findExceededLimit(records, operations);
+  const limitName = findExceededLimit(state, operations);
   if (isPermitted && limitName) {
     session.dispatch(noticeAdded({ kind: 'limitReached', limitName }));
   }
@@ -63,7 +63,7 @@ export function applyEdit(
     flushTextBuffer(session);
     const state = getLoadedBoard(session, boardId);
     const operations = state ? prepareOperations(state, drafts, getOperationContext(session)) : [];
-    if (!state || !checkOperations(session, state.visible.records, operations)) {
+    if (!state || !checkOperations(session, state, operations)) {
       return false;
     }
     if (operations.length > 0) {
@@ -87,7 +87,7 @@ function reverseStep(boardId: string, direction: 'undo' | 'redo'): AppThunk {
       return;
     }
     const operations = prepareInverseOperations(state, step, getOperationContext(session));
-    if (checkOperations(session, state.visible.records, operations)) {
+    if (checkOperations(session, state, operations)) {
       const recordStep = direction === 'undo' ? recordUndo : recordRedo;
       enqueueOperations(session, boardId, operations, recordStep(history, operations));
     }
@@ -146,7 +146,7 @@ export function discardEmptyCard(boardId: string, cardId: string): AppThunk {
       true
     );
     const operations = prepareInverseOperations(state, sideEffects, context).concat(deletion ?? []);
-    if (checkOperations(session, state.visible.records, operations)) {
+    if (checkOperations(session, state, operations)) {
       const isDiscarded = (operation: Operation) =>
         recordIds.has(operation.recordId) || creationStep.includes(operation);
       enqueueOperations(session, boardId, operations, removeOperations(history, isDiscarded));

@@ -58,6 +58,23 @@ it('hides connections, checklist and comments with their card, and restores them
   expect(countDependents(restoredState)).toEqual([1, 1, 1]);
 });
 
+it('shows a connection only once both of its deleted cards are restored', () => {
+  const drafts = [
+    buildCardDelete(CARD_ID),
+    buildCardDelete(OTHER_CARD_ID),
+    buildCardRestore(CARD_ID),
+    buildCardRestore(OTHER_CARD_ID),
+  ];
+  let state = initialState;
+
+  const connectionCounts = drafts.map(draft => {
+    state = applyDrafts(state, draft).state;
+    return getCardConnections(state.visible.records, CARD_ID).length;
+  });
+
+  expect(connectionCounts).toEqual([0, 0, 0, 1]);
+});
+
 it('replays a pending move over a remote edit of the same card', () => {
   const { state } = applyDrafts(initialState, buildCardUpdate(CARD_ID, { x: 99, y: 20 }));
 
@@ -174,5 +191,18 @@ it.each([
 
   const { operations } = applyDrafts(state, buildCard());
 
-  expect(findExceededLimit(state.visible.records, operations)).toBe(limitName);
+  expect(findExceededLimit(state, operations)).toBe(limitName);
+});
+
+it('counts a restored photo towards the photo limit', () => {
+  const buildPhoto = (id: string) => buildCardCreate(id, { kind: 'photo', x: 0, y: 0 });
+  const otherPhotos = Array.from({ length: 200 }, () => buildPhoto(randomUUID()));
+  const { state } = applyDrafts(
+    buildBoardState([buildPhoto(CARD_ID), ...otherPhotos]),
+    buildCardDelete(CARD_ID)
+  );
+
+  const { operations } = applyDrafts(state, buildCardRestore(CARD_ID));
+
+  expect(findExceededLimit(state, operations)).toBe('photos');
 });
