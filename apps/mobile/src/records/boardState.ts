@@ -38,11 +38,11 @@ function commitTransaction(
   confirmedReferences: readonly RecordReference[]
 ): BoardState {
   const references = confirmedReferences.concat(transaction.changedReferences);
-  const { records, dependents } = updateVisibleState(state.visible, transaction, references);
+  const { records, hiddenRecords } = updateVisibleState(state.visible, transaction, references);
   return {
     ...state,
     pending: transaction.commit(),
-    visible: { records: { ...records, board: transaction.getBoard() }, dependents },
+    visible: { records: { ...records, board: transaction.getBoard() }, hiddenRecords },
   };
 }
 
@@ -103,7 +103,7 @@ export function createBoardState(
     pending: { records: EMPTY_TABLE, operations: EMPTY_TABLE, boardUpdates: [] },
     visible: {
       records: { ...EMPTY_TABLES, board, members: EMPTY_TABLE, cardRelations: EMPTY_TABLE },
-      dependents: EMPTY_TABLE,
+      hiddenRecords: EMPTY_TABLE,
     },
   };
   return addOperations(applyChangeSet(emptyState, snapshot, []), operations);

@@ -15,7 +15,8 @@ import type {
 /** One shared instance, so that a selector which returns it does not cause a render. */
 export const NO_RECORDS: readonly never[] = [];
 
-function getRelations(records: BoardRecords, cardId: string): CardRelations | undefined {
+/** Keeps its identity until one of the card's related records changes. */
+export function getRelations(records: BoardRecords, cardId: string): CardRelations | undefined {
   return getRecord(records.cardRelations, cardId);
 }
 

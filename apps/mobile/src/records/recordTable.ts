@@ -1,6 +1,6 @@
 const BUCKET_COUNT = 256;
 /** UUIDs end in random digits, so a short suffix spreads them evenly. */
-const HASHED_SUFFIX_LENGTH = 6;
+const HASHED_SUFFIX_LENGTH = 3;
 
 interface Identified {
   readonly id: string;
@@ -46,48 +46,62 @@ export function listRecords<T extends Identified>(table: RecordTable<T>): T[] {
   return records;
 }
 
+/** Stages changes to a table, copying each affected bucket once. */
+export class TableWriter<T extends Identified> {
+  private buckets: ReadonlyMap<string, T>[] | null = null;
+  private size: number;
+
+  constructor(private readonly table: RecordTable<T>) {
+    this.size = table.size;
+  }
+
+  /** Removes the record for `undefined`. Returns the record that `id` had. */
+  setRecord(id: string, record: T | undefined): T | undefined {
+    const index = getBucketIndex(id);
+    const previous = (this.buckets ?? this.table.buckets)[index]?.get(id);
+    if (previous === record) {
+      return previous;
+    }
+    this.buckets ??= this.table.buckets.slice();
+    if (this.buckets[index] === this.table.buckets[index]) {
+      this.buckets[index] = new Map(this.table.buckets[index]);
+    }
+    const bucket = this.buckets[index] as Map<string, T>;
+    if (record) {
+      bucket.set(id, record);
+      this.size += previous ? 0 : 1;
+    } else {
+      bucket.delete(id);
+      this.size -= 1;
+    }
+    return previous;
+  }
+
+  /** Returns the original table if nothing was changed. Ends the writer's use. */
+  commit(): RecordTable<T> {
+    return this.buckets ? { buckets: this.buckets, size: this.size } : this.table;
+  }
+}
+
 /** Sets each id to its record, or removes it for `undefined`. Returns `table` if nothing differs. */
 export function updateTable<T extends Identified>(
   table: RecordTable<T>,
   updates: Iterable<readonly [id: string, record: T | undefined]>
 ): RecordTable<T> {
-  const copiedBuckets = new Map<number, Map<string, T>>();
-  let size = table.size;
+  const writer = new TableWriter(table);
   for (const [id, record] of updates) {
-    const index = getBucketIndex(id);
-    const copiedBucket = copiedBuckets.get(index);
-    const previous = (copiedBucket ?? table.buckets[index])?.get(id);
-    if (previous === record) {
-      continue;
-    }
-    const bucket = copiedBucket ?? new Map(table.buckets[index]);
-    copiedBuckets.set(index, bucket);
-    if (record) {
-      bucket.set(id, record);
-      size += previous ? 0 : 1;
-    } else {
-      bucket.delete(id);
-      size -= 1;
-    }
+    writer.setRecord(id, record);
   }
-  if (copiedBuckets.size === 0) {
-    return table;
-  }
-  const buckets = table.buckets.slice();
-  copiedBuckets.forEach((bucket, index) => {
-    buckets[index] = bucket;
-  });
-  return { buckets, size };
+  return writer.commit();
 }
 
 export function putRecords<T extends Identified>(
   table: RecordTable<T>,
   records: readonly T[]
 ): RecordTable<T> {
-  return updateTable(
-    table,
-    records.map(record => [record.id, record] as const)
-  );
+  const writer = new TableWriter(table);
+  records.forEach(record => writer.setRecord(record.id, record));
+  return writer.commit();
 }
 
 /** Added, replaced and removed records. Visits only the buckets that the tables do not share. */

@@ -14,7 +14,9 @@ export const TABLE_NAMES: readonly TableName[] = [
   'conflictingValues',
 ];
 
-function mapTableNames<Value>(getValue: (name: TableName) => Value): Record<TableName, Value> {
+export function mapTableNames<Value>(
+  getValue: (name: TableName) => Value
+): Record<TableName, Value> {
   const entries = TABLE_NAMES.map(name => [name, getValue(name)]);
   return Object.fromEntries(entries) as Record<TableName, Value>;
 }

@@ -11,16 +11,18 @@ function joinChunk(recordsByTable: ReadonlyMap<TableName, readonly string[]>): s
   return `{${tables.join()}}`;
 }
 
-/** The JSON of each chunk. Every record is serialized once, which also measures it. */
-export function serializeChunks(lists: RecordLists): string[] {
-  const chunks: string[] = [];
+/**
+ * Yields the JSON of one chunk at a time, so that writing a large board neither holds all of it in
+ * memory nor blocks the thread. Every record is serialized once, which also measures it.
+ */
+export function* serializeChunks(lists: RecordLists): Generator<string> {
   const recordsByTable = new Map<TableName, string[]>();
   let length = 0;
   for (const name of TABLE_NAMES) {
     for (const record of lists[name]) {
       const json = JSON.stringify(record);
       if (length > 0 && length + json.length > MAX_CHUNK_LENGTH) {
-        chunks.push(joinChunk(recordsByTable));
+        yield joinChunk(recordsByTable);
         recordsByTable.clear();
         length = 0;
       }
@@ -30,7 +32,9 @@ export function serializeChunks(lists: RecordLists): string[] {
       length += json.length + 1;
     }
   }
-  return length > 0 ? [...chunks, joinChunk(recordsByTable)] : chunks;
+  if (length > 0) {
+    yield joinChunk(recordsByTable);
+  }
 }
 
 /** A record in a later chunk replaces the same record in an earlier one. */
