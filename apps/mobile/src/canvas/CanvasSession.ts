@@ -18,6 +18,7 @@ import { resolveStrokeColor } from './render/drawStroke';
 import type { RenderContext } from './render/renderContext';
 import { listAccessibleElements, type AccessibleElement } from './scene/accessibleElements';
 import { BoardLayout } from './scene/BoardLayout';
+import { hasContentChange } from './scene/recordChanges';
 import { RemoteDrags } from './scene/RemoteDrags';
 import { ScenePublisher } from './scene/ScenePublisher';
 import { hasContentIn } from './scene/sceneQueries';
@@ -182,10 +183,13 @@ export class CanvasSession {
       this.inputs = inputs;
       this.refreshAll();
     }
-    if (records && records !== this.layout.records) {
+    if (!records || records === this.layout.records) return;
+    if (hasContentChange(this.layout.records, records)) {
       this.publisher.setRecords(records);
       this.remoteDrags.endCommittedDrags();
       this.updateView();
+    } else {
+      this.layout.setRecords(records);
     }
   }
 

@@ -21,7 +21,9 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';
-  return Math.hypot(second.x - first.x, second.y - first.y);
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function subtractPoints(point: Point, origin: Point): Point {
@@ -101,18 +103,24 @@ export function uniteRects(first: Rect, second: Rect): Rect {
 
 /** Requires at least one point. */
 export function getPointBounds(points: readonly Point[]): Rect {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  // Opening a board runs this for every point of every stroke, so it makes no calls.
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index] as Point;
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 export function getDistanceToSegment(point: Point, start: Point, end: Point): number {
-  const { x: deltaX, y: deltaY } = subtractPoints(end, start);
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
   const ratio = squaredLength === 0 ? 0 : clamp(projection / squaredLength, 0, 1);

@@ -5,8 +5,8 @@ import { listRecords } from '../records/recordTable';
 import type { BoardRecords } from '../records/types';
 import { inflateRect, type Rect, type Size } from './geometry';
 import type { FontStore } from './render/canvasFonts';
-import { getConnectionColor, listClusterMemberIds } from './render/clusterMembers';
-import { type DetailLevel, getDetailLevel } from './render/detailLevel';
+import { listClusterMemberIds } from './render/clusterMembers';
+import { getDetailLevel } from './render/detailLevel';
 import { drawCard } from './render/drawCard';
 import { drawClusterBackground } from './render/drawClusterBackground';
 import { drawConnection } from './render/drawConnection';
@@ -73,10 +73,12 @@ async function drawBoard(
   canvas: SkCanvas,
   layout: BoardLayout,
   bounds: Rect,
-  detailLevel: DetailLevel,
+  scale: number,
   loadPhoto: BoardImageOptions['loadPhoto']
 ): Promise<void> {
-  const { context, records } = layout;
+  const { records } = layout;
+  const context = { ...layout.context, pixelsPerUnit: scale };
+  const detailLevel = getDetailLevel(scale);
   const items = listVisibleItems(layout, bounds);
   await drawItems(items.clusters, ({ card, content, rect }) => {
     if (content.category) {
@@ -85,8 +87,7 @@ async function drawBoard(
       drawClusterBackground(canvas, context, rects, content.category.color);
     }
   });
-  await drawItems(items.connections, ({ connection, from, to }) => {
-    const color = getConnectionColor(records, connection);
+  await drawItems(items.connections, ({ connection, from, to, color }) => {
     const content = { from: from.rect, to: to.rect, color, label: connection.label };
     drawConnection(canvas, context, content, detailLevel);
   });
@@ -140,7 +141,7 @@ export async function renderBoardImage({
     canvas.clear(Skia.Color(colors.background));
     canvas.scale(scale, scale);
     canvas.translate(-bounds.x, -bounds.y);
-    await drawBoard(canvas, layout, bounds, getDetailLevel(scale), loadPhoto);
+    await drawBoard(canvas, layout, bounds, scale, loadPhoto);
     const image = surface.makeImageSnapshot();
     const base64 = image.encodeToBase64();
     image.dispose();

@@ -7,15 +7,17 @@ import { BoardLayout } from '../../src/canvas/scene/BoardLayout';
 import { buildFrame, type FrameOptions } from '../../src/canvas/scene/buildFrame';
 import { MotionTracker } from '../../src/canvas/scene/MotionTracker';
 import { PictureCache } from '../../src/canvas/scene/PictureCache';
-import { getItemKey, SceneIndex } from '../../src/canvas/scene/SceneIndex';
+import { SceneIndex } from '../../src/canvas/scene/SceneIndex';
 import { EMPTY_SELECTION } from '../../src/canvas/tools/editorSlice';
 import { lightColors } from '../../src/design/tokens';
+import { putRecords } from '../../src/records/recordTable';
 import type { BoardRecords } from '../../src/records/types';
 import {
   createCard,
   createConnection,
   createRecords,
   loadRenderContext,
+  LOCATION,
   rasterize,
 } from '../render/renderSupport';
 
@@ -67,7 +69,7 @@ it('indexes a changed board as it would index it from scratch', () => {
   const listEntries = (index: SceneIndex) =>
     index
       .listItems()
-      .map(item => [getItemKey(item.kind, item.id), item] as const)
+      .map(item => [`${item.kind}:${item.id}`, item] as const)
       .sort();
 
   const property = fc.property(boards, boards, (before, after) => {
@@ -157,4 +159,30 @@ it('draws an assembling card smaller, between the origin and its position', () =
     null,
     lightColors.surface,
   ]);
+});
+
+it('recolours a connection when its cluster gets a category', () => {
+  const { id } = createConnection('cluster', 'idea');
+  const records = createRecords({
+    categories: [LOCATION],
+    cards: [createCard({ id: 'cluster', kind: 'cluster' }), createCard({ id: 'idea', x: 300 })],
+    connections: [createConnection('cluster', 'idea')],
+  });
+  const layout = new BoardLayout(records, context);
+  const initialColor = layout.getConnection(id)?.color;
+
+  const cluster = createCard({ id: 'cluster', kind: 'cluster', categoryId: LOCATION.id });
+  layout.setRecords({ ...records, cards: putRecords(records.cards, [cluster]) });
+
+  expect([initialColor, layout.getConnection(id)?.color]).toEqual([null, '#3E8FB8']);
+});
+
+it('finds the same items before and after they are loaded into the tree', () => {
+  const cards = [createCard({ id: 'near' }), createCard({ id: 'far', x: 5000 })];
+  const index = new SceneIndex(createRecords({ cards }));
+  const initialIds = index.searchIds('card', REGION);
+
+  index.loadPendingItems();
+
+  expect([initialIds, index.searchIds('card', REGION)]).toEqual([['near'], ['near']]);
 });

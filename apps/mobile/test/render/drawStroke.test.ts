@@ -1,4 +1,4 @@
-import { containsRect } from '../../src/canvas/geometry';
+import { containsRect, subtractPoints } from '../../src/canvas/geometry';
 import type { DetailLevel } from '../../src/canvas/render/detailLevel';
 import {
   drawStroke,
@@ -6,6 +6,7 @@ import {
   type StrokeContent,
 } from '../../src/canvas/render/drawStroke';
 import type { RenderContext } from '../../src/canvas/render/renderContext';
+import { smoothStroke } from '../../src/canvas/render/smoothStroke';
 import { darkColors } from '../../src/design/tokens';
 import { loadRenderContext, rasterize } from './renderSupport';
 
@@ -48,6 +49,50 @@ describe.each(['full', 'title'] as const)('at the %s level', detailLevel => {
     expect(pixels.getColor(100, 98)).toBe('#C8553D');
     expect(containsRect(getStrokeBounds(stroke), pixels.getBounds('#C8553D'))).toBe(true);
   });
+});
+
+it('rounds the ends of a stroke', () => {
+  const pixels = renderStroke(createLine(0.5, 40));
+
+  expect([pixels.getColor(217, 50), pixels.getColor(217, 67)]).toEqual(['#C8553D', null]);
+});
+
+it('curves between samples that are far apart', () => {
+  const points = [0, 1, 2, 3, 4, 5, 6].map(index => ({
+    x: 150 + 140 * Math.cos((index * Math.PI) / 3),
+    y: 150 + 140 * Math.sin((index * Math.PI) / 3),
+    pressure: 0.5,
+  }));
+
+  const linePoints = smoothStroke(context, { points, width: 4 });
+
+  const angles = linePoints.slice(1).map((point, index) => {
+    const { x, y } = subtractPoints(point, linePoints[index] ?? point);
+    return Math.atan2(y, x);
+  });
+  const turnCosines = angles.map((angle, index) => Math.cos(angle - (angles[index - 1] ?? angle)));
+  expect(Math.min(...turnCosines)).toBeGreaterThan(0.98);
+});
+
+it('draws all of a wide scribble that needs more vertices than one mesh can index', () => {
+  const points = Array.from({ length: 2000 }, (_, index) => ({
+    x: index / 8,
+    y: index % 2 === 0 ? 50 : 150,
+    pressure: 1,
+  }));
+
+  const pixels = renderStroke({ points, width: 40, color: '#C8553D' });
+
+  expect([pixels.getColor(0, 100), pixels.getColor(270, 100)]).toEqual(['#C8553D', '#C8553D']);
+});
+
+it('keeps the edge of a magnified stroke sharp', () => {
+  const pixels = rasterize(canvas => {
+    canvas.scale(3, 3);
+    drawStroke(canvas, { ...context, pixelsPerUnit: 3 }, createLine(0.5), 'full');
+  });
+
+  expect([pixels.getBounds().height, pixels.getBounds('#C8553D').height]).toEqual([30, 28]);
 });
 
 it('widens with pressure', () => {

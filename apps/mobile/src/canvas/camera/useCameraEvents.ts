@@ -1,6 +1,6 @@
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { containsRect } from '../geometry';
-import { getDetailLevel } from '../render/detailLevel';
+import { getBandZoom } from '../scene/zoomBand';
 import type { SharedState } from '../sharedState';
 import { getVisibleRect } from './camera';
 
@@ -15,7 +15,7 @@ export function useCameraEvents(state: SharedState): void {
   useAnimatedReaction(
     () =>
       !isRegionRequested.value &&
-      (frame.value.detailLevel !== getDetailLevel(camera.value.zoom) ||
+      (frame.value.bandZoom !== getBandZoom(camera.value.zoom) ||
         !containsRect(
           frame.value.region,
           getVisibleRect(camera.value, viewport.value, REMAINING_MARGIN)

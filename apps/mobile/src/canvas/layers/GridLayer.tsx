@@ -18,7 +18,8 @@ uniform half4 dotColor;
 
 half4 main(float2 position) {
   float distanceToDot = length(mod(position + offset, spacing) - spacing * 0.5);
-  return mix(dotColor, paperColor, saturate(distanceToDot * 1.5 - 1.1));
+  // A constant alpha lets Skia draw without blending.
+  return half4(mix(dotColor.rgb, paperColor.rgb, saturate(distanceToDot * 1.5 - 1.1)), 1);
 }`;
 
 interface GridLayerProps {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import type { CanvasSession } from '../CanvasSession';
@@ -50,7 +50,8 @@ const MemoizedElementView = memo(
 );
 
 const ElementList = memo(function ElementList({ session }: AccessibilityLayerProps) {
-  return useCanvasView(session, 'elements').map(element => (
+  // A zoomed-out view has a hundred elements, which must not delay the frame that shows them.
+  return useDeferredValue(useCanvasView(session, 'elements')).map(element => (
     <MemoizedElementView
       key={`${element.target.kind}:${element.target.id}`}
       session={session}

@@ -1,5 +1,4 @@
-import type { SkCanvas, SkPathBuilder } from '@shopify/react-native-skia';
-import { getStroke } from 'perfect-freehand';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Colors } from '../../design/tokens';
 import type { Stroke, StrokePoint } from '../../records/types';
@@ -11,10 +10,10 @@ import {
   inflateRect,
   type Rect,
 } from '../geometry';
-import { drawStrokeMesh } from './drawStrokeMesh';
+import { drawLineMesh } from './drawLineMesh';
 import { getFillPaint } from './paints';
-import { drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
+import { smoothStroke } from './smoothStroke';
 
 export type StrokeContent = Pick<Stroke, 'points' | 'color' | 'width'>;
 
@@ -34,7 +33,6 @@ export function resolveStrokeColor(colors: Colors, color: string): string {
   return color === THEME_STROKE_COLOR ? colors.text : color;
 }
 
-/** The radius that perfect-freehand gives a point of this `pressure`. */
 export function getStrokeRadius(width: number, pressure: number): number {
   'worklet';
   return width * (0.5 - THINNING * (0.5 - Math.max(pressure, MIN_PRESSURE)));
@@ -46,42 +44,31 @@ export function getStrokeBounds({ points, width }: Omit<StrokeContent, 'color'>)
 }
 
 /** Ramer–Douglas–Peucker: keeps the points that deviate from a line by more than the tolerance. */
-function simplifyPolyline(points: readonly StrokePoint[]): readonly StrokePoint[] {
-  const [first, last] = [points[0], points[points.length - 1]];
-  if (!first || !last || points.length < 3) {
-    return points;
-  }
-  let maxDistance = SIMPLIFICATION_TOLERANCE;
-  let splitIndex = 0;
-  points.forEach((point, index) => {
-    const distance = getDistanceToSegment(point, first, last);
-    if (distance > maxDistance) {
-      maxDistance = distance;
-      splitIndex = index;
-    }
-  });
-  if (splitIndex === 0) {
-    return [first, last];
-  }
-  return [
-    ...simplifyPolyline(points.slice(0, splitIndex + 1)).slice(0, -1),
-    ...simplifyPolyline(points.slice(splitIndex)),
-  ];
-}
+function simplifyPolyline(points: readonly StrokePoint[]): StrokePoint[] {
+  const keptPoints = points.slice(0, 1);
 
-function addOutline(builder: SkPathBuilder, { points, width }: StrokeContent): void {
-  const outline = getStroke(
-    points.map(({ x, y, pressure }) => [x, y, Math.max(pressure, MIN_PRESSURE)]),
-    { size: width, thinning: THINNING, streamline: 0.3, simulatePressure: false, last: true }
-  );
-  outline.forEach(([x, y], index) => {
-    const [nextX, nextY] = outline[index + 1] ?? [x, y];
-    if (index === 0) {
-      builder.moveTo(x, y);
+  function simplifyRange(startIndex: number, endIndex: number): void {
+    const start = points[startIndex] as StrokePoint;
+    const end = points[endIndex] as StrokePoint;
+    let maxDistance = SIMPLIFICATION_TOLERANCE;
+    let splitIndex = 0;
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      const distance = getDistanceToSegment(points[index] as StrokePoint, start, end);
+      if (distance > maxDistance) {
+        maxDistance = distance;
+        splitIndex = index;
+      }
     }
-    builder.quadTo(x, y, (x + nextX) / 2, (y + nextY) / 2);
-  });
-  builder.close();
+    if (splitIndex === 0) {
+      keptPoints.push(end);
+    } else {
+      simplifyRange(startIndex, splitIndex);
+      simplifyRange(splitIndex, endIndex);
+    }
+  }
+
+  simplifyRange(0, points.length - 1);
+  return keptPoints;
 }
 
 /** At the title detail level, draws a simplified line. */
@@ -103,14 +90,16 @@ export function drawStroke(
   if (points.every(point => getDistance(first, point) <= radius)) {
     const dotRadius = Math.max(radius, stroke.width / 2, MIN_SIMPLIFIED_WIDTH / 2);
     canvas.drawCircle(first.x, first.y, dotRadius, getFillPaint(context, color));
-  } else if (detailLevel === 'title') {
-    const meshPoints = simplifyPolyline(points).map(({ x, y, pressure }) => ({
+    return;
+  }
+  const isSimplified = detailLevel === 'title';
+  const minRadius = isSimplified ? MIN_SIMPLIFIED_WIDTH / 2 : 0;
+  const linePoints = (isSimplified ? simplifyPolyline(points) : smoothStroke(context, stroke)).map(
+    ({ x, y, pressure }) => ({
       x,
       y,
-      radius: Math.max(getStrokeRadius(stroke.width, pressure), MIN_SIMPLIFIED_WIDTH / 2),
-    }));
-    drawStrokeMesh(canvas, context, meshPoints, color);
-  } else {
-    drawPath(canvas, getFillPaint(context, color), builder => addOutline(builder, stroke));
-  }
+      radius: Math.max(getStrokeRadius(stroke.width, pressure), minRadius),
+    })
+  );
+  drawLineMesh(canvas, context, linePoints, color);
 }

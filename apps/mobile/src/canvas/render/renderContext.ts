@@ -14,10 +14,12 @@ export interface RenderContext {
    * offscreen layer.
    */
   opacity: number;
+  /** Device pixels per board unit, which lines are antialiased for. */
+  pixelsPerUnit: number;
 }
 
 export function createRenderContext(fonts: CanvasFonts, colors: Colors): RenderContext {
-  return { fonts, colors, opacity: 1 };
+  return { fonts, colors, opacity: 1, pixelsPerUnit: 1 };
 }
 
 const fontStores = new WeakMap<readonly FallbackFont[], FontStore>();

@@ -3,6 +3,7 @@ import {
   Skia,
   type SkParagraph,
   type SkParagraphBuilder,
+  type SkTextStyle,
   TextAlign,
   TextDecoration,
   TextDirection,
@@ -58,8 +59,11 @@ const textBlocks = new QuickLRU<string, TextBlock>({
   onEviction: (_key, block) => block.paragraph.dispose(),
 });
 
-// A builder owns a font collection and its shaping caches, so builders are reused.
-const buildersByFonts = new WeakMap<CanvasFonts, Map<string, SkParagraphBuilder>>();
+// Passing a style to Skia costs about as much as shaping a title, so each style keeps a builder.
+const builders = new QuickLRU<string, SkParagraphBuilder>({
+  maxSize: 64,
+  onEviction: (_key, builder) => builder.dispose(),
+});
 const fontsIds = new WeakMap<CanvasFonts, number>();
 let lastFontsId = 0;
 
@@ -73,38 +77,16 @@ export function isRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT_LETTER.test(text.match(FIRST_LETTER)?.[0] ?? '');
 }
 
-function getBuilder(
-  fonts: CanvasFonts,
-  { maxLines, isCentered = false }: TextOptions,
-  textDirection: TextDirection
-): SkParagraphBuilder {
-  const builders = buildersByFonts.get(fonts) ?? new Map<string, SkParagraphBuilder>();
-  buildersByFonts.set(fonts, builders);
-  const key = `${maxLines} ${isCentered} ${textDirection}`;
-  const builder =
-    builders.get(key) ??
-    Skia.ParagraphBuilder.Make(
-      {
-        maxLines,
-        ellipsis: '…',
-        replaceTabCharacters: true,
-        textAlign: isCentered ? TextAlign.Center : TextAlign.Start,
-        textDirection,
-      },
-      fonts.provider
-    );
-  builders.set(key, builder);
-  return builder;
+/** Equal for all options that one builder serves. */
+function getStyleKey(fonts: CanvasFonts, options: TextOptions): string {
+  const { style, color, maxLines, isCentered = false, isStruckThrough = false } = options;
+  return `${getFontsId(fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxLines} ${isCentered} ${isStruckThrough}`;
 }
 
-function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions): TextBlock {
-  const { style, maxWidth, isCentered, isStruckThrough } = options;
-  const isReversed = isRightToLeft(text);
+function createTextStyle(options: TextOptions, fontFamilies: string[]): SkTextStyle {
+  const { style, isStruckThrough } = options;
   const color = parseColor(options.color);
-  const builder = getBuilder(fonts, options, isReversed ? TextDirection.RTL : TextDirection.LTR);
-  // The heading font has no Greek or Cyrillic, which the body font supplies.
-  const fontFamilies = [style.fontFamily, fontNames.medium, ...fonts.fallbackFamilies];
-  const textStyle = {
+  return {
     color,
     fontFamilies,
     fontSize: style.fontSize,
@@ -112,12 +94,43 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
     halfLeading: true,
     ...(isStruckThrough && { decoration: TextDecoration.LineThrough, decorationColor: color }),
   };
+}
+
+function getBuilder(
+  fonts: CanvasFonts,
+  options: TextOptions,
+  textDirection: TextDirection
+): SkParagraphBuilder {
+  const key = `${getStyleKey(fonts, options)} ${textDirection}`;
+  let builder = builders.get(key);
+  if (!builder) {
+    // The heading font has no Greek or Cyrillic, which the body font supplies.
+    const fontFamilies = [options.style.fontFamily, fontNames.medium, ...fonts.fallbackFamilies];
+    builder = Skia.ParagraphBuilder.Make(
+      {
+        maxLines: options.maxLines,
+        ellipsis: '…',
+        replaceTabCharacters: true,
+        textAlign: options.isCentered ? TextAlign.Center : TextAlign.Start,
+        textDirection,
+        textStyle: createTextStyle(options, fontFamilies),
+      },
+      fonts.provider
+    );
+    builders.set(key, builder);
+  }
+  return builder;
+}
+
+function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions): TextBlock {
+  const { style, maxWidth, isCentered } = options;
+  const isReversed = isRightToLeft(text);
+  const builder = getBuilder(fonts, options, isReversed ? TextDirection.RTL : TextDirection.LTR);
   builder.reset();
-  builder.pushStyle(textStyle);
-  const emojiStyle = { ...textStyle, fontFamilies: [...EMOJI_FAMILIES, ...fonts.fallbackFamilies] };
   // The bundled fonts have monochrome glyphs for a few emoji, such as the heart.
   for (const run of text.includes(EMOJI_SELECTOR) ? splitGraphemes(text) : [text]) {
     if (run.includes(EMOJI_SELECTOR)) {
+      const emojiStyle = createTextStyle(options, [...EMOJI_FAMILIES, ...fonts.fallbackFamilies]);
       builder.pushStyle(emojiStyle).addText(run).pop();
     } else {
       builder.addText(run);
@@ -136,13 +149,13 @@ function buildTextBlock(fonts: CanvasFonts, text: string, options: TextOptions):
 
 /** Wraps `text` and truncates it with an ellipsis. Results are cached. */
 export function layoutText(context: RenderContext, text: string, options: TextOptions): TextBlock {
-  const { style, maxLines, isCentered, isStruckThrough } = options;
+  const { style, maxLines } = options;
   const maxWidth = Math.max(1, options.maxWidth);
   // Shaping costs time per character, including characters that the ellipsis replaces.
   const maxLength = Math.ceil((maxLines * maxWidth) / (style.fontSize * MIN_GLYPH_WIDTH_EM));
   const visibleText = truncateText(text.trim(), maxLength);
-  const color = resolveColor(context, options.color);
-  const key = `${getFontsId(context.fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxWidth} ${maxLines} ${isCentered} ${isStruckThrough} ${visibleText}`;
+  const resolvedOptions = { ...options, color: resolveColor(context, options.color), maxWidth };
+  const key = `${getStyleKey(context.fonts, resolvedOptions)} ${maxWidth} ${visibleText}`;
 
   let block = textBlocks.get(key);
   if (!block) {
@@ -150,7 +163,7 @@ export function layoutText(context: RenderContext, text: string, options: TextOp
       // Without its fallback font, text is drawn with placeholder glyphs.
       context.fonts.loadFallbackFonts(visibleText).catch(() => undefined);
     }
-    block = buildTextBlock(context.fonts, visibleText, { ...options, color, maxWidth });
+    block = buildTextBlock(context.fonts, visibleText, resolvedOptions);
     textBlocks.set(key, block);
   }
   return block;

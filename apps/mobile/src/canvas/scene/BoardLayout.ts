@@ -1,16 +1,26 @@
 import QuickLRU from 'quick-lru';
 
+import { getRelations } from '../../records/lookups';
 import { getSuggestionPosition } from '../../records/operations/suggestionOperations';
 import { getRecord } from '../../records/recordTable';
-import type { BoardRecords, Card, Connection, Suggestion } from '../../records/types';
+import type {
+  BoardRecords,
+  Card,
+  CardRelations,
+  Connection,
+  Suggestion,
+} from '../../records/types';
 import type { Rect } from '../geometry';
 import { getCardContent, isSameCardContent, type CardContent } from '../render/cardContent';
+import { getConnectionColor } from '../render/clusterMembers';
 import { measureSuggestion } from '../render/drawSuggestion';
 import { measureCard, type CardMeasurement } from '../render/measureCard';
 import type { RenderContext } from '../render/renderContext';
+import { hasClusterChange } from './recordChanges';
 import { SceneIndex } from './SceneIndex';
 
 const MAX_CACHED_CARD_COUNT = 2000;
+const MAX_CACHED_COLOR_COUNT = 4000;
 
 export interface CardLayout {
   card: Card;
@@ -31,13 +41,21 @@ export interface ConnectionLayout {
   connection: Connection;
   from: CardLayout;
   to: CardLayout;
+  /** Null for the theme's neutral colour. */
+  color: string | null;
+}
+
+interface CachedCard extends CardLayout {
+  relations: CardRelations | undefined;
+  categories: BoardRecords['categories'];
 }
 
 /** The exact geometry of a board's items, measured when first needed. */
 export class BoardLayout {
   readonly index: SceneIndex;
-  private readonly cards = new QuickLRU<string, CardLayout & { records: BoardRecords }>({
-    maxSize: MAX_CACHED_CARD_COUNT,
+  private readonly cards = new QuickLRU<string, CachedCard>({ maxSize: MAX_CACHED_CARD_COUNT });
+  private readonly connectionColors = new QuickLRU<string, string | null>({
+    maxSize: MAX_CACHED_COLOR_COUNT,
   });
 
   constructor(
@@ -51,6 +69,11 @@ export class BoardLayout {
     return this.index.records;
   }
 
+  setRecords(records: BoardRecords): void {
+    if (hasClusterChange(this.records, records)) this.connectionColors.clear();
+    this.index.update(records);
+  }
+
   setContext(context: RenderContext): void {
     this.context = context;
     this.cards.clear();
@@ -58,18 +81,22 @@ export class BoardLayout {
 
   getCard(cardId: string): CardLayout | undefined {
     const { records } = this;
+    const { categories } = records;
+    const card = getRecord(records.cards, cardId);
+    const relations = getRelations(records, cardId);
     const cached = this.cards.get(cardId);
-    if (cached?.records === records) return cached;
+    const isCurrent =
+      cached?.card === card && cached?.relations === relations && cached?.categories === categories;
+    if (isCurrent) return cached;
 
     const latestContent = getCardContent(records, cardId);
-    if (!latestContent) return undefined;
-    const { card } = latestContent;
+    if (!card || !latestContent) return undefined;
     const { content, measurement } =
       cached && isSameCardContent(cached.content, latestContent)
         ? cached
         : { content: latestContent, measurement: measureCard(this.context, latestContent) };
     const rect = { x: card.x, y: card.y, width: measurement.width, height: measurement.height };
-    const layout = { records, card, content, measurement, rect };
+    const layout = { card, content, measurement, rect, relations, categories };
     this.cards.set(cardId, layout);
     return layout;
   }
@@ -92,6 +119,12 @@ export class BoardLayout {
     const connection = getRecord(this.records.connections, connectionId);
     const from = connection && this.getCard(connection.fromCardId);
     const to = connection && this.getCard(connection.toCardId);
-    return from && to && { connection, from, to };
+    if (!from || !to) return undefined;
+    let color = this.connectionColors.get(connectionId);
+    if (color === undefined) {
+      color = getConnectionColor(this.records, connection);
+      this.connectionColors.set(connectionId, color);
+    }
+    return { connection, from, to, color };
   }
 }

@@ -1,9 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { PixelRatio } from 'react-native';
 
 import type { Card, Stroke } from '../../records/types';
 import { matchesFilter, type CardFilter } from '../filterSlice';
 import { inflateRect, uniteRects, type Rect } from '../geometry';
-import { getConnectionColor, listClusterMemberIds } from '../render/clusterMembers';
+import { listClusterMemberIds } from '../render/clusterMembers';
 import type { DetailLevel } from '../render/detailLevel';
 import { drawCard } from '../render/drawCard';
 import { drawClusterBackground, getClusterBackgroundBounds } from '../render/drawClusterBackground';
@@ -12,11 +13,14 @@ import type { PhotoContent } from '../render/drawPhotoCard';
 import { drawStroke, getStrokeBounds } from '../render/drawStroke';
 import { drawSuggestion } from '../render/drawSuggestion';
 import { CARD_OVERFLOW } from '../render/measureCard';
+import type { RenderContext } from '../render/renderContext';
 import type { BoardLayout, CardLayout, ConnectionLayout, SuggestionLayout } from './BoardLayout';
 import type { PictureCache } from './PictureCache';
-import { CONNECTION_OVERFLOW, getItemKey } from './SceneIndex';
+import { CONNECTION_OVERFLOW } from './SceneIndex';
+import { getBandZoom } from './zoomBand';
 
 export interface PaintOptions {
+  zoom: number;
   detailLevel: DetailLevel;
   canEdit: boolean;
   filter: CardFilter;
@@ -24,17 +28,18 @@ export interface PaintOptions {
   getPhoto: (photoKey: string) => PhotoContent;
 }
 
-function listRectValues(rects: readonly Rect[]): number[] {
-  return rects.flatMap(({ x, y, width, height }) => [x, y, width, height]);
-}
-
 /** Draws items at their board positions from cached pictures, recording those that are missing. */
 export class ItemPainter {
+  private readonly context: RenderContext;
+
   constructor(
     private readonly layout: BoardLayout,
     private readonly cache: PictureCache,
     private readonly options: PaintOptions
-  ) {}
+  ) {
+    const pixelsPerUnit = getBandZoom(options.zoom) * PixelRatio.get();
+    this.context = { ...layout.context, pixelsPerUnit };
+  }
 
   paintCard(canvas: SkCanvas, { card, content, rect }: CardLayout): void {
     const { detailLevel, canEdit, hasUnseenChange, getPhoto } = this.options;
@@ -47,16 +52,17 @@ export class ItemPainter {
     };
     const photo = card.photoKey ? getPhoto(card.photoKey) : undefined;
     const dependencies = [content, photo?.image, photo?.upload, ...Object.values(flags)];
-    this.paintAt(canvas, getItemKey('card', card.id), dependencies, rect, target =>
-      drawCard(target, this.layout.context, content, { ...flags, photo })
+    this.paintAt(canvas, card.id, dependencies, rect, target =>
+      drawCard(target, this.context, content, { ...flags, photo })
     );
   }
 
   paintSuggestion(canvas: SkCanvas, { suggestion, rect }: SuggestionLayout): void {
     const { detailLevel, canEdit } = this.options;
     const dependencies = [suggestion, detailLevel, canEdit];
-    this.paintAt(canvas, getItemKey('suggestion', suggestion.id), dependencies, rect, target =>
-      drawSuggestion(target, this.layout.context, suggestion, { detailLevel, showButtons: canEdit })
+    // A suggestion shares its id with the card that it becomes.
+    this.paintAt(canvas, `suggestion:${suggestion.id}`, dependencies, rect, target =>
+      drawSuggestion(target, this.context, suggestion, { detailLevel, showButtons: canEdit })
     );
   }
 
@@ -64,27 +70,24 @@ export class ItemPainter {
     const { detailLevel } = this.options;
     // A stroke never changes under its id.
     const picture = this.cache.getPicture(
-      getItemKey('stroke', stroke.id),
-      [detailLevel],
+      stroke.id,
+      [this.context.pixelsPerUnit],
       () => getStrokeBounds(stroke),
-      target => drawStroke(target, this.layout.context, stroke, detailLevel)
+      target => drawStroke(target, this.context, stroke, detailLevel)
     );
     canvas.drawPicture(picture);
   }
 
-  paintConnection(canvas: SkCanvas, { connection, from, to }: ConnectionLayout): void {
+  paintConnection(canvas: SkCanvas, { connection, from, to, color }: ConnectionLayout): void {
     const { detailLevel } = this.options;
-    const style = {
-      color: getConnectionColor(this.layout.records, connection),
-      label: connection.label,
-      isDimmed: this.isDimmed(from.card) || this.isDimmed(to.card),
-    };
-    const content = { ...style, from: from.rect, to: to.rect };
+    const { label } = connection;
+    const isDimmed = this.isDimmed(from.card) || this.isDimmed(to.card);
+    const content = { from: from.rect, to: to.rect, color, label, isDimmed };
     const picture = this.cache.getPicture(
-      getItemKey('connection', connection.id),
-      [detailLevel, ...Object.values(style), ...listRectValues([from.rect, to.rect])],
+      connection.id,
+      [this.context.pixelsPerUnit, from.rect, to.rect, color, label, isDimmed],
       () => inflateRect(uniteRects(from.rect, to.rect), CONNECTION_OVERFLOW),
-      target => drawConnection(target, this.layout.context, content, detailLevel)
+      target => drawConnection(target, this.context, content, detailLevel)
     );
     canvas.drawPicture(picture);
   }
@@ -95,10 +98,10 @@ export class ItemPainter {
     const members = this.layout.getCards(listClusterMemberIds(this.layout.records, card.id));
     const rects = [rect, ...members.map(member => member.rect)];
     const picture = this.cache.getPicture(
-      getItemKey('cluster', card.id),
-      [color, ...listRectValues(rects)],
+      `cluster:${card.id}`,
+      [color, ...rects],
       () => getClusterBackgroundBounds(rects),
-      target => drawClusterBackground(target, this.layout.context, rects, color)
+      target => drawClusterBackground(target, this.context, rects, color)
     );
     canvas.drawPicture(picture);
   }

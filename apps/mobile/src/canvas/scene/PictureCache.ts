@@ -1,11 +1,13 @@
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkPicture } from '@shopify/react-native-skia';
 import QuickLRU from 'quick-lru';
 
 import type { Rect } from '../geometry';
-import { recordPicture } from './sceneFrame';
 
 /** Above the number of items in a dense tablet viewport and its margin at the minimum zoom. */
 const MAX_PICTURE_COUNT = 3000;
+
+// Items are recorded one at a time, so one recorder serves them all.
+const recorder = Skia.PictureRecorder();
 
 interface CacheEntry {
   dependencies: readonly unknown[];
@@ -35,7 +37,8 @@ export class PictureCache {
       entry.dependencies.every((value, index) => value === dependencies[index]);
     if (isCurrent) return entry.picture;
 
-    const picture = recordPicture(getBounds(), draw);
+    draw(recorder.beginRecording(getBounds()));
+    const picture = recorder.finishRecordingAsPicture();
     entry?.picture.dispose();
     this.entries.set(key, { dependencies, picture });
     return picture;

@@ -2,8 +2,9 @@ import RBush, { type BBox } from 'rbush';
 
 import { getCardConnections, getCardSuggestions, getChecklistItems } from '../../records/lookups';
 import { getSuggestionPosition } from '../../records/operations/suggestionOperations';
-import { diffTables, EMPTY_TABLE, getRecord } from '../../records/recordTable';
-import type { BoardRecords, Card } from '../../records/types';
+import { diffTables, getRecord } from '../../records/recordTable';
+import { EMPTY_TABLES } from '../../records/tables';
+import type { BoardRecords, Card, Connection, Tables } from '../../records/types';
 import { inflateRect, uniteRects, type Rect } from '../geometry';
 import { listClusterMemberIds } from '../render/clusterMembers';
 import { getClusterBackgroundBounds } from '../render/drawClusterBackground';
@@ -11,7 +12,9 @@ import { getStrokeBounds } from '../render/drawStroke';
 import { MAX_SUGGESTION_SIZE } from '../render/drawSuggestion';
 import { CARD_OVERFLOW, getMaxCardSize } from '../render/measureCard';
 
-export type ItemKind = 'cluster' | 'connection' | 'card' | 'suggestion' | 'stroke';
+const ITEM_KINDS = ['cluster', 'connection', 'card', 'suggestion', 'stroke'] as const;
+
+export type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** Its box is an upper bound that needs no text layout. A `cluster` is a cluster's background. */
 export interface SceneItem extends BBox {
@@ -22,8 +25,9 @@ export interface SceneItem extends BBox {
 /** Board units by which a connection's curve and label can leave the box around its two cards. */
 export const CONNECTION_OVERFLOW = 80;
 
-export function getItemKey(kind: ItemKind, id: string): string {
-  return `${kind}:${id}`;
+function mapItemKinds<Value>(createValue: () => Value): Record<ItemKind, Value> {
+  const entries = ITEM_KINDS.map(kind => [kind, createValue()]);
+  return Object.fromEntries(entries) as Record<ItemKind, Value>;
 }
 
 export function getItemRect({ minX, minY, maxX, maxY }: BBox): Rect {
@@ -32,22 +36,34 @@ export function getItemRect({ minX, minY, maxX, maxY }: BBox): Rect {
 
 export function getMaxCardRect(records: BoardRecords, card: Card): Rect {
   const hasChecklistItems = getChecklistItems(records, card.id).length > 0;
-  return { x: card.x, y: card.y, ...getMaxCardSize(card, hasChecklistItems || undefined) };
+  const { width, height } = getMaxCardSize(card, hasChecklistItems || undefined);
+  return { x: card.x, y: card.y, width, height };
 }
 
 export function toBox({ x, y, width, height }: Rect): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
 }
 
+function intersectsBox(first: BBox, second: BBox): boolean {
+  return (
+    first.minX <= second.maxX &&
+    second.minX <= first.maxX &&
+    first.minY <= second.maxY &&
+    second.minY <= first.maxY
+  );
+}
+
 /** An R-tree of a board's items. An update costs what changed, whatever the board's size. */
 export class SceneIndex {
   private readonly tree = new RBush<SceneItem>();
-  private readonly itemsByKey = new Map<string, SceneItem>();
+  private readonly itemsByKind = mapItemKinds(() => new Map<string, SceneItem>());
+  /** Searched one by one until `loadPendingItems`, so that a first frame need not wait for the tree. */
+  private pendingItems: SceneItem[] = [];
   /** The clusters whose background has included each card; an outdated entry only costs time. */
   private readonly clusterIdsByCardId = new Map<string, Set<string>>();
 
   constructor(public records: BoardRecords) {
-    this.indexChanges(undefined);
+    this.indexChanges(EMPTY_TABLES);
   }
 
   update(records: BoardRecords): void {
@@ -57,7 +73,8 @@ export class SceneIndex {
   }
 
   search(area: Rect): SceneItem[] {
-    return this.tree.search(toBox(area));
+    const box = toBox(area);
+    return this.tree.search(box).concat(this.pendingItems.filter(item => intersectsBox(item, box)));
   }
 
   searchIds(kind: ItemKind, area: Rect): string[] {
@@ -65,86 +82,91 @@ export class SceneIndex {
   }
 
   listItems(): SceneItem[] {
-    return this.tree.all();
+    return this.tree.all().concat(this.pendingItems);
   }
 
-  private indexChanges(previous: BoardRecords | undefined): void {
+  loadPendingItems(): void {
+    this.tree.load(this.pendingItems);
+    this.pendingItems = [];
+  }
+
+  private indexChanges(previous: Tables): void {
+    const staleIds = this.findStaleIds(previous);
+    this.loadPendingItems();
+    for (const kind of ITEM_KINDS) {
+      staleIds[kind].forEach(id => {
+        const item = this.reindex(kind, id);
+        if (item) this.pendingItems.push(item);
+      });
+    }
+  }
+
+  private findStaleIds(previous: Tables): Record<ItemKind, Set<string>> {
     const { records } = this;
-    const staleIds: Record<ItemKind, Set<string>> = {
-      cluster: new Set(),
-      connection: new Set(),
-      card: new Set(),
-      suggestion: new Set(),
-      stroke: new Set(),
-    };
+    const staleIds = mapItemKinds(() => new Set<string>());
     const markClusters = (cardId: string) => {
-      staleIds.cluster.add(cardId);
+      if (getRecord(records.cards, cardId)?.kind === 'cluster') staleIds.cluster.add(cardId);
       this.clusterIdsByCardId.get(cardId)?.forEach(id => staleIds.cluster.add(id));
     };
-    const markCard = (cardId: string) => {
+    const markConnection = ({ id, fromCardId, toCardId }: Connection) => {
+      staleIds.connection.add(id);
+      markClusters(fromCardId);
+      markClusters(toCardId);
+    };
+    const markCard = (cardId: string, isNew: boolean) => {
       staleIds.card.add(cardId);
       markClusters(cardId);
+      // The connections and suggestions of a new card are new too, and so have changes of their own.
+      if (isNew) return;
       getCardSuggestions(records, cardId).forEach(({ id }) => staleIds.suggestion.add(id));
-      for (const { id, fromCardId, toCardId } of getCardConnections(records, cardId)) {
-        staleIds.connection.add(id);
-        [fromCardId, toCardId].forEach(markClusters);
-      }
+      getCardConnections(records, cardId).forEach(markConnection);
     };
 
-    diffTables(previous?.cards ?? EMPTY_TABLE, records.cards).forEach(({ id }) => markCard(id));
-    for (const change of diffTables(
-      previous?.checklistItems ?? EMPTY_TABLE,
-      records.checklistItems
-    )) {
-      const item = change.next ?? change.previous;
-      if (item) markCard(item.cardId);
-    }
-    for (const change of diffTables(previous?.connections ?? EMPTY_TABLE, records.connections)) {
-      const connection = change.next ?? change.previous;
-      staleIds.connection.add(change.id);
-      if (connection) [connection.fromCardId, connection.toCardId].forEach(markClusters);
-    }
-    for (const { id } of diffTables(previous?.suggestions ?? EMPTY_TABLE, records.suggestions)) {
-      staleIds.suggestion.add(id);
-    }
-    for (const { id } of diffTables(previous?.strokes ?? EMPTY_TABLE, records.strokes)) {
-      staleIds.stroke.add(id);
-    }
-
-    const kinds = Object.keys(staleIds) as ItemKind[];
-    this.tree.load(
-      kinds.flatMap(kind => [...staleIds[kind]].flatMap(id => this.reindex(kind, id)))
+    diffTables(previous.cards, records.cards).forEach(change =>
+      markCard(change.id, !change.previous)
     );
+    diffTables(previous.checklistItems, records.checklistItems).forEach(change => {
+      const item = change.next ?? change.previous;
+      if (item) markCard(item.cardId, false);
+    });
+    diffTables(previous.connections, records.connections).forEach(change => {
+      const connection = change.next ?? change.previous;
+      if (connection) markConnection(connection);
+    });
+    diffTables(previous.suggestions, records.suggestions).forEach(({ id }) =>
+      staleIds.suggestion.add(id)
+    );
+    diffTables(previous.strokes, records.strokes).forEach(({ id }) => staleIds.stroke.add(id));
+    return staleIds;
   }
 
   /** Removes the item's entry and returns its replacement, if the item still exists. */
-  private reindex(kind: ItemKind, id: string): SceneItem[] {
-    const key = getItemKey(kind, id);
-    const previousItem = this.itemsByKey.get(key);
+  private reindex(kind: ItemKind, id: string): SceneItem | undefined {
+    const items = this.itemsByKind[kind];
+    const previousItem = items.get(id);
     if (previousItem) {
       this.tree.remove(previousItem);
-      this.itemsByKey.delete(key);
+      items.delete(id);
     }
     const bounds = this.computeBounds(kind, id);
-    if (!bounds) return [];
-    const item = { kind, id, ...toBox(bounds) };
-    this.itemsByKey.set(key, item);
-    return [item];
+    if (!bounds) return undefined;
+    const { minX, minY, maxX, maxY } = toBox(bounds);
+    const item = { kind, id, minX, minY, maxX, maxY };
+    items.set(id, item);
+    return item;
   }
 
-  private listCardRects(cardIds: readonly string[]): Rect[] {
-    return cardIds.flatMap(cardId => {
-      const card = getRecord(this.records.cards, cardId);
-      return card ? [getMaxCardRect(this.records, card)] : [];
-    });
+  private getCardRect(cardId: string): Rect | undefined {
+    const card = getRecord(this.records.cards, cardId);
+    return card && getMaxCardRect(this.records, card);
   }
 
   private computeBounds(kind: ItemKind, id: string): Rect | undefined {
     const { records } = this;
     switch (kind) {
       case 'card': {
-        const card = getRecord(records.cards, id);
-        return card && inflateRect(getMaxCardRect(records, card), CARD_OVERFLOW);
+        const rect = this.getCardRect(id);
+        return rect && inflateRect(rect, CARD_OVERFLOW);
       }
       case 'stroke': {
         const stroke = getRecord(records.strokes, id);
@@ -152,8 +174,8 @@ export class SceneIndex {
       }
       case 'connection': {
         const connection = getRecord(records.connections, id);
-        const cardIds = connection ? [connection.fromCardId, connection.toCardId] : [];
-        const [from, to] = this.listCardRects(cardIds);
+        const from = connection && this.getCardRect(connection.fromCardId);
+        const to = connection && this.getCardRect(connection.toCardId);
         return from && to && inflateRect(uniteRects(from, to), CONNECTION_OVERFLOW);
       }
       case 'suggestion': {
@@ -170,7 +192,9 @@ export class SceneIndex {
           const clusterIds = this.clusterIdsByCardId.get(cardId) ?? new Set();
           this.clusterIdsByCardId.set(cardId, clusterIds.add(id));
         }
-        return getClusterBackgroundBounds(this.listCardRects(cardIds));
+        return getClusterBackgroundBounds(
+          cardIds.flatMap(cardId => this.getCardRect(cardId) ?? [])
+        );
       }
     }
   }

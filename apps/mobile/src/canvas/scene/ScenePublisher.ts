@@ -75,7 +75,7 @@ export class ScenePublisher {
     } else if (this.motions.startTransitions(this.layout.records, records, region)) {
       this.pendingTiming = timings.slow;
     }
-    this.layout.index.update(records);
+    this.layout.setRecords(records);
     this.requestFrame();
   }
 
@@ -114,6 +114,7 @@ export class ScenePublisher {
   private publishFrame(): void {
     const { isFirstFrame } = this;
     const { zoom } = this.cameraController.camera;
+    if (!isFirstFrame) this.layout.index.loadPendingItems();
     const frame = buildFrame(this.layout, this.cache, {
       ...this.getOptions(),
       zoom,

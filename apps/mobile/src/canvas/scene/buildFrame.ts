@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { inflateRect, ORIGIN, uniteRects, type Rect } from '../geometry';
-import { getConnectionColor } from '../render/clusterMembers';
 import { drawConnectionLabel, LABEL_BOUNDS } from '../render/drawConnection';
 import { getStrokeBounds } from '../render/drawStroke';
 import { drawSuggestionLink } from '../render/drawSuggestion';
 import type { BoardLayout, SuggestionLayout } from './BoardLayout';
+import { sortForBatching } from './drawOrder';
 import {
   drawConnectionHighlight,
   drawResizeHandle,
@@ -24,6 +24,7 @@ import {
   type SceneFrame,
 } from './sceneFrame';
 import { listVisibleItems, type VisibleItems } from './visibleItems';
+import { getBandZoom } from './zoomBand';
 
 export interface FrameOptions extends PaintOptions, TargetOptions {
   region: Rect;
@@ -58,7 +59,7 @@ function drawBackground(
   items: VisibleItems,
   { motions, editor, zoom, detailLevel }: FrameOptions
 ): MovingLink[] {
-  const { context, records } = layout;
+  const { context } = layout;
   const links: MovingLink[] = [];
   items.clusters.forEach(cluster => painter.paintClusterBackground(canvas, cluster));
 
@@ -66,7 +67,7 @@ function drawBackground(
     const from = { rect: item.from.rect, motion: getTranslation(motions, item.from.card.id) };
     const to = { rect: item.to.rect, motion: getTranslation(motions, item.to.card.id) };
     if (from.motion || to.motion) {
-      const color = getConnectionColor(records, item.connection) ?? context.colors.connection;
+      const color = item.color ?? context.colors.connection;
       const text = detailLevel === 'full' && item.connection.label;
       const label = text
         ? recordPicture(LABEL_BOUNDS, target => drawConnectionLabel(target, context, text, ORIGIN))
@@ -100,7 +101,7 @@ function listDrawables(
   { motions, editor, zoom, hiddenStrokeIds }: FrameOptions
 ): Drawable[] {
   const selectedIds = new Set([...editor.selection.cardIds, ...editor.selection.strokeIds]);
-  const cards = items.cards.map((item): Drawable => ({
+  const cards = sortForBatching(items.cards).map((item): Drawable => ({
     motion: motions.cards.get(item.card.id),
     getBounds: () => item.rect,
     draw: canvas => {
@@ -166,6 +167,7 @@ export function buildFrame(
   return {
     region,
     detailLevel,
+    bandZoom: getBandZoom(options.zoom),
     background,
     foreground,
     movingLinks,

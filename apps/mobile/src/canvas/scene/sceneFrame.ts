@@ -35,6 +35,8 @@ export interface SceneFrame {
   /** The part of the board that the pictures cover. */
   region: Rect;
   detailLevel: DetailLevel;
+  /** From `getBandZoom`. */
+  bandZoom: number;
   /** Cluster backgrounds and connections. */
   background: SkPicture;
   /** Cards, suggestions and strokes. */
@@ -61,6 +63,7 @@ export function createEmptyFrame(): SceneFrame {
   return {
     region: EMPTY_RECT,
     detailLevel: 'full',
+    bandZoom: 1,
     background: picture,
     foreground: picture,
     movingLayers: [],
