@@ -1,7 +1,8 @@
 import type { PhotoReference } from '../api/photoApi';
 import { listRecords } from '../records/recordTable';
 import type { AppThunk } from '../state/store';
-import { createBoardCopy, loadRecoveryRecords } from '../sync/boardCommands';
+import { createBoardCopy } from '../sync/boardCommands';
+import { loadRecoveryRecords } from '../sync/recoveries';
 import { noticeAdded } from '../sync/syncSlice';
 import { enqueuePhotoCopy, findPhotoContent, type PhotoContent } from './photoCopies';
 

@@ -10,7 +10,7 @@ import { ellipsizeText } from '../design/unicode';
 import type { ScreenProps } from '../navigation/routes';
 import { keepRecoveryWithPhotos } from '../photos/keepRecoveryWithPhotos';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { discardRecovery } from '../sync/boardCommands';
+import { discardRecovery } from '../sync/recoveries';
 import type { RecoveryReason } from '../sync/syncSlice';
 
 const COPY_SUFFIX = ' (my version)';

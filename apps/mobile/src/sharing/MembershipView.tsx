@@ -8,7 +8,7 @@ import { showToast } from '../design/toast';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { selectPendingPhotoCount } from '../photos/photoUploadsSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { forgetBoard } from '../sync/boardCommands';
+import { removeBoardFromDevice } from '../sync/boardCommands';
 import { useIsOnline } from '../sync/hooks';
 import { selectBoardUnsentCount } from '../sync/selectors';
 import type { BoardSummary } from '../sync/syncSlice';
@@ -39,7 +39,7 @@ export function MembershipView({ board }: MembershipViewProps) {
     await dispatch(leaveBoard(board.id));
     navigation.popTo('Boards');
     showToast({ message: `You left “${board.title}”` });
-    await dispatch(forgetBoard(board.id));
+    await dispatch(removeBoardFromDevice(board.id));
   }
 
   return (

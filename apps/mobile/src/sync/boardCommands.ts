@@ -17,23 +17,13 @@ import {
   markBoardRecent,
   runWithBoard,
 } from './boardMemory';
-import { getRecoveryCache, removeLocalBoard } from './boardRemoval';
+import { removeLocalBoard } from './boardRemoval';
 import { refreshBoard } from './boardSync';
 import { sendRequest } from './connectivity';
 import { enqueueOperations, getOperationContext, submitOutbox } from './editQueue';
 import { applyEdit } from './edits';
 import { ensureBoardSynced } from './openBoard';
-import { persistOutbox, persistSyncState, trackWrite } from './persistence';
-import { StorageError } from './storage/jsonStorage';
-import { getLoadedBoard, getTimestamp, type SyncHandle, type SyncSession } from './syncSession';
-import { recoveryChanged } from './syncSlice';
-
-function requireSession({ session }: SyncHandle): SyncSession {
-  if (!session) {
-    throw new Error('sync has not been started');
-  }
-  return session;
-}
+import { getLoadedBoard, getTimestamp, requireSession } from './syncSession';
 
 /**
  * Works offline. Returns the new board's id. `drafts` are its first content; limits are left to the
@@ -156,29 +146,6 @@ export function deleteBoard(boardId: string): AppThunk<Promise<void>> {
 }
 
 /** Removes the device's copy of a board that the user has left, with its unsent changes. */
-export function forgetBoard(boardId: string): AppThunk<Promise<void>> {
+export function removeBoardFromDevice(boardId: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { sync }) => removeLocalBoard(requireSession(sync), boardId);
-}
-
-export function discardRecovery(recoveryId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { sync }) => {
-    const session = requireSession(sync);
-    dispatch(recoveryChanged({ id: recoveryId, value: null }));
-    // A board made from this version must be stored before the version is removed.
-    if ((await persistOutbox(session)) && (await persistSyncState(session))) {
-      await trackWrite(session, 'syncState', getRecoveryCache(session, recoveryId).clear());
-    }
-  };
-}
-
-/** The kept version as the user last saw it. */
-export function loadRecoveryRecords(recoveryId: string): AppThunk<Promise<BoardRecords>> {
-  return async (_dispatch, _getState, { sync }) => {
-    const session = requireSession(sync);
-    const snapshot = await getRecoveryCache(session, recoveryId).readSnapshot();
-    if (!snapshot) {
-      throw new StorageError(`recovery ${recoveryId} is unreadable`);
-    }
-    return createBoardState(session.userId, snapshot, []).visible.records;
-  };
 }

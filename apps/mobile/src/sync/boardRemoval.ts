@@ -1,5 +1,4 @@
 import { addOperations, createBoardState, type BoardState } from '../records/boardState';
-import { getVisibleSnapshot } from '../records/snapshots';
 import { buildLocalSnapshot, loadBoard, reportBoardFailure, unloadBoard } from './boardMemory';
 import { sendRequest } from './connectivity';
 import {
@@ -9,42 +8,10 @@ import {
   publishUnsentCount,
   trackWrite,
 } from './persistence';
-import { BoardCache } from './storage/boardCache';
-import { StorageError } from './storage/jsonStorage';
+import { saveRecovery } from './recoveries';
 import { getOperations } from './storage/outbox';
 import { getBoardRuntime, getLoadedBoard, getTimestamp, type SyncSession } from './syncSession';
-import {
-  recentChangesChanged,
-  recoveryChanged,
-  summaryChanged,
-  type RecoveryReason,
-} from './syncSlice';
-
-export function getRecoveryCache(session: SyncSession, recoveryId: string): BoardCache {
-  return new BoardCache(session.storage, `recoverySnapshots/${recoveryId}/`);
-}
-
-/** Rejects unless the version is stored, so that the caller keeps the operations and retries. */
-export async function saveRecovery(
-  session: SyncSession,
-  state: BoardState,
-  reason: RecoveryReason
-): Promise<void> {
-  const snapshot = getVisibleSnapshot(state);
-  const { boardId, board } = snapshot;
-  const id = session.generateId();
-  const recovery = { id, boardId, title: board.title, reason, createdAt: getTimestamp(session) };
-  const cache = getRecoveryCache(session, id);
-  if (await trackWrite(session, 'recovery', cache.writeSnapshot(snapshot))) {
-    session.dispatch(recoveryChanged({ id, value: recovery }));
-    if (await persistSyncState(session)) {
-      return;
-    }
-    session.dispatch(recoveryChanged({ id, value: null }));
-  }
-  await cache.clear();
-  throw new StorageError(`the recovery of board ${boardId} was not stored`);
-}
+import { recentChangesChanged, summaryChanged } from './syncSlice';
 
 /** Removes the board's records, outbox entries and summary. Memory changes before it returns. */
 export async function removeLocalBoard(session: SyncSession, boardId: string): Promise<void> {

@@ -2,7 +2,7 @@ import { OPERATION_TYPES } from '../records/operationTypes';
 import { getRecord } from '../records/recordTable';
 import { selectCanEdit } from '../records/selectors';
 import type { Operation } from '../records/types';
-import { saveRecovery } from './boardRemoval';
+import { saveRecovery } from './recoveries';
 import { getLoadedBoard, type SyncSession } from './syncSession';
 import { noticeAdded } from './syncSlice';
 import type { OperationsResponse } from './syncTransport';

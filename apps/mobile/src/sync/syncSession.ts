@@ -93,3 +93,10 @@ export function getLoadedBoard(session: SyncSession, boardId: string): BoardStat
 export function getTimestamp({ clock }: SyncSession): string {
   return new Date(clock.now()).toISOString();
 }
+
+export function requireSession({ session }: SyncHandle): SyncSession {
+  if (!session) {
+    throw new Error('sync has not been started');
+  }
+  return session;
+}

@@ -7,7 +7,8 @@ import { ensurePhotoFile, pruneRemovedBoardFiles } from '../../src/photos/photoF
 import { selectPhotoUploads } from '../../src/photos/photoUploadsSlice';
 import { buildCardCreate } from '../../src/records/operations/cardOperations';
 import type { Card } from '../../src/records/types';
-import { discardRecovery, duplicateBoard } from '../../src/sync/boardCommands';
+import { duplicateBoard } from '../../src/sync/boardCommands';
+import { discardRecovery } from '../../src/sync/recoveries';
 import { createSharedBoard, openOnDevice, stopClients } from '../sync/serverFixtures';
 import { waitUntil, type SyncClient } from '../sync/syncClient';
 import { addUploadedPhoto, getPhotoWidth, runWithUploadQueue } from './photoFixtures';

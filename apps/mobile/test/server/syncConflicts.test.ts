@@ -8,7 +8,8 @@ import {
   buildCardUpdate,
 } from '../../src/records/operations/cardOperations';
 import { buildCommentAdd } from '../../src/records/operations/commentOperations';
-import { discardRecovery, refreshBoardList, restoreCards } from '../../src/sync/boardCommands';
+import { refreshBoardList, restoreCards } from '../../src/sync/boardCommands';
+import { discardRecovery } from '../../src/sync/recoveries';
 import { undoEdit } from '../../src/sync/edits';
 import {
   selectBoardStatus,

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+from unittest.mock import Mock
 from uuid import uuid4
 
 import boto3
@@ -114,3 +115,13 @@ def test_delete_directory_keeps_directory_with_same_prefix(store, directory):
 def test_refused_credentials_raise_os_error(s3_endpoint_url):
     with pytest.raises(OSError, match="S3 store failed"):
         create_s3_store(s3_endpoint_url, "wrong-secret").read_object("directory/a")
+
+
+def test_failed_disk_write_leaves_no_temporary_file(tmp_path, monkeypatch):
+    store = DiskPhotoStore(tmp_path)
+    monkeypatch.setattr("os.fsync", Mock(side_effect=OSError("no space left on device")))
+
+    with pytest.raises(OSError, match="no space"):
+        store.write_object("board/key.full.webp", b"image")
+
+    assert list(store.list_objects()) == []

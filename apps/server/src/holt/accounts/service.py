@@ -3,17 +3,14 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.accounts.free_quota import get_allowance
 from holt.accounts.plans import is_subscriber
-from holt.accounts.schemas import Account, Allowance, Quota, UpdateAccountRequest
+from holt.accounts.schemas import Account, Quota, UpdateAccountRequest
 from holt.context import AppContext
-from holt.limits import FREE_DRAFT_COUNT, FREE_QUESTION_COUNT, FREE_SUGGESTION_COUNT
+from holt.models.assistant import RequestKind
 from holt.models.member import Member
 from holt.models.user import Plan, User
 from holt.sync.members import change_members
-
-
-def _build_allowance(used_count: int, limit: int) -> Allowance:
-    return Allowance(remaining=max(0, limit - used_count), limit=limit)
 
 
 def build_account(user: User, now: datetime) -> Account:
@@ -24,9 +21,9 @@ def build_account(user: User, now: datetime) -> Account:
         plan=Plan.PAID if is_subscriber(user, now) else Plan.FREE,
         plan_expires_at=user.plan_expires_at,
         quota=Quota(
-            drafts=_build_allowance(user.drafts_used, FREE_DRAFT_COUNT),
-            suggestions=_build_allowance(user.free_suggestions_used, FREE_SUGGESTION_COUNT),
-            questions=_build_allowance(user.free_chat_used, FREE_QUESTION_COUNT),
+            drafts=get_allowance(user, RequestKind.DRAFT),
+            suggestions=get_allowance(user, RequestKind.SUGGESTION),
+            questions=get_allowance(user, RequestKind.CHAT),
         ),
         reminders_on=user.reminders_on,
         reminder_every_days=user.reminder_every_days,

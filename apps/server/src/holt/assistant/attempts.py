@@ -16,9 +16,10 @@ import structlog
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from holt.accounts.free_quota import charge_free_quota
 from holt.accounts.plans import is_subscriber, lock_user
 from holt.assistant.interface import AssistantError, AssistantRefusalError
-from holt.assistant.quota import charge_free_quota, check_quota
+from holt.assistant.quota import check_quota
 from holt.context import AppContext
 from holt.errors import ApiError, ErrorCode
 from holt.models.assistant import AssistantAttempt, AttemptState, RequestKind

@@ -5,7 +5,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, exists, literal, or_, select, true
+from sqlalchemy import ColumnElement, Uuid, and_, any_, exists, literal, or_, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,7 @@ from holt.database import Rows, fetch_rows
 from holt.models.board import Board
 from holt.models.card import Card, CardKind, ChecklistItem, Connection
 from holt.models.stroke import Stroke
+from holt.sync.tables import build_live_conditions
 
 
 @dataclass(frozen=True)
@@ -33,10 +34,10 @@ async def load_board_snapshot(
 
     Commits `session`, so that no connection is held while the content is processed.
     """
-    is_live_card = (Card.board_id == board_id) & Card.deleted_at.is_(None)
+    is_live_card = and_(*build_live_conditions(Card, board_id))
     is_selected = is_live_card & (true() if card_filter is None else card_filter)
     has_images = or_(
-        exists().where(Stroke.board_id == board_id, Stroke.deleted_at.is_(None)),
+        exists().where(*build_live_conditions(Stroke, board_id)),
         exists().where(is_live_card, Card.kind == CardKind.PHOTO),
     )
     board = (

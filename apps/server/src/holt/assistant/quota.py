@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from holt import limits
+from holt.accounts.free_quota import get_allowance
 from holt.accounts.plans import is_subscriber
 from holt.errors import ApiError, ErrorCode
 from holt.models.assistant import AssistantAttempt, AttemptState, RequestKind
@@ -26,24 +27,10 @@ def check_quota(
     _check_rate(failures, _MAX_FAILURE_COUNT, _FAILURE_WINDOW, now)
 
 
-def charge_free_quota(user: User, kind: RequestKind) -> None:
-    if kind is RequestKind.DRAFT:
-        user.drafts_used += 1
-    elif kind is RequestKind.SUGGESTION:
-        user.free_suggestions_used += 1
-    elif kind is RequestKind.CHAT:
-        user.free_chat_used += 1
-
-
 def _check_free_quota(user: User, kind: RequestKind, attempts: Sequence[AssistantAttempt]) -> None:
     # An interview uses no quota, but is pointless without a draft left.
     quota_kind = RequestKind.DRAFT if kind is RequestKind.INTERVIEW else kind
-    remaining_count = {
-        RequestKind.DRAFT: limits.FREE_DRAFT_COUNT - user.drafts_used,
-        RequestKind.SUGGESTION: limits.FREE_SUGGESTION_COUNT - user.free_suggestions_used,
-        RequestKind.CHAT: limits.FREE_QUESTION_COUNT - user.free_chat_used,
-        RequestKind.PLAN: 0,
-    }[quota_kind]
+    remaining_count = get_allowance(user, quota_kind).remaining
     reserved_count = sum(
         attempt.kind is kind and attempt.state is AttemptState.RESERVED and attempt.uses_free_quota
         for attempt in attempts

@@ -5,17 +5,18 @@ from collections.abc import Sequence
 from itertools import pairwise
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from holt.database import fetch_rows
 from holt.errors import ApiError, ErrorCode
-from holt.layout.card_size import SUGGESTION_SIZE, estimate_card_size
+from holt.layout.card_size import FIXED_SIZE_KINDS, SUGGESTION_SIZE, estimate_card_size
 from holt.layout.free_space import find_free_position
 from holt.layout.geometry import Point, Rectangle
-from holt.models.card import Card, CardKind, CardStatus, ChecklistItem
+from holt.models.card import Card, CardStatus, ChecklistItem
 from holt.models.stroke import Stroke
 from holt.models.suggestion import Suggestion, SuggestionState
+from holt.sync.tables import build_live_conditions
 
 # Wider than the area that `find_free_position` searches.
 _OBSTACLE_RANGE = 1200
@@ -33,7 +34,7 @@ async def load_anchor(session: AsyncSession, board_id: UUID, card_id: UUID) -> C
 async def find_suggestion_offset(session: AsyncSession, board_id: UUID, card_id: UUID) -> Point:
     """Return the suggestion's top-left corner relative to its anchor's."""
     anchor = await load_anchor(session, board_id, card_id)
-    is_live = (Card.board_id == board_id) & Card.deleted_at.is_(None)
+    is_live = and_(*build_live_conditions(Card, board_id))
     item_count = (
         select(func.count())
         .where(ChecklistItem.card_id == Card.id, ChecklistItem.deleted_at.is_(None))
@@ -68,7 +69,7 @@ async def _load_stroke_bounds(session: AsyncSession, anchor: Card) -> list[Recta
     distance = func.abs(start[0].as_float() - anchor.x) + func.abs(start[1].as_float() - anchor.y)
     strokes = await session.scalars(
         select(Stroke.sampled_points)
-        .where(Stroke.board_id == anchor.board_id, Stroke.deleted_at.is_(None))
+        .where(*build_live_conditions(Stroke, anchor.board_id))
         .order_by(distance)
         .limit(_MAX_STROKE_COUNT)
     )
@@ -87,7 +88,7 @@ def _find_position(
 
 
 def _estimate_bounds(card: Card, checklist_item_count: int) -> Rectangle:
-    if card.kind in (CardKind.PHOTO, CardKind.SHAPE):
+    if card.kind in FIXED_SIZE_KINDS:
         return Rectangle(card.x, card.y, card.width, card.height)
     size = estimate_card_size(
         card.kind,

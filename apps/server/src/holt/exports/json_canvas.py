@@ -11,8 +11,7 @@ from holt.formats.json_canvas import (
     format_node_text,
     parse_node_text,
 )
-from holt.layout.card_size import estimate_card_size
-from holt.models.card import CardKind
+from holt.layout.card_size import FIXED_SIZE_KINDS, estimate_card_size
 
 T = TypeVar("T")
 
@@ -22,9 +21,8 @@ def _omit_if_equal(value: T, node_value: T) -> T | None:
 
 
 def _get_node_height(card: ExportedCard) -> float:
-    if card.kind in (CardKind.SHAPE, CardKind.PHOTO):
+    if card.kind in FIXED_SIZE_KINDS:
         return card.height
-    # A text card's stored height does not follow edits to its text.
     return estimate_card_size(
         card.kind,
         card.title,

@@ -5,6 +5,9 @@ import unicodedata
 
 from holt.layout.geometry import Size
 
+# The stored height of any other kind does not follow edits to its text.
+FIXED_SIZE_KINDS = ("photo", "shape")
+
 DEFAULT_WIDTH = 200
 STICKY_WIDTH = 150
 MAX_CLUSTER_WIDTH = 260

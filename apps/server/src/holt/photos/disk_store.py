@@ -19,11 +19,14 @@ class DiskPhotoStore:
         destination.parent.mkdir(parents=True, exist_ok=True)
         # Renamed after fsync, so that a crash never leaves a partial file under `path`.
         temporary_path = destination.with_name(f"{destination.name}.{uuid4().hex}")
-        with temporary_path.open("wb") as file:
-            file.write(content)
-            file.flush()
-            os.fsync(file.fileno())
-        temporary_path.replace(destination)
+        try:
+            with temporary_path.open("wb") as file:
+                file.write(content)
+                file.flush()
+                os.fsync(file.fileno())
+            temporary_path.replace(destination)
+        finally:
+            temporary_path.unlink(missing_ok=True)
 
     def read_object(self, path: str) -> bytes | None:
         try:

@@ -26,7 +26,7 @@ RECIPIENT_LIMIT = "10/day"
 # The invited address itself can still sign in and join after that.
 TOKEN_LIFETIME = timedelta(days=30)
 
-ABILITY_BY_ROLE = {
+DESCRIPTION_BY_ROLE = {
     AssignableRole.EDITOR: "You can edit it together, live.",
     AssignableRole.VIEWER: "You can read, comment and react.",
 }
@@ -81,7 +81,7 @@ async def send_invitation(
             subject=f"{sender_name} invited you to “{board.title}”",
             introduction=(
                 f"{sender_name} invited you to the board “{board.title}” in Holt. "
-                f"{ABILITY_BY_ROLE[request.role]}"
+                f"{DESCRIPTION_BY_ROLE[request.role]}"
             ),
             action_label="Open the board",
             action_url=build_join_url(settings, token),

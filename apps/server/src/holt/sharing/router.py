@@ -17,7 +17,7 @@ from holt.sharing.schemas import (
     RoleRequest,
     Sharing,
 )
-from holt.sharing.service import assign_role, change_link_access, delete_membership, read_sharing
+from holt.sharing.service import assign_role, change_link_access, delete_membership, load_sharing
 
 JOIN_LIMIT = "30/minute"
 
@@ -31,7 +31,7 @@ router = APIRouter(tags=["sharing"])
 async def get_sharing(
     board_id: BoardId, user: CurrentUser, context: Context, session: DatabaseSession
 ) -> Sharing:
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.put("/boards/{boardId}/sharing/link")
@@ -44,7 +44,7 @@ async def update_link(
 ) -> Sharing:
     """Turning the link off rotates its token and removes the members who came by it."""
     await change_link_access(context, session, board_id, user.id, request.link_access)
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.post("/boards/{boardId}/sharing/invitations")
@@ -56,7 +56,7 @@ async def create_invitation(
     session: DatabaseSession,
 ) -> Sharing:
     await send_invitation(context, session, board_id, user, request)
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.patch("/boards/{boardId}/sharing/invitations/{invitationId}")
@@ -71,7 +71,7 @@ async def update_invitation(
     invitation = await lock_pending_invitation(session, board_id, user.id, invitation_id)
     invitation.role = Role(request.role)
     await session.commit()
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.delete("/boards/{boardId}/sharing/invitations/{invitationId}")
@@ -84,7 +84,7 @@ async def delete_invitation(
 ) -> Sharing:
     await session.delete(await lock_pending_invitation(session, board_id, user.id, invitation_id))
     await session.commit()
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.patch("/boards/{boardId}/sharing/members/{memberId}")
@@ -97,7 +97,7 @@ async def update_member(
     session: DatabaseSession,
 ) -> Sharing:
     await assign_role(context, session, board_id, user.id, member_id, request.role)
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.delete("/boards/{boardId}/sharing/members/{memberId}")
@@ -109,7 +109,7 @@ async def remove_member(
     session: DatabaseSession,
 ) -> Sharing:
     await delete_membership(context, session, board_id, user.id, member_id, Permission.MANAGE)
-    return await read_sharing(context, session, board_id, user.id)
+    return await load_sharing(context, session, board_id, user.id)
 
 
 @router.post("/boards/{boardId}/leave", status_code=204)

@@ -15,7 +15,7 @@ from holt.sharing.schemas import AssignableRole, PendingInvitation, Sharing, Sha
 from holt.sync.members import change_members
 
 
-async def read_sharing(
+async def load_sharing(
     context: AppContext, session: AsyncSession, board_id: UUID, user_id: UUID
 ) -> Sharing:
     await require_permission(session, board_id, user_id, Permission.MANAGE)
@@ -56,7 +56,7 @@ async def change_link_access(
             await session.execute(update(Member).where(link_members).values(role=role))
 
 
-async def _get_non_owner(session: AsyncSession, board_id: UUID, member_id: UUID) -> Member:
+async def _load_non_owner(session: AsyncSession, board_id: UUID, member_id: UUID) -> Member:
     member = await session.get(Member, (board_id, member_id))
     if member is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"member {member_id} was not found")
@@ -75,7 +75,7 @@ async def assign_role(
 ) -> None:
     async with change_members(context, session, [board_id]):
         await require_permission(session, board_id, user_id, Permission.MANAGE)
-        member = await _get_non_owner(session, board_id, member_id)
+        member = await _load_non_owner(session, board_id, member_id)
         member.role = Role(role)
         member.is_from_link = False
 
@@ -91,7 +91,7 @@ async def delete_membership(
     """`permission` is what `user_id` needs: MANAGE to remove someone, READ to leave."""
     async with change_members(context, session, [board_id]):
         await require_permission(session, board_id, user_id, permission)
-        await session.delete(await _get_non_owner(session, board_id, member_id))
+        await session.delete(await _load_non_owner(session, board_id, member_id))
         # A pending invitation to the same address would restore the membership at sign-in.
         member_email = select(User.email).where(User.id == member_id).scalar_subquery()
         await session.execute(
