@@ -4,7 +4,13 @@ import type { Card } from '../../records/types';
 import type { DetailLevel } from './detailLevel';
 import type { Size } from '../geometry';
 import type { CardContent } from './cardContent';
-import { drawAddHandle, drawCounts, drawPinMark, drawUnseenChangeDot } from './drawCardBadges';
+import {
+  drawAddHandle,
+  drawCounts,
+  drawPinMark,
+  drawUnseenChangeDot,
+  getAddHandleCenter,
+} from './drawCardBadges';
 import { drawClusterCard, layoutClusterCard } from './drawClusterCard';
 import { drawPhotoCard, type PhotoContent } from './drawPhotoCard';
 import { drawShapeCard } from './drawShapeCard';
@@ -85,7 +91,7 @@ export function drawCard(
 
   drawCounts(canvas, context, content, size);
   if (options.showAddHandle && detailLevel === 'full') {
-    drawAddHandle(canvas, context, { x: size.width, y: size.height / 2 });
+    drawAddHandle(canvas, context, getAddHandleCenter(size));
   }
   if (options.showPin) {
     drawPinMark(canvas, context);

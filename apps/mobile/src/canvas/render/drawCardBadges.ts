@@ -11,6 +11,8 @@ import { drawInlineText, layoutText } from './text';
 import { textStyles } from './textStyles';
 
 const ADD_HANDLE_RADIUS = 12;
+/** Keeps the handle clear of a line of text that fills the card's width. */
+const ADD_HANDLE_OFFSET = 3;
 const COUNT_HEIGHT = 24;
 const COUNT_PADDING = 9;
 const COUNT_GAP = 4;
@@ -28,6 +30,10 @@ export function drawRoundButton(
 ): void {
   canvas.drawCircle(x, y, radius, getFillPaint(context, context.colors.surface));
   canvas.drawCircle(x, y, radius, getStrokePaint(context, context.colors.border, 1));
+}
+
+export function getAddHandleCenter({ width, height }: Size): Point {
+  return { x: width + ADD_HANDLE_OFFSET, y: height / 2 };
 }
 
 export function drawAddHandle(canvas: SkCanvas, context: RenderContext, center: Point): void {

@@ -4,6 +4,7 @@ import { mixColors } from '../../design/color';
 import type { DetailLevel } from './detailLevel';
 import type { Size } from '../geometry';
 import type { CardContent } from './cardContent';
+import { fitLongestWord } from './fitLongestWord';
 import { drawBox } from './primitives';
 import type { RenderContext } from './renderContext';
 import { drawInlineText, layoutText, type TextBlock } from './text';
@@ -29,7 +30,8 @@ export const MAX_CLUSTER_SIZE: Size = {
 export function layoutClusterCard(context: RenderContext, content: CardContent): ClusterLayout {
   const { card, category } = content;
   const padding = category ? PADDING : ROOT_PADDING;
-  const title = layoutText(context, getTitleText(content), {
+  const titleText = getTitleText(content);
+  const titleOptions = fitLongestWord(context, titleText, {
     style: category ? textStyles.cluster : textStyles.rootCluster,
     color: category ? context.colors.text : context.colors.background,
     maxWidth: MAX_WIDTH - 2 * padding.x,
@@ -37,6 +39,7 @@ export function layoutClusterCard(context: RenderContext, content: CardContent):
     isCentered: true,
     isStruckThrough: card.status === 'dropped',
   });
+  const title = layoutText(context, titleText, titleOptions);
   return {
     title,
     width: Math.max(MIN_WIDTH, Math.ceil(title.width) + 2 * padding.x),

@@ -9,6 +9,7 @@ import { getConnectionCurve } from './connectionCurve';
 import { drawRoundButton } from './drawCardBadges';
 import { drawCurve } from './drawConnection';
 import { drawFittedTitle } from './drawFittedTitle';
+import { fitLongestWord } from './fitLongestWord';
 import { drawAssistantHead, drawIcon } from './icons';
 import { createTouchTarget } from './measureCard';
 import { applyFading, getFillPaint, getStrokePaint } from './paints';
@@ -60,11 +61,12 @@ export const MAX_SUGGESTION_SIZE: Size = {
 function layoutSuggestion(context: RenderContext, suggestion: SuggestionContent): SuggestionLayout {
   const { colors } = context;
   const limits = { maxWidth: WIDTH - 2 * CARD_PADDING, maxLines: MAX_LINES };
-  const title = layoutText(context, suggestion.title, {
+  const titleOptions = fitLongestWord(context, suggestion.title, {
     ...limits,
     style: textStyles.title,
     color: colors.text,
   });
+  const title = layoutText(context, suggestion.title, titleOptions);
   const notes = suggestion.notes
     ? layoutText(context, suggestion.notes, {
         ...limits,

@@ -2,6 +2,7 @@ import { minTouchTarget } from '../../design/tokens';
 import type { Card } from '../../records/types';
 import { createCenteredRect, type Point, type Rect, type Size } from '../geometry';
 import type { CardContent } from './cardContent';
+import { getAddHandleCenter } from './drawCardBadges';
 import { layoutClusterCard, MAX_CLUSTER_SIZE } from './drawClusterCard';
 import type { RenderContext } from './renderContext';
 import {
@@ -44,7 +45,12 @@ function createMeasurement(
   { width, height }: Size,
   checkboxes: CardMeasurement['checkboxes'] = []
 ): CardMeasurement {
-  return { width, height, checkboxes, addHandle: createTouchTarget({ x: width, y: height / 2 }) };
+  return {
+    width,
+    height,
+    checkboxes,
+    addHandle: createTouchTarget(getAddHandleCenter({ width, height })),
+  };
 }
 
 /** The size is the same at both detail levels. */

@@ -2,6 +2,7 @@ import type { ChecklistItem } from '../../records/types';
 import type { Size } from '../geometry';
 import type { CardContent } from './cardContent';
 import { CHIP_HEIGHT, hasChips } from './drawChips';
+import { fitLongestWord } from './fitLongestWord';
 import type { RenderContext } from './renderContext';
 import { measureTextHeight, type TextOptions } from './text';
 import { textStyles } from './textStyles';
@@ -93,11 +94,13 @@ export function layoutTextCard(context: RenderContext, content: CardContent): Te
     return positionedText;
   }
 
-  const title = appendText(getTitleText(content), 0, {
+  const titleText = getTitleText(content);
+  const titleOptions = fitLongestWord(context, titleText, {
     ...getTitleOptions(context, content),
     maxWidth: maxWidth - (hasProgressLabel ? PROGRESS_LABEL_WIDTH : 0),
     maxLines: isSticky ? MAX_STICKY_TITLE_LINES : MAX_TITLE_LINES,
   });
+  const title = appendText(titleText, 0, titleOptions);
   const notes = card.notes.trim()
     ? appendText(card.notes, SECTION_GAP, {
         style: textStyles.notes,
