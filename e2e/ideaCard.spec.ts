@@ -196,3 +196,33 @@ test('a viewer reacts and comments, and the owner deletes the comment', async ({
 
   await expect(viewerPage.getByText('Roadworks until March')).toBeHidden();
 });
+
+test('the keyboard’s Done key finishes a new card', async ({ page, account, openApp }) => {
+  await account.createBoard('Novel');
+  await openApp();
+  await openBoard(page, 'Novel');
+  await getButton(page, 'Add idea').tap();
+  await page.getByRole('textbox', { name: 'Title' }).fill('The ferryman knows');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getCard(page, 'The ferryman knows')).toBeVisible();
+});
+
+test('one tap closes a checklist whose last item is being typed', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.createBoard('Novel');
+  await openApp();
+  await openBoard(page, 'Novel');
+  await getButton(page, 'Add checklist').tap();
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('The storm');
+
+  await getButton(page, 'Close').tap();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('checkbox', { name: 'The storm' })).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { useAddCard } from '../canvas/placement/useAddCard';
 import { AssistantAvatar } from '../design/AssistantAvatar';
 import { Button } from '../design/Button';
 import { Icon, type IconName } from '../design/Icon';
+import type { SheetHandle } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { minTouchTarget, radii, spacing } from '../design/tokens';
@@ -48,9 +49,10 @@ interface CardActionsProps {
   card: Card;
   /** A blank new card is discarded when its sheet closes, so nothing can build on it yet. */
   isBlank: boolean;
+  closeSheet: SheetHandle['close'];
 }
 
-export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
+export function CardActions({ boardId, card, isBlank, closeSheet }: CardActionsProps) {
   const navigation = useAppNavigation();
   const applyEdit = useApplyEdit(boardId);
   const addCard = useAddCard(boardId);
@@ -102,14 +104,21 @@ export function CardActions({ boardId, card, isBlank }: CardActionsProps) {
           label="Connect"
           disabled={isBlank}
           icon="vector-polyline"
-          onPress={() => navigation.popTo('Board', { boardId, connectFromCardId: card.id })}
+          onPress={() =>
+            closeSheet(() => navigation.popTo('Board', { boardId, connectFromCardId: card.id }))
+          }
         />
         <Action
           label="History"
           icon="history"
           onPress={() => navigation.navigate('DecisionLog', cardParams)}
         />
-        <Action label="Delete" icon="trash-can-outline" isDestructive onPress={deleteCard} />
+        <Action
+          label="Delete"
+          icon="trash-can-outline"
+          isDestructive
+          onPress={() => closeSheet(deleteCard)}
+        />
       </View>
     </>
   );

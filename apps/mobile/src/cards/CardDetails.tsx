@@ -5,6 +5,7 @@ import { LatestComments } from '../comments/LatestComments';
 import { ReactionBar } from '../comments/ReactionBar';
 import { Button } from '../design/Button';
 import { Divider, Panel } from '../design/Panel';
+import type { SheetHandle } from '../design/RouteSheet';
 import { Row } from '../design/Row';
 import { minTouchTarget } from '../design/tokens';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -18,17 +19,25 @@ interface CardDetailsProps {
   card: Card;
   canEdit: boolean;
   isNew: boolean;
+  closeSheet: SheetHandle['close'];
   onShowList: (list: 'comments' | 'connections') => void;
 }
 
-export function CardDetails({ records, card, canEdit, isNew, onShowList }: CardDetailsProps) {
+export function CardDetails({
+  records,
+  card,
+  canEdit,
+  isNew,
+  closeSheet,
+  onShowList,
+}: CardDetailsProps) {
   const navigation = useAppNavigation();
   const cardParams = { boardId: records.board.id, cardId: card.id };
   const connectionCount = getCardConnections(records, card.id).length;
   return (
     <>
       {canEdit ? (
-        <CardEditor records={records} card={card} isNew={isNew} />
+        <CardEditor records={records} card={card} isNew={isNew} closeSheet={closeSheet} />
       ) : (
         <CardSummary card={card} checklistItems={getChecklistItems(records, card.id)} />
       )}

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { LIMITS } from '../api/generated/limits';
 import { LengthLimitNotice } from '../design/LengthLimitNotice';
+import type { SheetHandle } from '../design/RouteSheet';
 import { SegmentedControl } from '../design/SegmentedControl';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { fonts, minTouchTarget, spacing } from '../design/tokens';
@@ -34,9 +35,10 @@ interface CardEditorProps {
   records: BoardRecords;
   card: Card;
   isNew: boolean;
+  closeSheet: SheetHandle['close'];
 }
 
-export function CardEditor({ records, card, isNew }: CardEditorProps) {
+export function CardEditor({ records, card, isNew, closeSheet }: CardEditorProps) {
   const boardId = records.board.id;
   const applyEdit = useApplyEdit(boardId);
   const maxHeight = useMaxInputHeight();
@@ -63,6 +65,13 @@ export function CardEditor({ records, card, isNew }: CardEditorProps) {
     card.kind === 'shape';
   const isBlank = isNew && !hasContent;
 
+  /** Most new cards are a title alone, so the keyboard's Done key finishes them. */
+  function submitTitle() {
+    if (card.kind === 'checklist') return newItemRef.current?.focus();
+    Keyboard.dismiss();
+    if (isNew && hasContent) closeSheet();
+  }
+
   return (
     <>
       <TextInput
@@ -74,9 +83,7 @@ export function CardEditor({ records, card, isNew }: CardEditorProps) {
         autoFocus={isNew && card.title === ''}
         enterKeyHint={card.kind === 'checklist' ? 'next' : 'done'}
         style={[styles.title, card.kind === 'sticky' && styles.question, { maxHeight }]}
-        onSubmitEditing={() =>
-          card.kind === 'checklist' ? newItemRef.current?.focus() : Keyboard.dismiss()
-        }
+        onSubmitEditing={submitTitle}
         {...titleProps}
       />
       {titleProps.value !== card.title && (
@@ -98,6 +105,7 @@ export function CardEditor({ records, card, isNew }: CardEditorProps) {
           key={conflictingValue.id}
           records={records}
           conflictingValue={conflictingValue}
+          currentNotes={notesProps.value}
         />
       ))}
       {(card.kind === 'checklist' || checklistItems.length > 0) && (
@@ -115,7 +123,7 @@ export function CardEditor({ records, card, isNew }: CardEditorProps) {
         onChange={status => applyEdit([buildCardUpdate(card.id, { status })])}
       />
       <TagEditor boardId={boardId} card={card} />
-      <CardActions boardId={boardId} card={card} isBlank={isBlank} />
+      <CardActions boardId={boardId} card={card} isBlank={isBlank} closeSheet={closeSheet} />
     </>
   );
 }

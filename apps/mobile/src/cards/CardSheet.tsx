@@ -7,6 +7,7 @@ import { Badge } from '../design/Badge';
 import { IconButton } from '../design/IconButton';
 import { RouteSheet } from '../design/RouteSheet';
 import { spacing } from '../design/tokens';
+import { useSheet } from '../design/useSheet';
 import { getCardTitle } from '../records/labels';
 import { selectCanEdit } from '../records/selectors';
 import type { BoardRecords, Card } from '../records/types';
@@ -28,7 +29,8 @@ export function CardSheet({ records, card, isNew, onClose }: CardSheetProps) {
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   // Lists of any length replace the details, since a virtualized list cannot sit in a scroll view.
   const [list, setList] = useState<'comments' | 'connections' | null>(null);
-  const commonProps = { placement: 'center', onClose } as const;
+  const { sheetRef, closeSheet } = useSheet();
+  const commonProps = { ref: sheetRef, placement: 'center', onClose } as const;
 
   if (list !== null) {
     const isComments = list === 'comments';
@@ -74,6 +76,7 @@ export function CardSheet({ records, card, isNew, onClose }: CardSheetProps) {
         card={card}
         canEdit={canEdit}
         isNew={isNew}
+        closeSheet={closeSheet}
         onShowList={setList}
       />
     </RouteSheet>

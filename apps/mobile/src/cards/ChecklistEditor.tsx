@@ -1,11 +1,13 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Icon } from '../design/Icon';
 import { LengthLimitNotice } from '../design/LengthLimitNotice';
+import { Text } from '../design/Text';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { minTouchTarget, spacing } from '../design/tokens';
+import { Touchable } from '../design/Touchable';
 import { useTextDraft } from '../design/useTextDraft';
 import type { ChecklistItem } from '../records/types';
 import { useAppDispatch } from '../state/hooks';
@@ -16,7 +18,7 @@ interface ChecklistEditorProps {
   boardId: string;
   cardId: string;
   items: readonly ChecklistItem[];
-  newItemRef: Ref<TextInputHandle>;
+  newItemRef: RefObject<TextInputHandle | null>;
 }
 
 export function ChecklistEditor({ boardId, cardId, items, newItemRef }: ChecklistEditorProps) {
@@ -26,6 +28,12 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
       dispatch(addChecklistItem(boardId, cardId, text.trim()));
     }
   });
+  const hasDraft = Boolean(draft.text?.trim());
+
+  function startNextItem() {
+    draft.commit();
+    newItemRef.current?.focus();
+  }
 
   return (
     <View style={styles.list}>
@@ -34,7 +42,10 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
       ))}
       <View style={styles.row}>
         <View style={styles.icon}>
-          <Icon name="plus" color="accent" />
+          <Icon
+            name={hasDraft ? 'checkbox-blank-outline' : 'plus'}
+            color={hasDraft ? 'textMuted' : 'accent'}
+          />
         </View>
         <TextInput
           ref={newItemRef}
@@ -51,6 +62,15 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
         />
       </View>
       <LengthLimitNotice text={draft.text ?? ''} maxLength={LIMITS.maxChecklistItemLength} />
+      {/* The row exists before the draft becomes an item, so that nothing moves under a finger. */}
+      {hasDraft && (
+        <Touchable style={styles.row} onPress={startNextItem}>
+          <View style={styles.icon}>
+            <Icon name="plus" color="accent" />
+          </View>
+          <Text color="textMuted">Add another item</Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -58,7 +78,7 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
 const styles = StyleSheet.create({
   // Aligns the icons inside the 44 pt targets with the text above.
   list: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { minHeight: minTouchTarget, flexDirection: 'row', alignItems: 'center' },
   icon: { width: minTouchTarget, alignItems: 'center' },
   input: { flex: 1, minHeight: minTouchTarget },
 });

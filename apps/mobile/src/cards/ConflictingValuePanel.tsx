@@ -1,10 +1,12 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { LIMITS } from '../api/generated/limits';
 import { Button } from '../design/Button';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { formatDayAndTime } from '../design/time';
 import { radii, spacing } from '../design/tokens';
+import { countCodePoints } from '../design/unicode';
 import { getAuthorName } from '../records/labels';
 import {
   buildConflictingValueAccept,
@@ -18,13 +20,33 @@ import { useApplyEdit } from '../sync/useApplyEdit';
 interface ConflictingValuePanelProps {
   records: BoardRecords;
   conflictingValue: ConflictingValue;
+  /** The card's notes as displayed, including text that is still being typed. */
+  currentNotes: string;
 }
 
-export function ConflictingValuePanel({ records, conflictingValue }: ConflictingValuePanelProps) {
+export function ConflictingValuePanel({
+  records,
+  conflictingValue,
+  currentNotes,
+}: ConflictingValuePanelProps) {
   const styles = useStyles();
   const applyEdit = useApplyEdit(records.board.id);
   const userId = useAppSelector(selectUserId);
   const { id, field, value, at } = conflictingValue;
+  const combinedNotes = `${currentNotes}\n\n${value}`;
+  const canKeepBoth =
+    field === 'notes' &&
+    currentNotes !== '' &&
+    value !== '' &&
+    value !== currentNotes &&
+    countCodePoints(combinedNotes) <= LIMITS.maxCardNotesLength;
+
+  function replaceText(text: string) {
+    // A focused input shows its own text, which would hide the change.
+    Keyboard.dismiss();
+    applyEdit(buildConflictingValueAccept({ ...conflictingValue, value: text }));
+  }
+
   return (
     <View style={styles.panel}>
       <View>
@@ -41,12 +63,16 @@ export function ConflictingValuePanel({ records, conflictingValue }: Conflicting
           label="Use this version"
           variant="secondary"
           size="small"
-          onPress={() => {
-            // A focused input shows its own text, which would hide the change.
-            Keyboard.dismiss();
-            applyEdit(buildConflictingValueAccept(conflictingValue));
-          }}
+          onPress={() => replaceText(value)}
         />
+        {canKeepBoth && (
+          <Button
+            label="Keep both"
+            variant="secondary"
+            size="small"
+            onPress={() => replaceText(combinedNotes)}
+          />
+        )}
         <Button
           label="Discard"
           variant="ghost"

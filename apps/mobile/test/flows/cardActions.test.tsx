@@ -29,7 +29,7 @@ async function openCard(fields: Record<string, unknown> = {}) {
         expect.objectContaining(expected)
       )
     );
-  return { cardId, expectSavedRecord };
+  return { boardId, cardId, editor, expectSavedRecord };
 }
 
 it('answers a question with a connected idea, and marks it decided', async () => {
@@ -68,6 +68,23 @@ it('connects the card to one that is then chosen on the canvas', async () => {
   await activateCanvasElement(/: Permit/);
 
   expect(await screen.findByRole('button', { name: 'Connections, 2' })).toBeOnTheScreen();
+});
+
+it('keeps both versions of notes that two people wrote at once', async () => {
+  const { boardId, cardId, editor, expectSavedRecord } = await openCard();
+  await typeText('Notes', 'Apply by April');
+  await editor.applyOperations(boardId, [
+    {
+      type: 'card:upsert',
+      recordId: cardId,
+      fields: { notes: 'Apply by May' },
+    },
+  ]);
+  fireEvent(screen.getByLabelText('Notes'), 'blur');
+
+  await pressButton('Keep both');
+
+  await expectSavedRecord('cards', { id: cardId, notes: 'Apply by May\n\nApply by April' });
 });
 
 it('disconnects a card', async () => {
