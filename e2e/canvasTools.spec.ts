@@ -136,6 +136,7 @@ test('a connection is made, labelled and deleted', async ({ page, account, openA
   await page.getByRole('textbox', { name: 'Label' }).fill('on Saturdays');
   await getButton(page, 'Done').tap();
   await expect.poll(listConnections).toMatchObject([{ label: 'on Saturdays' }]);
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.touchscreen.tap(midpoint.x, midpoint.y);
   await getButton(page, 'Delete connection').tap();

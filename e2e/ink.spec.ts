@@ -106,6 +106,19 @@ test('fingers draw beside the stylus once the palette allows it', async ({ page,
   await expect.poll(listStrokes).toHaveLength(3);
 });
 
+test('a stylus on the paper draws without a tool, and turns the pen on', async ({
+  page,
+  listStrokes,
+}) => {
+  await getButton(page, 'Pen').tap();
+  await expect(page.getByLabel('Pen palette')).toBeHidden();
+
+  await (await InputDevice.connect(page)).drawWithPen(interpolatePoints(LINE_START, LINE_END, 4));
+
+  await expect.poll(listStrokes).toHaveLength(1);
+  await expect(page.getByLabel('Pen palette')).toBeVisible();
+});
+
 test('the stylus hint gives way to the drawing', async ({ page }) => {
   const hint = page.getByText('Stylus draws · fingers move');
 

@@ -37,6 +37,26 @@ it('pans instead of dragging a card for a viewer', () => {
   expect(events).toEqual([]);
 });
 
+it('draws with a stylus on the paper while no tool is active', () => {
+  const { state, events } = setUp({ tool: 'select' });
+
+  handleTouchesDown(state, [touchAt(10, 10)], true);
+  handleTouchesMove(state, [touchAt(50, 10)]);
+  handleTouchesUp(state, []);
+
+  expect(events).toMatchObject([{ type: 'strokeEnd', points: [{ x: 10 }, { x: 50 }] }]);
+});
+
+it('drags a card with a stylus while no tool is active', () => {
+  const { state, events } = setUp({ tool: 'select' });
+
+  handleTouchesDown(state, [touchAt(150, 150)], true);
+  handleTouchesMove(state, [touchAt(190, 150)]);
+  handleTouchesUp(state, []);
+
+  expect(events.map(({ type }) => type)).toEqual(['dragStart', 'dragEnd']);
+});
+
 it('continues a fast pan after the finger lifts', () => {
   const { state } = setUp({});
   handleTouchesDown(state, [touchAt(0, 0)], false);

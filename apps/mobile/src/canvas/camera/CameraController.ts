@@ -18,8 +18,8 @@ import {
 } from './camera';
 import { startCameraFlight } from './cameraAnimation';
 
-/** Below this zoom, a zoomed-out title is smaller than 8 pt. */
-const MIN_READABLE_ZOOM = 0.33;
+/** Below this zoom, a zoomed-out title is smaller than 7.5 pt. */
+const MIN_READABLE_ZOOM = 0.3;
 /** A board that fits only below MIN_READABLE_ZOOM opens in part, at this zoom. */
 const LARGE_BOARD_ZOOM = 0.45;
 /** Large text raises both up to this zoom, the highest at which cards show an enlarged title. */

@@ -10,7 +10,7 @@ import {
 } from '../sharedState';
 import { startEdgePan } from './edgePan';
 import { findHitTarget } from './hitTest';
-import { beginStroke } from './liveStroke';
+import { appendStrokePoint, beginStroke } from './liveStroke';
 import {
   cancelPointerInteraction,
   commitPointerInteraction,
@@ -84,7 +84,7 @@ function beginPointerInteraction(state: SharedState, touch: Touch, isStylus: boo
 
 /** Returns the mode of a press or hold that has started to move, or null if it pans the camera. */
 function getMovementMode(
-  { mode, target }: PointerInteraction,
+  { mode, target, isStylus }: PointerInteraction,
   { tool, canEdit }: InputSettings
 ): PointerInteraction['mode'] | null {
   'worklet';
@@ -100,7 +100,8 @@ function getMovementMode(
     case 'selection':
       return 'drag';
     default:
-      return mode === 'hold' ? 'lasso' : null;
+      if (mode === 'hold') return 'lasso';
+      return isStylus && tool === 'select' ? 'draw' : null;
   }
 }
 
@@ -114,7 +115,10 @@ function beginMovement(state: SharedState, interaction: PointerInteraction): voi
     return;
   }
   state.interaction.value = { ...interaction, mode };
-  if (mode === 'drag' && target) {
+  if (mode === 'draw') {
+    beginStroke(state);
+    appendStrokePoint(state, startPoint, interaction.isStylus);
+  } else if (mode === 'drag' && target) {
     state.emit({ type: 'dragStart', target, dragKey: getDragKey(sequenceNumber) });
     startEdgePan(state, sequenceNumber);
   }

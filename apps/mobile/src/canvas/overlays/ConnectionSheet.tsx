@@ -2,6 +2,7 @@ import { LIMITS } from '../../api/generated/limits';
 import { Button } from '../../design/Button';
 import { Sheet } from '../../design/Sheet';
 import { TextField } from '../../design/TextField';
+import { useSheet } from '../../design/useSheet';
 import {
   buildConnectionDelete,
   buildConnectionLabel,
@@ -23,6 +24,7 @@ function ConnectionForm({
   connection,
 }: ConnectionSheetProps & { connection: Connection }) {
   const dispatch = useAppDispatch();
+  const { sheetRef, closeSheet } = useSheet();
   const subtitle = useAppSelector(state =>
     [connection.fromCardId, connection.toCardId]
       .map(cardId => selectCard(state, boardId, cardId)?.title || 'Untitled')
@@ -35,32 +37,33 @@ function ConnectionForm({
     buildOperation: text => buildConnectionLabel(connection.id, text || null),
   });
 
-  function closeSheet() {
+  function clearSelection() {
     dispatch(resetEditorState(boardId));
   }
 
   function deleteConnection() {
     dispatch(applyEdit(boardId, [buildConnectionDelete(connection.id)]));
-    closeSheet();
+    clearSelection();
   }
 
   return (
     <Sheet
+      ref={sheetRef}
       isOpen
       title="Connection"
       subtitle={subtitle}
       footer={
         <>
-          <Button label="Done" onPress={closeSheet} />
+          <Button label="Done" onPress={() => closeSheet()} />
           <Button
             label="Delete connection"
             variant="secondary"
             icon="trash-can-outline"
-            onPress={deleteConnection}
+            onPress={() => closeSheet(deleteConnection)}
           />
         </>
       }
-      onClose={closeSheet}
+      onClose={clearSelection}
     >
       <TextField
         label="Label"
@@ -68,7 +71,7 @@ function ConnectionForm({
         isRecessed
         enterKeyHint="done"
         maxLength={LIMITS.maxConnectionLabelLength}
-        onSubmitEditing={closeSheet}
+        onSubmitEditing={() => closeSheet()}
         {...labelProps}
       />
     </Sheet>

@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
-import { usePreference, type Preference } from '../../state/preferences';
+import { useAppDispatch } from '../../state/hooks';
+import { usePreference } from '../../state/preferences';
 import type { CanvasSession } from '../CanvasSession';
 import type { HitTarget } from '../gestures/hitTest';
+import { markHintSeen, SEEN_HINT_IDS, type HintId } from '../tools/seenHints';
 
 const HINT_DURATION_MS = 9000;
 const MIN_LASSO_CARD_COUNT = 3;
 
 interface HintDefinition {
-  id: string;
+  id: HintId;
   message: string;
   isRelevant(session: CanvasSession): boolean;
 }
@@ -38,9 +40,7 @@ const HINTS: HintDefinition[] = [
   },
 ];
 
-const SEEN_HINT_IDS: Preference<string[]> = { key: 'seenCanvasHintIds', defaultValue: [] };
-
-function findHint(session: CanvasSession, seenIds: readonly string[]): HintDefinition | undefined {
+function findHint(session: CanvasSession, seenIds: readonly HintId[]): HintDefinition | undefined {
   const hint = HINTS.find(({ id, isRelevant }) => !seenIds.includes(id) && isRelevant(session));
   // A suggestion that waits for an answer has the user's attention.
   return hint && countElements(session, 'acceptButton') === 0 ? hint : undefined;
@@ -53,7 +53,8 @@ export interface FirstUseHint {
 
 /** Each hint shows once. After one ends, the next waits until the user returns to the canvas. */
 export function useFirstUseHint(session: CanvasSession, isEnabled: boolean): FirstUseHint | null {
-  const [seenIds, setSeenIds] = usePreference(SEEN_HINT_IDS);
+  const dispatch = useAppDispatch();
+  const [seenIds] = usePreference(SEEN_HINT_IDS);
   const isFocused = useIsFocused();
   const [isPaused, setIsPaused] = useState(false);
   if (isPaused && !isFocused) setIsPaused(false);
@@ -62,7 +63,7 @@ export function useFirstUseHint(session: CanvasSession, isEnabled: boolean): Fir
   );
 
   function markSeen({ id }: HintDefinition) {
-    setSeenIds([...seenIds, id]);
+    dispatch(markHintSeen(id));
     setIsPaused(true);
   }
 

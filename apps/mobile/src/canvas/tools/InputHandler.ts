@@ -8,7 +8,7 @@ import type { InputEvent, PointerMoveEvent, StrokePoint } from '../gestures/canv
 import type { HitTarget } from '../gestures/hitTest';
 import { findItemsInPolygon, findStrokesAlong, listStrokes } from '../scene/sceneQueries';
 import { connectCards } from './connectCards';
-import { selectEditorState, type Selection } from './editorSlice';
+import { selectEditorState, setEditorState, type Selection } from './editorSlice';
 import {
   addConnectedIdea,
   addToSelection,
@@ -17,6 +17,7 @@ import {
   handleTap,
 } from './handleTap';
 import { PEN_SETTINGS } from './penSettings';
+import { markHintSeen } from './seenHints';
 import { getMovedPosition, moveItems } from './selectionEdits';
 import type { ToolContext } from './toolContext';
 
@@ -38,6 +39,7 @@ export class InputHandler {
       case 'longPress':
         return handleLongPress(context, event.target, event.point);
       case 'lassoEnd':
+        context.store.dispatch(markHintSeen('lasso'));
         return addToSelection(context, findItemsInPolygon(context.layout, event.polygon));
       case 'dragStart':
         return this.startDrag(event.target, event.dragKey);
@@ -51,6 +53,7 @@ export class InputHandler {
         return this.commitConnection(event.source, event.toCardId, event.point);
       case 'strokeEnd':
         this.recordPointerType(event.isStylus);
+        this.activatePen();
         return this.commitStroke(event.points, event.sequenceNumber);
       case 'erase':
         this.recordPointerType(event.isStylus);
@@ -82,6 +85,14 @@ export class InputHandler {
     const settings = this.getPenSettings();
     if (!isStylus || settings.isStylusOnly || settings.hasInputChoice) return;
     this.context.store.dispatch(savePreference(PEN_SETTINGS, { ...settings, isStylusOnly: true }));
+  }
+
+  /** A stylus can start a stroke with no tool active; the strokes that follow may start on a card. */
+  private activatePen(): void {
+    const { store, boardId } = this.context;
+    if (selectEditorState(store.getState(), boardId).tool === 'select') {
+      store.dispatch(setEditorState({ boardId, tool: 'pen' }));
+    }
   }
 
   private sendPresence({ point, dragOffset, strokePoints }: PointerMoveEvent): void {

@@ -13,6 +13,7 @@ import { addCard } from '../placement/addCard';
 import { findConnectionAt, findStrokesAlong } from '../scene/sceneQueries';
 import { chooseConnectionCard } from './connectCards';
 import { resetEditorState, selectEditorState, setEditorState, type Selection } from './editorSlice';
+import { markHintSeen } from './seenHints';
 import { selectSelectedCount } from './selectionEdits';
 import type { ToolContext } from './toolContext';
 
@@ -46,6 +47,7 @@ export function getTargetCardId({ layout }: ToolContext, target: HitTarget | nul
 export function addConnectedIdea(context: ToolContext, parentCardId: string, center?: Point): void {
   const { store, boardId, navigation } = context;
   store.dispatch(resetEditorState(boardId));
+  store.dispatch(markHintSeen('addHandle'));
   const cardId = store.dispatch(addCard(boardId, { kind: 'idea', parentCardId, center }));
   if (cardId) navigation.navigate('IdeaCard', { boardId, cardId, isNew: true });
 }

@@ -1,0 +1,14 @@
+import { savePreference, selectPreference, type Preference } from '../../state/preferences';
+import type { AppThunk } from '../../state/store';
+
+export type HintId = 'addHandle' | 'perspective' | 'lasso';
+
+export const SEEN_HINT_IDS: Preference<HintId[]> = { key: 'seenCanvasHintIds', defaultValue: [] };
+
+/** Also called when the user does what the hint teaches. */
+export function markHintSeen(hintId: HintId): AppThunk {
+  return (dispatch, getState) => {
+    const seenIds = selectPreference(getState(), SEEN_HINT_IDS);
+    if (!seenIds.includes(hintId)) dispatch(savePreference(SEEN_HINT_IDS, [...seenIds, hintId]));
+  };
+}
