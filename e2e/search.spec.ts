@@ -6,6 +6,8 @@ test.beforeEach(async ({ page, account, openApp }) => {
   await account.createBoard('Coffee bike', [
     buildCard({ title: 'Station exit', tags: ['mornings'] }),
     buildCard({ title: 'Market', notes: 'Beside the café', y: 9000 }),
+    buildCard({ title: 'Permit', tags: ['legal'], y: 3000 }),
+    buildCard({ title: 'Insurance', tags: ['legal'], x: 600, y: 3400 }),
   ]);
   await openApp();
   await openBoard(page, 'Coffee bike');
@@ -19,6 +21,15 @@ test('a search result flies to its card, offline too', async ({ page }) => {
   await getButton(page, 'Market, Beside the café').tap();
 
   await expect(getCard(page, 'Market')).toBeInViewport();
+});
+
+test('showing a filter’s cards brings them all into view', async ({ page }) => {
+  await page.getByRole('checkbox', { name: '#legal' }).tap();
+
+  await getButton(page, 'Show 2 cards').tap();
+
+  await expect(getCard(page, 'Permit')).toBeInViewport();
+  await expect(getCard(page, 'Insurance')).toBeInViewport();
 });
 
 test('a filter stays on the board until it is cleared', async ({ page }) => {

@@ -2,6 +2,7 @@ import { ColorDot } from '../design/ColorDot';
 import { Panel } from '../design/Panel';
 import { Row } from '../design/Row';
 import { formatCount } from '../design/unicode';
+import { useHasLargeText } from '../design/useHasLargeText';
 import type { Category } from '../records/types';
 
 interface CategoryRowsProps {
@@ -12,6 +13,8 @@ interface CategoryRowsProps {
 }
 
 export function CategoryRows({ categories, cardCounts, onSelect }: CategoryRowsProps) {
+  const hasLargeText = useHasLargeText();
+  const getCountLabel = ({ id }: Category) => formatCount(cardCounts.get(id) ?? 0, 'card');
   if (categories.length === 0) {
     return null;
   }
@@ -21,7 +24,8 @@ export function CategoryRows({ categories, cardCounts, onSelect }: CategoryRowsP
         <Row
           key={category.id}
           title={category.name}
-          value={formatCount(cardCounts.get(category.id) ?? 0, 'card')}
+          subtitle={hasLargeText ? getCountLabel(category) : undefined}
+          value={hasLargeText ? undefined : getCountLabel(category)}
           leading={<ColorDot color={category.color} size={22} />}
           onPress={onSelect && (() => onSelect(category.id))}
         />

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SCEPTIC_ID } from '../assistant/builtInPerspectives';
 import { OfflineBanner } from '../assistant/OfflineBanner';
@@ -8,7 +8,7 @@ import { Button } from '../design/Button';
 import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
 import { Row } from '../design/Row';
-import { screenContentStyle } from '../design/Screen';
+import { ScreenList } from '../design/ScreenList';
 import { SectionHeader } from '../design/SectionHeader';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
@@ -122,11 +122,10 @@ export function CoverageList({ records }: CoverageListProps) {
   }
 
   return (
-    <FlatList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       initialNumToRender={16}
-      contentContainerStyle={screenContentStyle}
       ListHeaderComponent={
         <View style={styles.header}>
           <View style={styles.introduction}>

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../design/Banner';
 import { EmptyState } from '../design/EmptyState';
 import { FilterChips } from '../design/FilterChips';
-import { screenContentStyle } from '../design/Screen';
+import { ScreenList } from '../design/ScreenList';
 import { spacing } from '../design/tokens';
 import { getAuthorName } from '../records/labels';
 import { getRecord } from '../records/recordTable';
@@ -58,10 +58,9 @@ export function DecisionLog({ records, cardId, onSelectCard }: DecisionLogProps)
   );
 
   return (
-    <FlatList
+    <ScreenList
       data={entries}
       keyExtractor={entry => entry.decision.id}
-      contentContainerStyle={screenContentStyle}
       onEndReached={() => setPageCount(Math.floor(entries.length / PAGE_SIZE) + 1)}
       ListHeaderComponent={
         <View style={styles.header}>

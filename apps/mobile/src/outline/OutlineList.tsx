@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 
 import { PanelItem } from '../design/Panel';
-import { screenContentStyle } from '../design/Screen';
+import { ScreenList } from '../design/ScreenList';
 import { getRecord } from '../records/recordTable';
 import type { BoardRecords } from '../records/types';
 import { useAppSelector } from '../state/hooks';
@@ -64,13 +64,12 @@ export function OutlineList({ records, canEdit, actions }: OutlineListProps) {
 
   return (
     <>
-      <FlatList
+      <ScreenList
         data={rows}
         renderItem={renderRow}
         initialNumToRender={16}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
       />
       {menuCard && (
         <OutlineCardMenu

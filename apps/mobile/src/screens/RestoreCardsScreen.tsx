@@ -3,6 +3,7 @@ import { RouteSheet } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { ellipsizeText, formatCount } from '../design/unicode';
+import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch } from '../state/hooks';
 import { restoreCards } from '../sync/boardCommands';
@@ -19,9 +20,10 @@ function getMessage(title: string, cardCount: number): string {
 export function RestoreCardsScreen({ navigation, route }: ScreenProps<'RestoreCards'>) {
   const { boardId, cardIds, title } = route.params;
   const dispatch = useAppDispatch();
+  const { sheetRef, closeSheet } = useSheet();
 
   async function handleRestore() {
-    navigation.goBack();
+    closeSheet();
     if (!(await dispatch(restoreCards(boardId, cardIds)))) {
       showToast({ message: 'That couldn’t be restored.', isError: true });
     }
@@ -29,12 +31,13 @@ export function RestoreCardsScreen({ navigation, route }: ScreenProps<'RestoreCa
 
   return (
     <RouteSheet
+      ref={sheetRef}
       title={cardIds.length === 1 ? 'That card was deleted' : 'Those cards were deleted'}
       onClose={navigation.goBack}
       footer={
         <>
           <Button label="Restore" onPress={handleRestore} />
-          <Button label="Leave deleted" variant="secondary" onPress={navigation.goBack} />
+          <Button label="Leave deleted" variant="secondary" onPress={() => closeSheet()} />
         </>
       }
     >

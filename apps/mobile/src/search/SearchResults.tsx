@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import {
   EMPTY_FILTER,
@@ -9,7 +9,7 @@ import {
 } from '../canvas/filterSlice';
 import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
-import { screenContentStyle } from '../design/Screen';
+import { ScreenList } from '../design/ScreenList';
 import { LiveText } from '../design/LiveText';
 import { spacing } from '../design/tokens';
 import { formatCount } from '../design/unicode';
@@ -48,14 +48,13 @@ export function SearchResults({
   }
 
   return (
-    <FlatList
+    <ScreenList
       data={results}
       keyExtractor={result => result.card.id}
       renderItem={renderResult}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={screenContentStyle}
       ListHeaderComponent={
         results.length > 0 ? (
           <LiveText variant="small" color="textMuted" style={styles.count}>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { FirstUseHint } from '../canvas/overlays/useFirstUseHint';
+import { FadeIn } from '../design/FadeIn';
 import { IconButton } from '../design/IconButton';
 import { LiveText } from '../design/LiveText';
 import { createThemedStyles } from '../design/theme';
-import { durationsMs, radii, spacing } from '../design/tokens';
+import { radii, spacing } from '../design/tokens';
 import { barMaxFontScale } from '../design/typography';
 
 interface AssistantHintProps {
@@ -16,7 +16,7 @@ interface AssistantHintProps {
 export function AssistantHint({ hint }: AssistantHintProps) {
   const styles = useStyles();
   return (
-    <Animated.View entering={FadeIn.duration(durationsMs.slow)} style={styles.bubble}>
+    <FadeIn style={styles.bubble}>
       <View style={styles.message}>
         <LiveText
           role="status"
@@ -34,7 +34,7 @@ export function AssistantHint({ hint }: AssistantHintProps) {
         color="background"
         onPress={hint.dismiss}
       />
-    </Animated.View>
+    </FadeIn>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RenameBoardSheet } from '../boards/RenameBoardSheet';
 import type { Point } from '../canvas/geometry';
@@ -12,6 +12,7 @@ import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { barMaxFontScale } from '../design/typography';
+import { useIsNarrow } from '../design/useIsNarrow';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import {
   selectBoard,
@@ -24,14 +25,19 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { redoEdit, undoEdit } from '../sync/edits';
 import { SyncStatusText } from './SyncStatusText';
 
-/** On a narrower phone, Search moves into the menu to leave room for the title and status. */
-const MIN_SEARCH_BUTTON_WIDTH = 360;
+type BoardRoute =
+  | 'Share'
+  | 'PlanDraft'
+  | 'Outline'
+  | 'Search'
+  | 'PerspectiveCoverage'
+  | 'Categories'
+  | 'RecentChanges'
+  | 'Export';
 
 interface Destination {
   label: string;
   icon: IconName;
-  /** A wide header also shows it as a button. */
-  hasShortcut?: boolean;
   onPress: () => void;
 }
 
@@ -43,56 +49,39 @@ interface BoardHeaderProps {
   onOpenDecisionLog: () => void;
 }
 
-function useDestinations(boardId: string, onOpenDecisionLog: () => void): Destination[] {
+/** `menuItems` start with the most used; `shortcuts` are the buttons of a wide header. */
+function useDestinations(boardId: string, onOpenDecisionLog: () => void) {
   const navigation = useAppNavigation();
-  const params = { boardId };
-  return [
-    {
-      label: 'Outline',
-      icon: 'format-list-bulleted',
-      hasShortcut: true,
-      onPress: () => navigation.navigate('Outline', params),
-    },
-    { label: 'Decision log', icon: 'history', hasShortcut: true, onPress: onOpenDecisionLog },
-    {
-      label: 'Plan draft',
-      icon: 'text-box-outline',
-      hasShortcut: true,
-      onPress: () => navigation.navigate('PlanDraft', params),
-    },
-    {
-      label: 'Blind spots',
-      icon: 'eye-off-outline',
-      onPress: () => navigation.navigate('PerspectiveCoverage', params),
-    },
-    {
-      label: 'Categories',
-      icon: 'tag-outline',
-      onPress: () => navigation.navigate('Categories', params),
-    },
-    {
-      label: 'Share',
-      icon: 'account-plus-outline',
-      hasShortcut: true,
-      onPress: () => navigation.navigate('Share', params),
-    },
-    {
-      label: 'Export',
-      icon: 'tray-arrow-up',
-      onPress: () => navigation.navigate('Export', params),
-    },
-    {
-      label: 'Recent changes',
-      icon: 'update',
-      onPress: () => navigation.navigate('RecentChanges', params),
-    },
-    {
-      label: 'Report board',
-      icon: 'flag-outline',
-      onPress: () =>
-        navigation.navigate('Report', { boardId, targetType: 'board', targetId: boardId }),
-    },
-  ];
+  const buildLink = (label: string, icon: IconName, route: BoardRoute): Destination => ({
+    label,
+    icon,
+    onPress: () => navigation.navigate(route, { boardId }),
+  });
+  const share = buildLink('Share', 'account-plus-outline', 'Share');
+  const plan = buildLink('Plan draft', 'text-box-outline', 'PlanDraft');
+  const outline = buildLink('Outline', 'format-list-bulleted', 'Outline');
+  const log: Destination = { label: 'Decision log', icon: 'history', onPress: onOpenDecisionLog };
+  const report: Destination = {
+    label: 'Report board',
+    icon: 'flag-outline',
+    onPress: () =>
+      navigation.navigate('Report', { boardId, targetType: 'board', targetId: boardId }),
+  };
+  return {
+    search: buildLink('Search', 'magnify', 'Search'),
+    shortcuts: [outline, log, plan, share],
+    menuItems: [
+      share,
+      plan,
+      outline,
+      log,
+      buildLink('Blind spots', 'eye-off-outline', 'PerspectiveCoverage'),
+      buildLink('Categories', 'tag-outline', 'Categories'),
+      buildLink('Recent changes', 'update', 'RecentChanges'),
+      buildLink('Export', 'tray-arrow-up', 'Export'),
+      report,
+    ],
+  };
 }
 
 function HistoryButtons({ boardId, isWide }: Pick<BoardHeaderProps, 'boardId' | 'isWide'>) {
@@ -131,14 +120,10 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
   const title = useAppSelector(state => selectBoard(state, boardId)?.title ?? '');
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const isOwner = useAppSelector(state => selectRole(state, boardId) === 'owner');
-  const destinations = useDestinations(boardId, onOpenDecisionLog);
-  const isNarrow = useWindowDimensions().width < MIN_SEARCH_BUTTON_WIDTH;
-  const search: Destination = {
-    label: 'Search',
-    icon: 'magnify',
-    onPress: () => navigation.navigate('Search', { boardId }),
-  };
-  const shortcuts = isWide ? destinations.filter(({ hasShortcut }) => hasShortcut) : [];
+  const { search, shortcuts, menuItems } = useDestinations(boardId, onOpenDecisionLog);
+  // On a narrow phone, Search moves into the menu to leave room for the title and status.
+  const isNarrow = useIsNarrow();
+  const buttons = [...(isWide ? shortcuts : []), ...(isNarrow ? [] : [search])];
 
   const titleBlock = (
     <>
@@ -170,7 +155,7 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
       )}
       <PresenceButton boardId={boardId} onJump={onJump} />
       {canEdit && <HistoryButtons boardId={boardId} isWide={isWide} />}
-      {[...shortcuts, ...(isNarrow ? [] : [search])].map(({ label, icon, onPress }) => (
+      {buttons.map(({ label, icon, onPress }) => (
         <IconButton key={label} icon={icon} label={label} onPress={onPress} />
       ))}
 
@@ -179,7 +164,7 @@ export function BoardHeader({ boardId, isWide, onJump, onOpenDecisionLog }: Boar
       <MenuSheet
         isOpen={openSheet === 'menu'}
         title={title}
-        items={isNarrow ? [search, ...destinations] : destinations}
+        items={isNarrow ? [search, ...menuItems] : menuItems}
         onClose={() => setOpenSheet(null)}
       />
       {openSheet === 'rename' && (
