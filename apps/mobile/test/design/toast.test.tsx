@@ -17,7 +17,7 @@ function Hosts({ isSheetOpen }: { isSheetOpen: boolean }) {
 
 function getSheetOverlay() {
   const overlays = screen.UNSAFE_getAllByType(FullWindowOverlay);
-  return within(overlays.find(overlay => within(overlay).queryByText('Options')));
+  return within(overlays.find(overlay => within(overlay).queryByText('Options'))!);
 }
 
 beforeEach(() => jest.useFakeTimers());
