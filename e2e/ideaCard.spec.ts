@@ -226,3 +226,20 @@ test('one tap closes a checklist whose last item is being typed', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('checkbox', { name: 'The storm' })).toBeVisible();
 });
+
+test('a tap on the row below a typed item starts the next item', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.createBoard('Novel');
+  await openApp();
+  await openBoard(page, 'Novel');
+  await getButton(page, 'Add checklist').tap();
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('The first letter');
+
+  await page.getByRole('textbox', { name: 'Add another item' }).tap();
+  await page.keyboard.type('The storm\n');
+
+  await expect(page.getByRole('dialog').getByRole('checkbox')).toHaveCount(2);
+});

@@ -1,13 +1,11 @@
-import type { RefObject } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Icon } from '../design/Icon';
 import { LengthLimitNotice } from '../design/LengthLimitNotice';
-import { Text } from '../design/Text';
 import { TextInput, type TextInputHandle } from '../design/TextInput';
 import { minTouchTarget, spacing } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 import { useTextDraft } from '../design/useTextDraft';
 import type { ChecklistItem } from '../records/types';
 import { useAppDispatch } from '../state/hooks';
@@ -18,7 +16,7 @@ interface ChecklistEditorProps {
   boardId: string;
   cardId: string;
   items: readonly ChecklistItem[];
-  newItemRef: RefObject<TextInputHandle | null>;
+  newItemRef: Ref<TextInputHandle>;
 }
 
 export function ChecklistEditor({ boardId, cardId, items, newItemRef }: ChecklistEditorProps) {
@@ -30,9 +28,42 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
   });
   const hasDraft = Boolean(draft.text?.trim());
 
-  function startNextItem() {
+  // While an item is typed, an empty input waits below it and takes over on blur. Rows therefore
+  // keep their positions when the draft becomes an item, and a tap on that input keeps its focus.
+  const [draftInputKey, setDraftInputKey] = useState(0);
+  const inputKeys = hasDraft ? [draftInputKey, draftInputKey + 1] : [draftInputKey];
+
+  function handleBlur() {
     draft.commit();
-    newItemRef.current?.focus();
+    if (hasDraft) setDraftInputKey(draftInputKey + 1);
+  }
+
+  function renderInput(inputKey: number) {
+    const isDraftInput = inputKey === draftInputKey;
+    const isFilled = isDraftInput && hasDraft;
+    return (
+      <View key={inputKey} style={styles.row}>
+        <View style={styles.icon}>
+          <Icon
+            name={isFilled ? 'checkbox-blank-outline' : 'plus'}
+            color={isFilled ? 'textMuted' : 'accent'}
+          />
+        </View>
+        <TextInput
+          ref={isDraftInput ? newItemRef : undefined}
+          label={isDraftInput ? 'Add an item' : 'Add another item'}
+          placeholder="Add an item"
+          blurOnSubmit={false}
+          enterKeyHint="next"
+          value={(isDraftInput && draft.text) || ''}
+          maxLength={LIMITS.maxChecklistItemLength}
+          style={styles.input}
+          onChangeText={draft.setText}
+          onBlur={handleBlur}
+          onSubmitEditing={draft.commit}
+        />
+      </View>
+    );
   }
 
   return (
@@ -40,37 +71,8 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
       {items.map(item => (
         <ChecklistItemRow key={item.id} boardId={boardId} item={item} />
       ))}
-      <View style={styles.row}>
-        <View style={styles.icon}>
-          <Icon
-            name={hasDraft ? 'checkbox-blank-outline' : 'plus'}
-            color={hasDraft ? 'textMuted' : 'accent'}
-          />
-        </View>
-        <TextInput
-          ref={newItemRef}
-          label="Add an item"
-          placeholder="Add an item"
-          blurOnSubmit={false}
-          enterKeyHint="next"
-          value={draft.text ?? ''}
-          maxLength={LIMITS.maxChecklistItemLength}
-          style={styles.input}
-          onChangeText={draft.setText}
-          onBlur={draft.commit}
-          onSubmitEditing={draft.commit}
-        />
-      </View>
+      {inputKeys.map(renderInput)}
       <LengthLimitNotice text={draft.text ?? ''} maxLength={LIMITS.maxChecklistItemLength} />
-      {/* The row exists before the draft becomes an item, so that nothing moves under a finger. */}
-      {hasDraft && (
-        <Touchable style={styles.row} onPress={startNextItem}>
-          <View style={styles.icon}>
-            <Icon name="plus" color="accent" />
-          </View>
-          <Text color="textMuted">Add another item</Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -78,7 +80,7 @@ export function ChecklistEditor({ boardId, cardId, items, newItemRef }: Checklis
 const styles = StyleSheet.create({
   // Aligns the icons inside the 44 pt targets with the text above.
   list: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
-  row: { minHeight: minTouchTarget, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   icon: { width: minTouchTarget, alignItems: 'center' },
   input: { flex: 1, minHeight: minTouchTarget },
 });
