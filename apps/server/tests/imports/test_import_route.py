@@ -1,13 +1,16 @@
 import asyncio
 import json
+import os
 import random
 from itertools import combinations
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 
 from holt.boards.service import create_board_with_operations
 from holt.imports import router
+from holt.imports.operations import build_operations
+from holt.imports.parser import parse_file
 from holt.layout.geometry import Rectangle
 from tests.imports.support import build_node, build_opml, import_content
 from tests.support.operations import (
@@ -121,3 +124,13 @@ async def test_mutated_file_is_imported_or_refused(owner, file_name, text):
         error_codes.add((await import_content(owner, bytes(content), file_name)).json().get("code"))
 
     assert error_codes == {None, "import_refused"}
+
+
+def test_number_of_random_ids_does_not_grow_with_the_file(clock, monkeypatch):
+    board = parse_file("list.md", b"- Idea\n  - Detail\n" * 50)
+    urandom = Mock(wraps=os.urandom)
+    monkeypatch.setattr(os, "urandom", urandom)
+
+    build_operations(board, clock())
+
+    assert urandom.call_count == 1

@@ -1,5 +1,7 @@
+from collections.abc import Iterator
 from datetime import datetime
-from uuid import UUID, uuid4
+from itertools import count
+from uuid import UUID, uuid4, uuid5
 
 from holt import limits
 from holt.imports.document import ImportedBoard, ImportedCard, check_count
@@ -13,6 +15,16 @@ from holt.sync.builders import (
 )
 from holt.sync.schemas.fields import CardFields
 from holt.sync.schemas.operations import Operation
+
+
+def _generate_ids() -> Iterator[UUID]:
+    """Derives ids from one random namespace.
+
+    `uuid4` releases the GIL for a moment, which restarts the event loop's wait for it. A worker
+    thread that calls it for every record delays all rooms by hundreds of milliseconds.
+    """
+    namespace = uuid4()
+    return (uuid5(namespace, str(index)) for index in count())
 
 
 def _build_card_fields(
@@ -48,8 +60,9 @@ def build_operations(board: ImportedBoard, now: datetime) -> list[Operation]:
     item_count = sum(len(card.checklist) for card in board.cards)
     check_count(item_count, limits.MAX_CHECKLIST_ITEMS_PER_BOARD, "checklist items")
 
-    category_ids = [uuid4() for _ in board.categories]
-    card_ids = [uuid4() for _ in board.cards]
+    ids = _generate_ids()
+    category_ids = [next(ids) for _ in board.categories]
+    card_ids = [next(ids) for _ in board.cards]
     operations: list[Operation] = [
         build_category_upsert(
             category_ids[index],
@@ -66,7 +79,7 @@ def build_operations(board: ImportedBoard, now: datetime) -> list[Operation]:
         )
         operations.extend(
             build_checklist_item_upsert(
-                uuid4(),
+                next(ids),
                 {
                     "card_id": card_id,
                     "text": item.text,
