@@ -25,6 +25,16 @@ import { expect, test } from './support/fixtures';
 const SENTENCE = 'A coffee bike for commuters in my town.';
 const SUGGESTION = { name: /^Suggestion: / };
 
+test('a question’s answer field takes the focus', async ({ page, openApp }) => {
+  await openApp();
+  await openInterview(page);
+  await page.getByRole('textbox', { name: 'Your idea' }).fill(SENTENCE);
+  await getButton(page, 'Next').tap();
+  await giveConsent(page);
+
+  await expect(page.getByLabel('Your answer')).toBeFocused();
+});
+
 test(
   'one sentence and two answers become a board',
   { tag: '@acceptance-02' },

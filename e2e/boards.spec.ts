@@ -8,6 +8,16 @@ async function listSavedTitles(account: TestAccount) {
   return data.boards.map((board: { title: string }) => board.title).sort();
 }
 
+test('a menu item runs with reduced motion', async ({ page, account, openApp }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await account.createBoard('Coffee bike');
+  await openApp();
+  await openBoardOptions(page, 'Coffee bike');
+  await getButton(page, 'Rename').tap();
+
+  await expect(page.getByRole('textbox', { name: 'Board title' })).toBeInViewport();
+});
+
 test(
   'a fresh account sees the empty state',
   { tag: '@acceptance-01' },

@@ -20,7 +20,7 @@ export function PaywallTerms({ hasProducts }: PaywallTermsProps) {
   return (
     <View>
       <Text variant="caption" color="textMuted" align="center">
-        {hasProducts && `${RENEWAL_TERMS}\n`}Boards, sketches and sharing stay free.
+        {hasProducts && `${RENEWAL_TERMS} `}Boards, sketches and sharing stay free.
       </Text>
       <View style={styles.links}>
         <Button

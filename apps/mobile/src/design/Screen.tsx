@@ -10,6 +10,7 @@ import { useTheme } from './theme';
 import { ScreenToastHost } from './ToastHost';
 import { readableWidth, screenPadding, spacing } from './tokens';
 import { useBottomInset } from './useBottomInset';
+import { useIsShort } from './useIsShort';
 import { useScrollEdges } from './useScrollEdges';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -27,7 +28,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** Leaves room for a footer button between the caret and the keyboard. */
 const caretBottomOffset = 96;
 
-/** Keeps a toast above a floating button or a composer. */
+/** Keeps a toast above a floating button or a composer, where the window has the height. */
 const bottomControlClearance = 96;
 
 const readableColumn = {
@@ -57,6 +58,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
+  const toastOffset = useIsShort() || footer ? spacing.lg : bottomControlClearance;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -84,7 +86,7 @@ export function Screen({
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
-          <ScreenToastHost bottomOffset={footer ? spacing.lg : bottomControlClearance} />
+          <ScreenToastHost bottomOffset={toastOffset} />
         </View>
         {footer && <ScrollEdge isVisible={hasContentBelow} />}
         {footer && <View style={styles.footer}>{footer}</View>}

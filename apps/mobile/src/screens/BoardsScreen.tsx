@@ -120,8 +120,8 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
           footer={
             isFiltered ? null : (
               <>
-                <BoardMenuHint />
                 <ReminderOffer />
+                <BoardMenuHint />
               </>
             )
           }

@@ -66,7 +66,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
   return (
     <Screen
       leading="close"
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isShort && styles.shortContent]}
       footer={
         <>
           <PurchaseNotice state={state} />
@@ -94,6 +94,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.xs },
+  shortContent: { maxWidth: 680 },
   offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   shortOffer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   column: { flex: 1 },

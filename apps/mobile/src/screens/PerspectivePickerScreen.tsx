@@ -17,6 +17,7 @@ import { Panel } from '../design/Panel';
 import { RouteSheet } from '../design/RouteSheet';
 import { showToast } from '../design/toast';
 import { useIsNarrow } from '../design/useIsNarrow';
+import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
 import { selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
@@ -28,6 +29,7 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
   const isOnline = useIsOnline();
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const remainingCount = useRemainingCount('suggestion');
+  const { sheetRef, closeSheet } = useSheet();
 
   function showSuggestion(suggestionId: string) {
     // The outline is the way to work without the canvas, so its users stay off the canvas.
@@ -43,7 +45,7 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
     action: 'suggestion',
     buildRequest: (perspectiveId: string, attempt) =>
       requestSuggestion(boardId, { cardId, perspectiveId }, attempt),
-    onSuccess: showSuggestion,
+    onSuccess: suggestionId => closeSheet(() => showSuggestion(suggestionId)),
   });
   const loadingId = state.status === 'loading' ? state.input : undefined;
   const isAvailable = isOnline && canEdit;
@@ -75,6 +77,7 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
 
   return (
     <RouteSheet
+      ref={sheetRef}
       title="Who should I be?"
       subtitle={formatRemainingCount(remainingCount, 'suggestion')}
       leading={

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
@@ -13,6 +13,7 @@ import { RouteSheet } from '../design/RouteSheet';
 import { Row } from '../design/Row';
 import { TextField } from '../design/TextField';
 import { showToast } from '../design/toast';
+import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { REPORT_OPTIONS } from '../reports/reportOptions';
@@ -26,22 +27,19 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   const [details, setDetails] = useState('');
   const [sendReport, { isLoading, isSuccess, error }] = useSendReportMutation();
   const discardProps = useDiscardGuard(!isSuccess && details.trim() !== '');
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  const { sheetRef, closeSheet } = useSheet();
 
   async function submitReport() {
     const reason = `${selectedReason}\n\n${details}`.trim();
     if (!(await sendReport({ ...route.params, reason })).error) {
+      closeSheet();
       showToast({ message: 'Report sent. Thank you.' });
     }
   }
 
   return (
     <RouteSheet
+      ref={sheetRef}
       title={title}
       subtitle="Only the Holt team sees your report."
       onClose={() => navigation.goBack()}

@@ -131,7 +131,7 @@ export function Chat({ boardId, onSelectCard }: ChatProps) {
           <RequestErrorBanner error={state.error} onRetry={retryRequest} />
         )}
       </ScrollView>
-      <ScrollEdge isVisible={hasContentBelow} />
+      <ScrollEdge isVisible={hasContentBelow && !isEmpty} />
       {canEdit ? (
         <ChatComposer
           text={text}

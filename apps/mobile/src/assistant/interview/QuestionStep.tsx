@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
@@ -9,6 +9,7 @@ import { Text } from '../../design/Text';
 import { TextField } from '../../design/TextField';
 import { spacing } from '../../design/tokens';
 import { useAvailableHeight } from '../../design/useAvailableHeight';
+import { useFontScale } from '../../design/useFontScale';
 import { useIsOnline } from '../../sync/hooks';
 import { OfflineBanner } from '../OfflineBanner';
 import { InterviewHeader } from './InterviewHeader';
@@ -16,6 +17,8 @@ import { InterviewPrompt } from './InterviewPrompt';
 
 /** Below this height, as with an open keyboard, the question and its field get all the room. */
 const MIN_HEIGHT_FOR_SENTENCE = 540;
+/** In a shorter window, a keyboard that opens by itself would hide the unread question. */
+const MIN_HEIGHT_FOR_AUTO_FOCUS = 720;
 
 interface QuestionStepProps {
   sentence: string;
@@ -36,6 +39,8 @@ export function QuestionStep({
   onBack,
 }: QuestionStepProps) {
   const isShort = useAvailableHeight() < MIN_HEIGHT_FOR_SENTENCE;
+  const shouldAutoFocus =
+    useWindowDimensions().height / useFontScale() >= MIN_HEIGHT_FOR_AUTO_FOCUS;
   const isLast = questionIndex === LIMITS.interviewQuestionCount - 1;
   const isBlocked = !useIsOnline() && isLast;
   return (
@@ -82,7 +87,7 @@ export function QuestionStep({
         placeholder="Say it plainly. I’ll know if you’re dodging."
         multiline
         hasCounter
-        autoFocus
+        autoFocus={shouldAutoFocus}
         value={entry.answer}
         maxLength={LIMITS.maxInterviewAnswerLength}
         style={styles.input}
