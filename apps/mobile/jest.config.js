@@ -48,6 +48,7 @@ function createProject(platform, overrides) {
 
 function createServerProject(platform, directories) {
   return createProject(platform, {
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     testMatch: directories.map(directory => `${directory}**/*.test.ts?(x)`),
     setupFilesAfterEnv: [SETUP_FILE, '<rootDir>/test/support/failOnConsole.ts'],
     globalSetup: '<rootDir>/test/support/startServer.ts',

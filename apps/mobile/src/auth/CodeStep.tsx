@@ -9,6 +9,7 @@ import { Button } from '../design/Button';
 import { TextField } from '../design/TextField';
 import { showToast } from '../design/toast';
 import { fonts, fontSizes } from '../design/tokens';
+import { useBackButton } from '../navigation/useBackButton';
 import { useAppDispatch } from '../state/hooks';
 import { signIn } from './session';
 import { SignInLayout } from './SignInLayout';
@@ -29,6 +30,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const [code, setCode] = useState('');
   const { runRequest, clearError, isLoading, error } = useRequest();
   const [sendEmail, { isLoading: isResending }] = useSendSignInEmailMutation();
+  useBackButton(onChangeEmail);
 
   function submitCode(digits: string) {
     if (digits.length === LIMITS.signInCodeLength && !isLoading) {
