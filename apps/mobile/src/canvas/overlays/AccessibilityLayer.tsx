@@ -18,6 +18,10 @@ interface ElementViewProps extends AccessibilityLayerProps {
   element: AccessibleElement;
 }
 
+interface ElementListProps extends AccessibilityLayerProps {
+  elements: readonly AccessibleElement[];
+}
+
 function ElementView({ session, element }: ElementViewProps) {
   const { target, label, isChecked, screenRect } = element;
   const { x: left, y: top, width, height } = screenRect;
@@ -49,9 +53,8 @@ const MemoizedElementView = memo(
   (previous, next) => JSON.stringify(previous.element) === JSON.stringify(next.element)
 );
 
-const ElementList = memo(function ElementList({ session }: AccessibilityLayerProps) {
-  // A zoomed-out view has a hundred elements, which must not delay the frame that shows them.
-  return useDeferredValue(useCanvasView(session, 'elements')).map(element => (
+const ElementList = memo(function ElementList({ session, elements }: ElementListProps) {
+  return elements.map(element => (
     <MemoizedElementView
       key={`${element.target.kind}:${element.target.id}`}
       session={session}
@@ -63,9 +66,13 @@ const ElementList = memo(function ElementList({ session }: AccessibilityLayerPro
 /** Invisible elements over the visible cards and buttons. Touches pass to the canvas gesture. */
 export function AccessibilityLayer({ session }: AccessibilityLayerProps) {
   const isMoving = useCanvasView(session, 'isMoving');
+  const latestElements = useCanvasView(session, 'elements');
+  // A zoomed-out view has a hundred elements, which must not delay the frame that shows them.
+  const elements = useDeferredValue(latestElements);
+  const isBusy = isMoving || elements !== latestElements;
   return (
-    <View testID="board-canvas" aria-busy={isMoving} style={StyleSheet.absoluteFill}>
-      <ElementList session={session} />
+    <View testID="board-canvas" aria-busy={isBusy} style={StyleSheet.absoluteFill}>
+      <ElementList session={session} elements={elements} />
       {/* The elements are out of position while the camera moves, so they must not be touched. */}
       {isMoving && <View style={StyleSheet.absoluteFill} />}
     </View>

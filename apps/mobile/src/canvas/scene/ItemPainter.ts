@@ -110,7 +110,7 @@ export class ItemPainter {
     return !matchesFilter(card, this.options.filter);
   }
 
-  /** The picture is recorded at the origin, so that a moved item keeps it. */
+  /** The picture holds the translation, so that drawing it or skipping it is one operation. */
   private paintAt(
     canvas: SkCanvas,
     key: string,
@@ -118,10 +118,15 @@ export class ItemPainter {
     rect: Rect,
     draw: (target: SkCanvas) => void
   ): void {
-    const getBounds = () => inflateRect({ ...rect, x: 0, y: 0 }, CARD_OVERFLOW);
-    canvas.save();
-    canvas.translate(rect.x, rect.y);
-    canvas.drawPicture(this.cache.getPicture(key, dependencies, getBounds, draw));
-    canvas.restore();
+    const picture = this.cache.getPicture(
+      key,
+      [rect.x, rect.y, ...dependencies],
+      () => inflateRect(rect, CARD_OVERFLOW),
+      target => {
+        target.translate(rect.x, rect.y);
+        draw(target);
+      }
+    );
+    canvas.drawPicture(picture);
   }
 }

@@ -78,7 +78,7 @@ export class SceneIndex {
   }
 
   searchIds(kind: ItemKind, area: Rect): string[] {
-    return this.search(area).flatMap(item => (item.kind === kind ? [item.id] : []));
+    return this.search(area).filter(item => item.kind === kind).map(({ id }) => id);
   }
 
   listItems(): SceneItem[] {

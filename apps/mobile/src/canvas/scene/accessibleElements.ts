@@ -7,7 +7,7 @@ import type { HitTarget } from '../gestures/hitTest';
 import { getDetailLevel, type DetailLevel } from '../render/detailLevel';
 import type { BoardLayout, CardLayout, SuggestionLayout } from './BoardLayout';
 import { listCardTargets, listSuggestionTargets, type TargetOptions } from './hitTargets';
-import { listVisibleItems } from './visibleItems';
+import { listCards, listSuggestions } from './visibleItems';
 
 const MAX_NOTES_LENGTH = 160;
 
@@ -87,7 +87,8 @@ export function listAccessibleElements(
   visibleRect: Rect,
   options: TargetOptions
 ): AccessibleElement[] {
-  const { cards, suggestions } = listVisibleItems(layout, visibleRect);
+  const cards = listCards(layout, layout.index.searchIds('card', visibleRect));
+  const suggestions = listSuggestions(layout, layout.index.searchIds('suggestion', visibleRect));
   return [
     ...cards.flatMap(card => listCardElements(card, options)),
     ...suggestions.flatMap(suggestion => listSuggestionElements(suggestion, options)),

@@ -19,9 +19,12 @@ function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
+function getShapeArea(card: Card): number {
+  return card.kind === 'shape' ? card.w * card.h : 0;
+}
+
 /** Shapes lie lowest, largest first, since they often frame other cards. Then the latest edit wins. */
 function compareCards(first: Card, second: Card): number {
-  const getShapeArea = (card: Card) => (card.kind === 'shape' ? card.w * card.h : 0);
   return (
     getShapeArea(second) - getShapeArea(first) ||
     compareText(first.updatedAt, second.updatedAt) ||
@@ -33,6 +36,16 @@ function compareCards(first: Card, second: Card): number {
 function compareStrokes(first: Stroke, second: Stroke): number {
   const getOrder = (stroke: Stroke) => stroke.revision || Number.MAX_SAFE_INTEGER;
   return getOrder(first) - getOrder(second) || compareText(first.id, second.id);
+}
+
+/** Bottom to top. */
+export function listCards(layout: BoardLayout, cardIds: Iterable<string>): CardLayout[] {
+  return layout.getCards([...cardIds]).sort((first, second) => compareCards(first.card, second.card));
+}
+
+/** Bottom to top. */
+export function listSuggestions(layout: BoardLayout, ids: Iterable<string>): SuggestionLayout[] {
+  return [...ids].sort().flatMap(id => layout.getSuggestion(id) ?? []);
 }
 
 /** Lists the items in `region`, and the moving ones, whose stored position may lie outside it. */
@@ -60,10 +73,8 @@ export function listVisibleItems(
   return {
     clusters: layout.getCards([...ids.cluster].sort()),
     connections: [...ids.connection].sort().flatMap(id => layout.getConnection(id) ?? []),
-    cards: layout
-      .getCards([...ids.card])
-      .sort((first, second) => compareCards(first.card, second.card)),
-    suggestions: [...ids.suggestion].sort().flatMap(id => layout.getSuggestion(id) ?? []),
+    cards: listCards(layout, ids.card),
+    suggestions: listSuggestions(layout, ids.suggestion),
     strokes: [...ids.stroke]
       .flatMap(id => getRecord(records.strokes, id) ?? [])
       .sort(compareStrokes),
