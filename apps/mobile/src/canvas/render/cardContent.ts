@@ -54,7 +54,7 @@ function areListsEqual<T>(
   );
 }
 
-/** Ignores the position and the revision, so that a moved card keeps its picture. */
+/** Ignores the position and the revision, so that a moved card keeps its measurement. */
 export function isSameCardContent(first: CardContent, second: CardContent): boolean {
   return (
     DRAWN_FIELDS.every(field => first.card[field] === second.card[field]) &&

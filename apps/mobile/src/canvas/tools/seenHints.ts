@@ -1,7 +1,9 @@
 import { savePreference, selectPreference, type Preference } from '../../state/preferences';
 import type { AppThunk } from '../../state/store';
 
-export type HintId = 'addHandle' | 'perspective' | 'lasso';
+export const HINT_IDS = ['addHandle', 'perspective', 'lasso'] as const;
+
+export type HintId = (typeof HINT_IDS)[number];
 
 export const SEEN_HINT_IDS: Preference<HintId[]> = { key: 'seenCanvasHintIds', defaultValue: [] };
 
