@@ -78,7 +78,9 @@ export class SceneIndex {
   }
 
   searchIds(kind: ItemKind, area: Rect): string[] {
-    return this.search(area).filter(item => item.kind === kind).map(({ id }) => id);
+    return this.search(area)
+      .filter(item => item.kind === kind)
+      .map(({ id }) => id);
   }
 
   listItems(): SceneItem[] {

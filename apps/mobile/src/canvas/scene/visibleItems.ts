@@ -40,7 +40,9 @@ function compareStrokes(first: Stroke, second: Stroke): number {
 
 /** Bottom to top. */
 export function listCards(layout: BoardLayout, cardIds: Iterable<string>): CardLayout[] {
-  return layout.getCards([...cardIds]).sort((first, second) => compareCards(first.card, second.card));
+  return layout
+    .getCards([...cardIds])
+    .sort((first, second) => compareCards(first.card, second.card));
 }
 
 /** Bottom to top. */
