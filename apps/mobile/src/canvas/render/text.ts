@@ -59,11 +59,9 @@ const textBlocks = new QuickLRU<string, TextBlock>({
   onEviction: (_key, block) => block.paragraph.dispose(),
 });
 
-// Passing a style to Skia costs about as much as shaping a title, so each style keeps a builder.
-const builders = new QuickLRU<string, SkParagraphBuilder>({
-  maxSize: 64,
-  onEviction: (_key, builder) => builder.dispose(),
-});
+// Passing a style to Skia costs half as much as shaping a title, so each style keeps a builder.
+// An evicted one is left to the garbage collector: on a phone it has no `dispose`, despite its type.
+const builders = new QuickLRU<string, SkParagraphBuilder>({ maxSize: 64 });
 const fontsIds = new WeakMap<CanvasFonts, number>();
 let lastFontsId = 0;
 
