@@ -96,3 +96,12 @@ it('measures the height that a layout has, also where it skips the layout', () =
     { seed: 1, numRuns: 1500 }
   );
 });
+
+it('keeps two styles apart that differ only in line height', () => {
+  const heights = [20, 40].map(lineHeight => {
+    const style = { ...OPTIONS.style, lineHeight };
+    return layoutText(context, 'Rain\nSun', { ...OPTIONS, style }).paragraph.getHeight();
+  });
+
+  expect(heights).toEqual([40, 80]);
+});

@@ -78,7 +78,7 @@ export function isRightToLeft(text: string): boolean {
 /** Equal for all options that one builder serves. */
 function getStyleKey(fonts: CanvasFonts, options: TextOptions): string {
   const { style, color, maxLines, isCentered = false, isStruckThrough = false } = options;
-  return `${getFontsId(fonts)} ${style.fontFamily} ${style.fontSize} ${color} ${maxLines} ${isCentered} ${isStruckThrough}`;
+  return `${getFontsId(fonts)} ${style.fontFamily} ${style.fontSize} ${style.lineHeight} ${color} ${maxLines} ${isCentered} ${isStruckThrough}`;
 }
 
 function createTextStyle(options: TextOptions, fontFamilies: string[]): SkTextStyle {
