@@ -103,6 +103,7 @@ test('a comment that is restored offline', async ({ page, account, openApp }) =>
   await getButton(page, 'Options for comment by Viewer').tap();
   await captureScreen(page, 'comment-options');
   await getButton(page, 'Delete comment').tap();
+  await expect(page.getByText('Comment deleted')).toBeVisible();
   await expect(page.getByText('Saved')).toBeAttached();
   await page.context().setOffline(true);
   await getButton(page, 'Undo').last().tap();
