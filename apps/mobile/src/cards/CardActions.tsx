@@ -12,6 +12,7 @@ import { minTouchTarget, radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useHasLargeText } from '../design/useHasLargeText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { isOpenQuestion } from '../records/lookups';
 import { buildCardDelete, buildCardRestore } from '../records/operations/cardOperations';
 import type { Card } from '../records/types';
@@ -54,6 +55,7 @@ interface CardActionsProps {
 
 export function CardActions({ boardId, card, isBlank, closeSheet }: CardActionsProps) {
   const navigation = useAppNavigation();
+  const closeRoute = useCloseRoute();
   const applyEdit = useApplyEdit(boardId);
   const addCard = useAddCard(boardId);
   const isOnline = useIsOnline();
@@ -67,7 +69,7 @@ export function CardActions({ boardId, card, isBlank, closeSheet }: CardActionsP
   }
 
   function deleteCard() {
-    navigation.goBack();
+    closeRoute();
     applyEdit([buildCardDelete(card.id)]);
     showToast({
       message: 'Card deleted',

@@ -136,5 +136,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     marginTop: -spacing.md,
+    paddingVertical: spacing.sm,
   },
 });

@@ -6,6 +6,7 @@ import { Button } from '../design/Button';
 import { RouteSheet } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { buildCardRestore } from '../records/operations/cardOperations';
 import { selectBoardRecords, selectCanEdit, selectCard } from '../records/selectors';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
@@ -13,9 +14,10 @@ import { applyEdit } from '../sync/edits';
 import { markCardSeen } from '../sync/openBoard';
 import { selectRecentCardChanges } from '../sync/selectors';
 
-export function IdeaCardScreen({ route, navigation }: ScreenProps<'IdeaCard'>) {
+export function IdeaCardScreen({ route }: ScreenProps<'IdeaCard'>) {
   const { boardId, cardId, isNew = false } = route.params;
   const dispatch = useAppDispatch();
+  const closeRoute = useCloseRoute();
   const records = useAppSelector(state => selectBoardRecords(state, boardId));
   const card = useAppSelector(state => selectCard(state, boardId, cardId));
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
@@ -35,11 +37,9 @@ export function IdeaCardScreen({ route, navigation }: ScreenProps<'IdeaCard'>) {
     return () => void Promise.resolve().then(() => dispatch(finishBlankCard(boardId, cardId)));
   }, [dispatch, boardId, cardId, isNew]);
 
-  const closeSheet = () => navigation.goBack();
-
   if (records && card) {
     return (
-      <CardSheet key={cardId} records={records} card={card} isNew={isNew} onClose={closeSheet} />
+      <CardSheet key={cardId} records={records} card={card} isNew={isNew} onClose={closeRoute} />
     );
   }
 
@@ -56,7 +56,7 @@ export function IdeaCardScreen({ route, navigation }: ScreenProps<'IdeaCard'>) {
           />
         )
       }
-      onClose={closeSheet}
+      onClose={closeRoute}
     >
       <Text color="textMuted">
         {records ? 'Someone deleted it from the board.' : 'Its board is no longer available.'}

@@ -13,6 +13,7 @@ import { sheetScrollableStyle } from '../design/SheetScrollView';
 import { screenPadding, spacing } from '../design/tokens';
 import { formatCount } from '../design/unicode';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { listChangedCards } from '../recentChanges/changedCards';
 import { ChangeStepper } from '../recentChanges/ChangeStepper';
 import { selectBoardRecords } from '../records/selectors';
@@ -25,6 +26,7 @@ const TITLE = 'Since your last visit';
 export function RecentChangesScreen({ navigation, route }: ScreenProps<'RecentChanges'>) {
   const { boardId } = route.params;
   const dispatch = useAppDispatch();
+  const closeRoute = useCloseRoute();
   const store = useAppStore();
   // Read once, so that the list does not shrink as its cards are marked seen.
   const [changes] = useState(() => {
@@ -57,13 +59,13 @@ export function RecentChangesScreen({ navigation, route }: ScreenProps<'RecentCh
         onOpenCard={() =>
           navigation.navigate('IdeaCard', { boardId, cardId: selectedChange.cardId })
         }
-        onClose={navigation.goBack}
+        onClose={closeRoute}
       />
     );
   }
   if (changes.length === 0) {
     return (
-      <RouteSheet title={TITLE} onClose={navigation.goBack}>
+      <RouteSheet title={TITLE} onClose={closeRoute}>
         <EmptyState
           title="You’re up to date"
           message="Cards that other people change or comment on while you’re away show up here."
@@ -77,7 +79,7 @@ export function RecentChangesScreen({ navigation, route }: ScreenProps<'RecentCh
       title={TITLE}
       subtitle={`${formatCount(changes.length, 'card')} changed`}
       isScrollable={false}
-      onClose={navigation.goBack}
+      onClose={closeRoute}
       footer={<Button label="Step through them" onPress={() => showChange(0)} />}
     >
       <BottomSheetFlatList

@@ -5,6 +5,7 @@ import { showToast } from '../design/toast';
 import { ellipsizeText, formatCount } from '../design/unicode';
 import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { useAppDispatch } from '../state/hooks';
 import { restoreCards } from '../sync/boardCommands';
 
@@ -17,9 +18,10 @@ function getMessage(title: string, cardCount: number): string {
     : `Someone deleted ${name} and ${formatCount(cardCount - 1, 'other card')} while you were changing them. Restore them and your changes come back too.`;
 }
 
-export function RestoreCardsScreen({ navigation, route }: ScreenProps<'RestoreCards'>) {
+export function RestoreCardsScreen({ route }: ScreenProps<'RestoreCards'>) {
   const { boardId, cardIds, title } = route.params;
   const dispatch = useAppDispatch();
+  const closeRoute = useCloseRoute();
   const { sheetRef, closeSheet } = useSheet();
 
   async function handleRestore() {
@@ -33,7 +35,7 @@ export function RestoreCardsScreen({ navigation, route }: ScreenProps<'RestoreCa
     <RouteSheet
       ref={sheetRef}
       title={cardIds.length === 1 ? 'That card was deleted' : 'Those cards were deleted'}
-      onClose={navigation.goBack}
+      onClose={closeRoute}
       footer={
         <>
           <Button label="Restore" onPress={handleRestore} />

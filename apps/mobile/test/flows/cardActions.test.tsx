@@ -87,6 +87,19 @@ it('keeps both versions of notes that two people wrote at once', async () => {
   await expectSavedRecord('cards', { id: cardId, notes: 'Apply by May\n\nApply by April' });
 });
 
+it('closes the card, and not a route that has opened above it', async () => {
+  await openCard();
+  const closeButton = await screen.findByRole('button', { name: 'Close' });
+  await pressButton('History');
+
+  fireEvent.press(closeButton);
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Title', { includeHiddenElements: true })).toBeNull()
+  );
+  expect(screen.getByText('Card history')).toBeOnTheScreen();
+});
+
 it('disconnects a card', async () => {
   const { expectSavedRecord } = await openCard();
 

@@ -133,7 +133,7 @@ export class CameraController {
     const { contentArea: area, fontScale } = this.viewport;
     const screenCenter = getCenter(area);
     const bounds = getContentBounds(this.layout);
-    if (!bounds) return alignCamera(ORIGIN, screenCenter, 1);
+    if (!bounds) return alignCamera(ORIGIN, screenCenter, fontScale);
 
     const paddedBounds = inflateRect(bounds, REVEAL_MARGIN);
     const zoom = Math.min(fontScale, chooseZoom(getFittingZoom(paddedBounds, area), paddedBounds));
