@@ -2,6 +2,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Button } from '../design/Button';
+import { IconButton } from '../design/IconButton';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { formatDayAndTime } from '../design/time';
@@ -49,13 +50,23 @@ export function ConflictingValuePanel({
 
   return (
     <View style={styles.panel}>
-      <View>
-        <Text role="heading" variant="smallStrong" color="warning">
-          Another version of the {field}
-        </Text>
-        <Text variant="caption" color="warning">
-          {getAuthorName(records, conflictingValue.userId, userId)} · {formatDayAndTime(at)}
-        </Text>
+      <View style={styles.header}>
+        <View style={styles.byline}>
+          <Text role="heading" variant="smallStrong" color="warning">
+            Another version of the {field}
+          </Text>
+          <Text variant="caption" color="warning">
+            {getAuthorName(records, conflictingValue.userId, userId)} · {formatDayAndTime(at)}
+          </Text>
+        </View>
+        <IconButton
+          icon="trash-can-outline"
+          iconSize={20}
+          label="Discard this version"
+          color="warning"
+          style={styles.discard}
+          onPress={() => applyEdit([buildConflictingValueDelete(id)])}
+        />
       </View>
       <Text selectable>{value || '(empty)'}</Text>
       <View style={styles.actions}>
@@ -73,12 +84,6 @@ export function ConflictingValuePanel({
             onPress={() => replaceText(combinedNotes)}
           />
         )}
-        <Button
-          label="Discard"
-          variant="ghost"
-          size="small"
-          onPress={() => applyEdit([buildConflictingValueDelete(id)])}
-        />
       </View>
     </View>
   );
@@ -92,6 +97,9 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radii.large,
       backgroundColor: colors.warningMuted,
     },
+    header: { flexDirection: 'row', alignItems: 'flex-start' },
+    byline: { flex: 1 },
+    discard: { marginTop: -spacing.sm, marginRight: -spacing.sm },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   })
 );
