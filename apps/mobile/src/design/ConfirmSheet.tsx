@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
+import type { SheetHandle } from './RouteSheet';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { spacing } from './tokens';
@@ -25,6 +26,7 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
+  ref?: Ref<SheetHandle>;
 }
 
 export function ConfirmSheet({
@@ -36,9 +38,10 @@ export function ConfirmSheet({
   isLoading,
   onConfirm,
   children,
+  ref,
   ...sheetProps
 }: ConfirmSheetProps) {
-  const { sheetRef, closeSheet } = useSheet();
+  const { sheetRef, closeSheet } = useSheet(ref);
   const isShort = useIsShort();
   const buttonStyle = isShort && styles.shortButton;
   return (
@@ -59,6 +62,7 @@ export function ConfirmSheet({
             <Button
               label={cancelLabel}
               variant="secondary"
+              disabled={isLoading}
               style={buttonStyle}
               onPress={() => closeSheet()}
             />

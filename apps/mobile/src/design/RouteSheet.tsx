@@ -1,15 +1,7 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import {
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { type ReactNode, type Ref, useImperativeHandle } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -17,13 +9,17 @@ import { timings } from './motion';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { durationsMs, radii, screenPadding, spacing } from './tokens';
+import { radii, screenPadding, spacing } from './tokens';
 import { useBottomInset } from './useBottomInset';
 import { useFontScale } from './useFontScale';
 import { useIsTablet } from './useIsTablet';
+import { useSheetExit } from './useSheetExit';
 
 export interface SheetHandle {
-  /** Slides the sheet out, then calls `onClosed` in place of the sheet's `onClose`. */
+  /**
+   * Slides the sheet out, then calls `onClosed`, or else the sheet's `onClose`. A sheet that is
+   * still mounted after that call slides back in. One that unmounts before it calls neither.
+   */
   close: (onClosed?: () => void) => void;
 }
 
@@ -46,6 +42,13 @@ export interface RouteSheetProps {
   onClose: () => void;
   children?: ReactNode;
   ref?: Ref<SheetHandle>;
+}
+
+/** Set by `Sheet`, which gives the sheet a window layer of its own. */
+interface WindowLayerProps {
+  isInModal?: boolean;
+  /** Unmounted during the exit, so that a new toast starts in the layer where it will stay. */
+  toastHost?: ReactNode;
 }
 
 // The library slides a transparent full-height layer. Flexbox sizes and positions the visible
@@ -74,48 +77,17 @@ export function RouteSheet({
   children,
   ref,
   isInModal,
-}: RouteSheetProps & { isInModal?: boolean }) {
+  toastHost,
+}: RouteSheetProps & WindowLayerProps) {
   const styles = useStyles();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
-  const onClosedRef = useRef<(() => void) | undefined>(undefined);
-  const closeDurationMs = useReducedMotion() ? 0 : durationsMs.base;
+  const { bottomSheetRef, isClosing, startClosing, handleAnimate } = useSheetExit(onClose);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const hasRoomForArtwork = useFontScale() <= maxFontScaleForArtwork;
   const isCentered = useIsTablet() || placement === 'center';
 
-  // The library reports no close when it is dismissed before its first layout, so a timer does.
-  const finishClosing = useEffectEvent(() => {
-    const onClosed = onClosedRef.current ?? onClose;
-    onClosedRef.current = undefined;
-    onClosed();
-  });
-  useEffect(() => {
-    if (phase === 'closed') {
-      // `onClose` left the sheet mounted, so it returns instead of blocking the screen unseen.
-      sheetRef.current?.snapToIndex(0);
-    }
-    if (phase !== 'closing') {
-      return;
-    }
-    const timer = setTimeout(() => {
-      finishClosing();
-      setPhase('closed');
-    }, closeDurationMs);
-    return () => clearTimeout(timer);
-  }, [phase, closeDurationMs]);
-
-  function startClosing(onClosed?: () => void) {
-    onClosedRef.current ??= onClosed;
-    Keyboard.dismiss();
-    sheetRef.current?.close(timings.base);
-    setPhase('closing');
-  }
-
   useImperativeHandle(ref, () => ({ close: startClosing }));
   const dismissSheet = () => startClosing();
-  const isClosing = phase === 'closing';
 
   // A `Modal` is already the dialog.
   const dialogProps: ViewProps = isInModal
@@ -129,66 +101,70 @@ export function RouteSheet({
   } as const;
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      enablePanDownToClose
-      activeOffsetY={panActivationOffset}
-      detached
-      animationConfigs={timings.slow}
-      handleComponent={null}
-      backgroundComponent={null}
-      backdropComponent={SheetBackdrop}
-      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && setPhase('closing')}
-    >
-      <View style={[styles.layer, layerStyle]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={dismissSheet}
-        />
-        <View
-          {...dialogProps}
-          testID={isClosing ? 'closing-sheet' : undefined}
-          aria-hidden={isClosing}
-          onAccessibilityEscape={dismissSheet}
-          style={[styles.panel, isClosing && styles.closingPanel]}
-        >
-          <View style={[styles.header, subtitle !== undefined && styles.tallHeader]}>
-            {hasRoomForArtwork && leading}
-            <View style={styles.headerContent}>
-              {header ?? (
-                <Text role="heading" variant="title" numberOfLines={3}>
-                  {title}
-                </Text>
-              )}
-              {subtitle ? (
-                <Text variant="small" color="textMuted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
+    <>
+      {' '}
+      <BottomSheet
+        ref={bottomSheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose
+        activeOffsetY={panActivationOffset}
+        detached
+        animationConfigs={timings.slow}
+        handleComponent={null}
+        backgroundComponent={null}
+        backdropComponent={SheetBackdrop}
+        onAnimate={handleAnimate}
+      >
+        <View style={[styles.layer, layerStyle]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={dismissSheet}
+          />
+          <View
+            {...dialogProps}
+            testID={isClosing ? 'closing-sheet' : undefined}
+            aria-hidden={isClosing}
+            onAccessibilityEscape={dismissSheet}
+            style={[styles.panel, isClosing && styles.closingPanel]}
+          >
+            <View style={[styles.header, subtitle !== undefined && styles.tallHeader]}>
+              {hasRoomForArtwork && leading}
+              <View style={styles.headerContent}>
+                {header ?? (
+                  <Text role="heading" variant="title" numberOfLines={3}>
+                    {title}
+                  </Text>
+                )}
+                {subtitle ? (
+                  <Text variant="small" color="textMuted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton
+                icon={isCloseConfirming ? 'check' : 'close'}
+                label="Close"
+                color={isCloseConfirming ? 'accent' : 'textMuted'}
+                onPress={dismissSheet}
+              />
             </View>
-            <IconButton
-              icon={isCloseConfirming ? 'check' : 'close'}
-              label="Close"
-              color={isCloseConfirming ? 'accent' : 'textMuted'}
-              onPress={dismissSheet}
-            />
+            {isScrollable ? (
+              <SheetScrollView hasFooter={Boolean(footer)}>{children}</SheetScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
-          {isScrollable ? (
-            <SheetScrollView hasFooter={Boolean(footer)}>{children}</SheetScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </View>
-    </BottomSheet>
+      </BottomSheet>
+      {!isClosing && toastHost}
+    </>
   );
 }
 

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { RouteSheet, type RouteSheetProps, type SheetHandle } from './RouteSheet';
+import { RouteSheet, type RouteSheetProps } from './RouteSheet';
 import { SheetToastHost } from './ToastHost';
+import { useSheet } from './useSheet';
 
 interface SheetProps extends RouteSheetProps {
   isOpen: boolean;
@@ -22,8 +23,7 @@ function OverlaySheet(props: RouteSheetProps) {
     <FullWindowOverlay>
       {/* The overlay ignores the order of its direct children, so it gets only one. */}
       <GestureHandlerRootView collapsable={false} style={styles.root}>
-        <RouteSheet {...props} />
-        <SheetToastHost />
+        <RouteSheet toastHost={<SheetToastHost />} {...props} />
       </GestureHandlerRootView>
     </FullWindowOverlay>
   );
@@ -31,19 +31,17 @@ function OverlaySheet(props: RouteSheetProps) {
 
 /** The modal window receives Android's back button. */
 function ModalSheet({ ref, ...props }: RouteSheetProps) {
-  const sheetRef = useRef<SheetHandle>(null);
-  useImperativeHandle(ref, () => ({ close: onClosed => sheetRef.current?.close(onClosed) }), []);
+  const { sheetRef, closeSheet } = useSheet(ref);
   return (
     <Modal
       aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => sheetRef.current?.close()}
+      onRequestClose={() => closeSheet()}
     >
       <GestureHandlerRootView style={styles.root}>
-        <RouteSheet ref={sheetRef} isInModal {...props} />
-        <SheetToastHost />
+        <RouteSheet ref={sheetRef} isInModal toastHost={<SheetToastHost />} {...props} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,12 +1,11 @@
-import { useRef } from 'react';
+import { type Ref, useCallback, useImperativeHandle, useRef } from 'react';
 
 import type { SheetHandle } from './RouteSheet';
 
-/**
- * Closes the sheet that has `sheetRef` with its exit animation. `closeSheet` then calls `onClosed`,
- * which must unmount the sheet, or else the sheet's `onClose`.
- */
-export function useSheet() {
+/** Closes the sheet that has `sheetRef`. A component that wraps a sheet passes its own `ref`. */
+export function useSheet(forwardedRef?: Ref<SheetHandle>) {
   const sheetRef = useRef<SheetHandle>(null);
-  return { sheetRef, closeSheet: (onClosed?: () => void) => sheetRef.current?.close(onClosed) };
+  const closeSheet = useCallback((onClosed?: () => void) => sheetRef.current?.close(onClosed), []);
+  useImperativeHandle(forwardedRef, () => ({ close: closeSheet }), [closeSheet]);
+  return { sheetRef, closeSheet };
 }

@@ -32,8 +32,10 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   async function submitReport() {
     const reason = `${selectedReason}\n\n${details}`.trim();
     if (!(await sendReport({ ...route.params, reason })).error) {
-      closeSheet();
-      showToast({ message: 'Report sent. Thank you.' });
+      closeSheet(() => {
+        navigation.goBack();
+        showToast({ message: 'Report sent. Thank you.' });
+      });
     }
   }
 

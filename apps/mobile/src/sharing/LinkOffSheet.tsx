@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useUpdateLinkMutation, type Sharing } from '../api/sharingApi';
 import { RequestSheet } from './RequestSheet';
 
@@ -21,15 +23,17 @@ function describeConsequence({ members }: Sharing): string {
 export function LinkOffSheet({ boardId, sharing, removedName, onClose }: LinkOffSheetProps) {
   const [updateLink] = useUpdateLinkMutation();
   const warning = removedName === undefined ? '' : `${removedName} could come back with the link. `;
+  // The request removes the members that this counts while the sheet is still on screen.
+  const [consequence] = useState(() => describeConsequence(sharing));
   return (
     <RequestSheet
       title="Turn the link off?"
-      message={warning + describeConsequence(sharing)}
+      message={warning + consequence}
       confirmLabel="Turn link off"
       cancelLabel="Keep it on"
-      onConfirm={async () => {
+      onConfirm={async closeSheet => {
         await updateLink({ boardId, linkAccess: 'off' }).unwrap();
-        onClose();
+        closeSheet();
       }}
       onClose={onClose}
     />

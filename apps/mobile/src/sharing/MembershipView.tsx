@@ -35,6 +35,7 @@ export function MembershipView({ board }: MembershipViewProps) {
     ? 'Some of your changes haven’t been sent yet, and could be lost.'
     : 'What you added stays on the board.';
 
+  // No exit animation: losing access can unmount this view before it ends.
   async function confirmLeave() {
     await dispatch(leaveBoard(board.id));
     navigation.popTo('Boards');

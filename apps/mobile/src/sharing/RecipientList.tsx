@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PanelItem } from '../design/Panel';
-import { screenContentStyle } from '../design/Screen';
-import { ScrollEdge } from '../design/ScrollEdge';
+import { ScreenList } from '../design/ScreenList';
 import { SectionHeader } from '../design/SectionHeader';
 import { spacing } from '../design/tokens';
-import { useScrollEdges } from '../design/useScrollEdges';
 import type { Recipient } from './recipients';
 import { RecipientRow } from './RecipientRow';
 
@@ -26,30 +24,24 @@ export function RecipientList({
   disabled = false,
   onSelect,
 }: RecipientListProps) {
-  const { hasContentAbove, scrollProps } = useScrollEdges();
   return (
-    <>
-      <ScrollEdge isVisible={hasContentAbove} />
-      <FlatList
-        {...scrollProps}
-        data={recipients}
-        contentContainerStyle={screenContentStyle}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <SectionHeader title="People" />
-          </View>
-        }
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-        renderItem={({ item, index }) => (
-          <PanelItem isFirst={index === 0} isLast={index === recipients.length - 1}>
-            <RecipientRow recipient={item} disabled={disabled} onSelect={onSelect} />
-          </PanelItem>
-        )}
-      />
-    </>
+    <ScreenList
+      data={recipients}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SectionHeader title="People" />
+        </View>
+      }
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      renderItem={({ item, index }) => (
+        <PanelItem isFirst={index === 0} isLast={index === recipients.length - 1}>
+          <RecipientRow recipient={item} disabled={disabled} onSelect={onSelect} />
+        </PanelItem>
+      )}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type Sharing,
 } from '../api/sharingApi';
 import { MenuSheet } from '../design/MenuSheet';
+import type { SheetHandle } from '../design/RouteSheet';
 import { showToast } from '../design/toast';
 import { LinkOffSheet } from './LinkOffSheet';
 import type { Recipient } from './recipients';
@@ -46,13 +47,10 @@ export function RecipientMenu({
     }
   }
 
-  async function confirmRemoval() {
+  async function confirmRemoval(closeSheet: SheetHandle['close']) {
     const { linkAccess } = await removeRecipient({ boardId, collection, id }).unwrap();
-    if (isMember && linkAccess !== 'off') {
-      onStepChange('link');
-    } else {
-      onClose();
-    }
+    const canRejoin = isMember && linkAccess !== 'off';
+    closeSheet(canRejoin ? () => onStepChange('link') : onClose);
   }
 
   if (step === 'link') {

@@ -1,4 +1,4 @@
-import { act, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import '../support/failOnConsole';
@@ -43,6 +43,15 @@ it('keeps a toast when its sheet closes', () => {
   screen.rerender(<Hosts isSheetOpen={false} />);
 
   expect(screen.getByText('Card deleted')).toBeOnTheScreen();
+});
+
+it('shows a toast outside a sheet that is closing', () => {
+  render(<Hosts isSheetOpen />);
+  const sheetOverlay = getSheetOverlay();
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  act(() => showToast({ message: 'Card deleted' }));
+
+  expect(sheetOverlay.queryByText('Card deleted')).toBeNull();
 });
 
 it('does not repeat an expired toast in the next sheet', () => {

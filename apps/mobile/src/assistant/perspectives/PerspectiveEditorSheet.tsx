@@ -62,6 +62,11 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
     });
   }
 
+  function discardChanges() {
+    setIsConfirmingDiscard(false);
+    closeSheet(onClose);
+  }
+
   return (
     <Sheet
       ref={sheetRef}
@@ -113,7 +118,7 @@ export function PerspectiveEditorSheet({ perspective, onClose }: PerspectiveEdit
         isOpen={isConfirmingDiscard}
         title="Discard your changes?"
         message="They haven’t been saved yet."
-        onConfirm={onClose}
+        onConfirm={discardChanges}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
