@@ -9,10 +9,16 @@ import { TextField } from '../design/TextField';
 interface DisplayNameFormProps {
   initialName?: string;
   submitLabel: string;
+  isRecessed?: boolean;
   onSaved?: () => void;
 }
 
-export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: DisplayNameFormProps) {
+export function DisplayNameForm({
+  initialName = '',
+  submitLabel,
+  isRecessed,
+  onSaved,
+}: DisplayNameFormProps) {
   const [name, setName] = useState(initialName);
   const [updateAccount, { isLoading, error }] = useUpdateAccountMutation();
   const displayName = name.trim();
@@ -28,6 +34,7 @@ export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: Disp
       <TextField
         label="Your name"
         placeholder="Your name"
+        isRecessed={isRecessed}
         value={name}
         maxLength={LIMITS.maxDisplayNameLength}
         error={error ? getErrorMessage(error) : null}

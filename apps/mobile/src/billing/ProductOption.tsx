@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../design/Badge';
-import { Icon } from '../design/Icon';
+import { LabelIcon } from '../design/Icon';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
+import { useHasLargeText } from '../design/useHasLargeText';
 import type { Product } from '../native/billing';
 import { formatMonthlyPrice } from './prices';
 
@@ -23,8 +24,13 @@ export function ProductOption({
   onSelect,
 }: ProductOptionProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isYearly = product.period === 'year';
   const name = isYearly ? 'Yearly' : 'Monthly';
+  const price = <Text variant="bodyStrong">{product.displayPrice}</Text>;
+  const savingBadge = savingPercentage > 0 && (
+    <Badge label={`Save ${savingPercentage}%`} tone="accent" />
+  );
   return (
     <Touchable
       role="radio"
@@ -33,20 +39,21 @@ export function ProductOption({
       style={[styles.option, isSelected && styles.selected]}
       onPress={onSelect}
     >
-      <Icon
+      <LabelIcon
         name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
         color={isSelected ? 'accent' : 'textMuted'}
       />
       <View style={styles.text}>
-        <View style={styles.nameRow}>
+        <View style={[styles.nameRow, hasLargeText && styles.priceRow]}>
           <Text variant="bodyStrong">{name}</Text>
-          {savingPercentage > 0 && <Badge label={`Save ${savingPercentage}%`} tone="accent" />}
+          {hasLargeText ? price : savingBadge}
         </View>
         <Text variant="small" color="textMuted">
           {isYearly ? `${formatMonthlyPrice(product)} a month` : 'Cancel any time'}
         </Text>
+        {hasLargeText && <View style={styles.nameRow}>{savingBadge}</View>}
       </View>
-      <Text variant="bodyStrong">{product.displayPrice}</Text>
+      {!hasLargeText && price}
     </Touchable>
   );
 }
@@ -67,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) =>
     selected: { borderColor: colors.accent },
     text: { flex: 1 },
     nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+    priceRow: { justifyContent: 'space-between' },
   })
 );

@@ -61,7 +61,7 @@ export function BoardsHeader({
             autoCorrect={false}
             enterKeyHint="search"
             value={query}
-            containerStyle={styles.fill}
+            containerStyle={styles.searchField}
             onChangeText={onQueryChange}
           />
           <Button label="Cancel" variant="ghost" size="small" onPress={() => onQueryChange(null)} />
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   fill: { flex: 1 },
+  searchField: { flex: 1, marginVertical: spacing.xs },
   banner: { marginTop: spacing.sm },
 });

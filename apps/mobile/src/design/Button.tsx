@@ -18,7 +18,7 @@ const variants = {
   link: { background: 'transparent', foreground: 'accent', border: 'transparent' },
 } satisfies Record<string, Record<'background' | 'foreground' | 'border', ColorName>>;
 
-export type ButtonVariant = keyof typeof variants;
+type ButtonVariant = keyof typeof variants;
 
 const solidVariants: ButtonVariant[] = ['primary', 'inverse', 'danger'];
 

@@ -7,7 +7,9 @@ import type { SheetHandle } from './RouteSheet';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsShort } from './useIsShort';
+import { useIsTablet } from './useIsTablet';
 import { useSheet } from './useSheet';
 
 interface ConfirmSheetProps {
@@ -43,7 +45,10 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const { sheetRef, closeSheet } = useSheet(ref);
   const isShort = useIsShort();
-  const buttonStyle = isShort && styles.shortButton;
+  const isTablet = useIsTablet();
+  const hasLargeText = useHasLargeText();
+  const hasButtonRow = isShort || (isTablet && !hasLargeText);
+  const buttonStyle = hasButtonRow && styles.rowButton;
   return (
     <Sheet
       ref={sheetRef}
@@ -51,7 +56,7 @@ export function ConfirmSheet({
       footer={
         <>
           {error && <Banner tone="danger" message={error} />}
-          <View style={[styles.actions, isShort && styles.shortActions]}>
+          <View style={[styles.actions, hasButtonRow && styles.buttonRow]}>
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
@@ -78,6 +83,6 @@ export function ConfirmSheet({
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  shortActions: { flexDirection: 'row-reverse' },
-  shortButton: { flex: 1 },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
 });

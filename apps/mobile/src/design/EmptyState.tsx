@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AssistantExpression } from './assistantArtwork';
 import { AssistantFigure } from './AssistantFigure';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useAvailableHeight } from './useAvailableHeight';
+import { useFontScale } from './useFontScale';
 import { useIsShort } from './useIsShort';
 
 const maxFigureSize = 160;
 const shortFigureSize = 132;
+const maxTextWidth = 380;
 
 interface EmptyStateProps {
   title: string;
@@ -27,12 +30,13 @@ export function EmptyState({
   isPlain,
   children,
 }: EmptyStateProps) {
-  const figureSize = Math.min(maxFigureSize, useWindowDimensions().height * 0.2);
+  const figureSize = Math.min(maxFigureSize, useAvailableHeight() * 0.2);
+  const maxWidth = maxTextWidth * useFontScale();
   const isShort = useIsShort();
   return (
     <View style={[styles.container, isShort && styles.shortContainer]}>
       <AssistantFigure expression={expression} size={isShort ? shortFigureSize : figureSize} />
-      <View style={[styles.content, isShort && styles.shortContent]}>
+      <View style={[styles.content, { maxWidth }, isShort && styles.shortContent]}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -60,7 +64,7 @@ const styles = StyleSheet.create({
     paddingTop: 0,
     paddingBottom: spacing.sm,
   },
-  content: { width: '100%', maxWidth: 320, alignItems: 'center', gap: spacing.sm },
-  shortContent: { maxWidth: 360, flexShrink: 1 },
+  content: { width: '100%', alignItems: 'center', gap: spacing.sm },
+  shortContent: { flexShrink: 1 },
   actions: { marginTop: spacing.lg, gap: spacing.sm, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from './Icon';
+import { type IconName, LabelIcon } from './Icon';
 import { Panel } from './Panel';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
@@ -41,7 +41,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
             subtitle={item.description}
             icon={item.icon}
             leading={item.leading}
-            trailing={item.isSelected && <Icon name="check" color="accent" />}
+            trailing={item.isSelected && <LabelIcon name="check" color="accent" />}
             color={item.isDestructive ? 'danger' : 'text'}
             disabled={item.disabled}
             onPress={() =>

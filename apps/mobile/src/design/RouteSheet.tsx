@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, screenPadding, spacing } from './tokens';
 import { useBottomInset } from './useBottomInset';
-import { useFontScale } from './useFontScale';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsTablet } from './useIsTablet';
 import { useSheetExit } from './useSheetExit';
 
@@ -55,7 +55,6 @@ interface WindowLayerProps {
 // panel inside it, so the panel follows its content and the keyboard with no measuring.
 const snapPoints = ['100%'];
 const panActivationOffset: [number, number] = [-12, 12];
-const maxFontScaleForArtwork = 1.5;
 
 function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const styles = useStyles();
@@ -83,7 +82,7 @@ export function RouteSheet({
   const { bottomSheetRef, isClosing, startClosing, handleAnimate } = useSheetExit(onClose);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const hasRoomForArtwork = useFontScale() <= maxFontScaleForArtwork;
+  const hasLargeText = useHasLargeText();
   const isCentered = useIsTablet() || placement === 'center';
 
   useImperativeHandle(ref, () => ({ close: startClosing }));
@@ -134,7 +133,7 @@ export function RouteSheet({
             style={[styles.panel, isClosing && styles.closingPanel]}
           >
             <View style={[styles.header, subtitle !== undefined && styles.tallHeader]}>
-              {hasRoomForArtwork && leading}
+              {!hasLargeText && leading}
               <View style={styles.headerContent}>
                 {header ?? (
                   <Text role="heading" variant="title" numberOfLines={3}>
@@ -151,6 +150,7 @@ export function RouteSheet({
                 icon={isCloseConfirming ? 'check' : 'close'}
                 label="Close"
                 color={isCloseConfirming ? 'accent' : 'textMuted'}
+                style={hasLargeText && styles.topCloseButton}
                 onPress={dismissSheet}
               />
             </View>
@@ -195,6 +195,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) =>
     },
     tallHeader: { paddingBottom: spacing.lg },
     headerContent: { flex: 1, alignItems: 'flex-start' },
+    topCloseButton: { alignSelf: 'flex-start' },
     footer: {
       gap: spacing.sm,
       paddingTop: spacing.md,

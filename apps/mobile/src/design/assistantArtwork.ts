@@ -8,7 +8,7 @@ export interface ArtworkShape {
   strokeWidth?: number;
 }
 
-export interface AssistantHead {
+interface AssistantHead {
   /** Clockwise, about `headRotationOrigin`. */
   rotationDegrees: number;
   shapes: ArtworkShape[];

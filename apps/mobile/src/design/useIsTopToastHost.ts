@@ -4,7 +4,7 @@ import { forgetToast } from './toast';
 
 const layerOrder = { root: 0, screen: 1, sheet: 2 };
 
-export type ToastLayer = keyof typeof layerOrder;
+type ToastLayer = keyof typeof layerOrder;
 
 interface Host {
   layer: ToastLayer;

@@ -49,7 +49,7 @@ export type RootStackParamList = {
   Report: BoardParams & { targetType: ReportTargetType; targetId: string };
 };
 
-export type RouteName = keyof RootStackParamList;
+type RouteName = keyof RootStackParamList;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
 

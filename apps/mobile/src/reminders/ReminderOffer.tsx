@@ -7,6 +7,7 @@ import { Panel } from '../design/Panel';
 import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { spacing } from '../design/tokens';
+import { useHasLargeText } from '../design/useHasLargeText';
 import { useAppSelector } from '../state/hooks';
 import { usePreference } from '../state/preferences';
 import { selectBoardSummaries, selectIsOnline } from '../sync/selectors';
@@ -16,6 +17,7 @@ import { REMINDER_OFFER_ANSWERED, useReminderSettings } from './useReminderSetti
 export function ReminderOffer() {
   const [isAnswered, setIsAnswered] = usePreference(REMINDER_OFFER_ANSWERED);
   const { saveSettings, isSaving } = useReminderSettings();
+  const hasLargeText = useHasLargeText();
   const isEligible = useAppSelector(
     state =>
       selectAccount(state)?.remindersOn === false &&
@@ -36,7 +38,7 @@ export function ReminderOffer() {
   return (
     <Panel isPadded style={styles.panel}>
       <View style={styles.message}>
-        <AssistantAvatar expression="thinking" size={48} />
+        {!hasLargeText && <AssistantAvatar expression="thinking" size={48} />}
         <View style={styles.text}>
           <Text variant="subtitle">Want a nudge now and then?</Text>
           <Text variant="small" color="textMuted">

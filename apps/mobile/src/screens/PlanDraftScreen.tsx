@@ -54,6 +54,8 @@ export function PlanDraftScreen({ route }: ScreenProps<'PlanDraft'>) {
     }
   }, [shouldGenerate]);
 
+  const hasActions = plan && !isGenerating;
+
   function renderNotice(planRevision: number) {
     if (!isOnline) {
       return <OfflineBanner />;
@@ -113,7 +115,7 @@ export function PlanDraftScreen({ route }: ScreenProps<'PlanDraft'>) {
   return (
     <Screen
       title="Plan draft"
-      contentStyle={styles.content}
+      contentStyle={hasActions && styles.contentAboveActions}
       actions={
         plan &&
         canEdit && (
@@ -125,7 +127,7 @@ export function PlanDraftScreen({ route }: ScreenProps<'PlanDraft'>) {
           />
         )
       }
-      footer={plan && !isGenerating && <PlanActions plan={plan} />}
+      footer={hasActions && <PlanActions plan={plan} />}
     >
       {renderContent()}
       <ConsentSheet {...consentProps} />
@@ -134,5 +136,5 @@ export function PlanDraftScreen({ route }: ScreenProps<'PlanDraft'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.sm },
+  contentAboveActions: { paddingBottom: spacing.sm },
 });

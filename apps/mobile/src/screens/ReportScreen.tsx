@@ -7,7 +7,7 @@ import { useSendReportMutation } from '../api/reportsApi';
 import { Banner } from '../design/Banner';
 import { Button } from '../design/Button';
 import { DiscardSheet } from '../design/DiscardSheet';
-import { Icon } from '../design/Icon';
+import { LabelIcon } from '../design/Icon';
 import { Panel } from '../design/Panel';
 import { RouteSheet } from '../design/RouteSheet';
 import { Row } from '../design/Row';
@@ -68,7 +68,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
                 aria-checked={isSelected}
                 title={reason}
                 leading={
-                  <Icon
+                  <LabelIcon
                     name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
                     color={isSelected ? 'accent' : 'textMuted'}
                   />

@@ -38,6 +38,7 @@ export function ProfilePanel({ account }: ProfilePanelProps) {
         <DisplayNameForm
           initialName={account.displayName}
           submitLabel="Save"
+          isRecessed
           onSaved={closeSheet}
         />
       </Sheet>

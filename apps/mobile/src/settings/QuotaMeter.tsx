@@ -4,6 +4,7 @@ import type { Schemas } from '../api/types';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
+import { useHasLargeText } from '../design/useHasLargeText';
 
 interface QuotaMeterProps {
   label: string;
@@ -12,6 +13,7 @@ interface QuotaMeterProps {
 
 export function QuotaMeter({ label, allowance: { remaining, limit } }: QuotaMeterProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const valueText = `${remaining} of ${limit} left`;
   return (
     <View
@@ -24,7 +26,7 @@ export function QuotaMeter({ label, allowance: { remaining, limit } }: QuotaMete
       aria-valuetext={valueText}
       style={styles.meter}
     >
-      <View style={styles.labels}>
+      <View style={!hasLargeText && styles.labelRow}>
         <Text variant="small">{label}</Text>
         <Text variant="small" color="textMuted">
           {valueText}
@@ -40,7 +42,7 @@ export function QuotaMeter({ label, allowance: { remaining, limit } }: QuotaMete
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     meter: { gap: spacing.xs },
-    labels: {
+    labelRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',

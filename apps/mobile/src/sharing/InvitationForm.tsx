@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { ErrorCode } from '../api/errorMessages';
 import { getErrorCode, getErrorMessage } from '../api/errors';
@@ -8,6 +8,7 @@ import { Button } from '../design/Button';
 import { MenuSheet } from '../design/MenuSheet';
 import { TextField } from '../design/TextField';
 import { showToast } from '../design/toast';
+import { spacing } from '../design/tokens';
 import { RoleChip } from './RoleChip';
 import { buildRoleItems } from './roles';
 
@@ -55,6 +56,7 @@ export function InvitationForm({ boardId, disabled }: InvitationFormProps) {
             role={role}
             subject="the invitation"
             disabled={disabled}
+            style={styles.roleChip}
             onPress={() => {
               Keyboard.dismiss();
               setIsMenuOpen(true);
@@ -84,3 +86,7 @@ export function InvitationForm({ boardId, disabled }: InvitationFormProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  roleChip: { marginRight: spacing.xs },
+});

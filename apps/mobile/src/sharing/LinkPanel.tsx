@@ -9,6 +9,7 @@ import { SegmentedControl } from '../design/SegmentedControl';
 import { Text } from '../design/Text';
 import { showToast } from '../design/toast';
 import { minTouchTarget, spacing } from '../design/tokens';
+import { useHasLargeText } from '../design/useHasLargeText';
 import { useServices } from '../native/services';
 import { LinkOffSheet } from './LinkOffSheet';
 
@@ -37,6 +38,7 @@ export function LinkPanel({ boardId, boardTitle, sharing, disabled }: LinkPanelP
   const { shareSheet } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const [updateLink, { isLoading, originalArgs }] = useUpdateLinkMutation();
+  const hasLargeText = useHasLargeText();
   const { linkUrl } = sharing;
   const access = isLoading && originalArgs ? originalArgs.linkAccess : sharing.linkAccess;
 
@@ -70,7 +72,7 @@ export function LinkPanel({ boardId, boardTitle, sharing, disabled }: LinkPanelP
         disabled={disabled}
         onChange={changeAccess}
       />
-      <View style={styles.summary}>
+      <View style={hasLargeText ? styles.summaryColumn : styles.summaryRow}>
         <Text variant="small" color="textMuted" style={styles.description}>
           {ACCESS_DESCRIPTIONS[access]}
         </Text>
@@ -95,7 +97,8 @@ export function LinkPanel({ boardId, boardTitle, sharing, disabled }: LinkPanelP
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.md, paddingBottom: spacing.xs, gap: spacing.xs },
-  summary: { minHeight: minTouchTarget, flexDirection: 'row', alignItems: 'center' },
-  description: { flex: 1, padding: spacing.xs },
+  summaryColumn: { alignItems: 'flex-start' },
+  summaryRow: { minHeight: minTouchTarget, flexDirection: 'row', alignItems: 'center' },
+  description: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
   shareButton: { paddingHorizontal: spacing.xs },
 });

@@ -1,3 +1,5 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
 import type { Schemas } from '../api/types';
 import { Chip } from '../design/Chip';
 import { ROLE_LABELS } from '../records/labels';
@@ -7,6 +9,7 @@ interface RoleChipProps {
   /** Whose role it is, for the accessible name. */
   subject: string;
   disabled: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 

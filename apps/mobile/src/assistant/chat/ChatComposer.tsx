@@ -8,6 +8,7 @@ import { screenContentStyle } from '../../design/Screen';
 import { Text } from '../../design/Text';
 import { TextField } from '../../design/TextField';
 import { spacing } from '../../design/tokens';
+import { useHasLargeText } from '../../design/useHasLargeText';
 import { useIsOnline } from '../../sync/hooks';
 import { OfflineBanner } from '../OfflineBanner';
 
@@ -20,6 +21,7 @@ interface ChatComposerProps {
 
 export function ChatComposer({ text, isBusy, onChangeText, onAsk }: ChatComposerProps) {
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const remainingLabel = formatRemainingCount(useRemainingCount('chat'), 'question');
   const canSend = isOnline && !isBusy && text.trim() !== '';
 
@@ -39,7 +41,7 @@ export function ChatComposer({ text, isBusy, onChangeText, onAsk }: ChatComposer
       )}
       <TextField
         label="Ask about this board"
-        placeholder="Ask about this board"
+        placeholder={hasLargeText ? 'Your question' : 'Ask about this board'}
         multiline
         returnKeyType="send"
         submitBehavior="submit"

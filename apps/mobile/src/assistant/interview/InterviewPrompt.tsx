@@ -8,20 +8,24 @@ import { LiveText } from '../../design/LiveText';
 import { Text } from '../../design/Text';
 import { spacing } from '../../design/tokens';
 import { useAvailableHeight } from '../../design/useAvailableHeight';
+import { useHasLargeText } from '../../design/useHasLargeText';
 
 /** Below this height the figure would push the text field under the keyboard. */
 const MIN_HEIGHT_FOR_FIGURE = 620;
 const MAX_HEADING_LENGTH = 120;
 
 interface InterviewPromptProps {
-  overline: string;
+  /** Which question this is, such as "Question 1 of 2". */
+  progress?: string;
   question: string;
   expression: AssistantExpression;
 }
 
-export function InterviewPrompt({ overline, question, expression }: InterviewPromptProps) {
+export function InterviewPrompt({ progress, question, expression }: InterviewPromptProps) {
   const hasRoom = useAvailableHeight() >= MIN_HEIGHT_FOR_FIGURE;
   const isLong = question.length > MAX_HEADING_LENGTH;
+  // With large text both parts would wrap, and the avatar already shows who is asking.
+  const speaker = useHasLargeText() && progress ? undefined : 'Quibble';
   return (
     <FadeIn style={styles.prompt}>
       {hasRoom && (
@@ -32,7 +36,7 @@ export function InterviewPrompt({ overline, question, expression }: InterviewPro
       <View style={styles.speaker}>
         {!hasRoom && <AssistantAvatar expression={expression} size={32} />}
         <Text variant="overline" color="textMuted" style={styles.overline}>
-          {overline}
+          {[speaker, progress].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <LiveText role="heading" variant={hasRoom && !isLong ? 'heading' : 'title'}>

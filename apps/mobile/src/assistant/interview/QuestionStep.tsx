@@ -78,7 +78,7 @@ export function QuestionStep({
         </Panel>
       )}
       <InterviewPrompt
-        overline={`Quibble · Question ${questionIndex + 1} of ${LIMITS.interviewQuestionCount}`}
+        progress={`Question ${questionIndex + 1} of ${LIMITS.interviewQuestionCount}`}
         question={entry.question}
         expression={isLast ? 'sceptical' : 'thinking'}
       />

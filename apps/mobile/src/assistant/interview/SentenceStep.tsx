@@ -72,7 +72,6 @@ export function SentenceStep({
         <Banner tone="neutral" message="You’ve used your free draft. Blank boards stay free." />
       )}
       <InterviewPrompt
-        overline="Quibble"
         question="What’s the idea, in one sentence?"
         expression={isLoading ? 'thinking' : 'curious'}
       />

@@ -12,7 +12,7 @@ import { createBoardFromSentence } from './blankBoard';
 export function useInterview() {
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
-  // A phone on its side is soon upright again.
+  // Phones are mostly used in portrait, so only a tablet's orientation shapes the draft.
   const isLandscape = useIsTablet() && width > height;
   const [sentence, setSentence] = useState('');
   const [askedSentence, setAskedSentence] = useState('');
@@ -25,7 +25,9 @@ export function useInterview() {
     buildRequest: requestQuestions,
     onSuccess: ({ questions }, submittedSentence) => {
       setAskedSentence(submittedSentence);
-      setEntries(questions.map((question, i) => ({ question, answer: entries[i]?.answer ?? '' })));
+      setEntries(
+        questions.map((question, index) => ({ question, answer: entries[index]?.answer ?? '' }))
+      );
       setStepIndex(1);
     },
   });
@@ -44,8 +46,8 @@ export function useInterview() {
   }
 
   function changeAnswer(answer: string) {
-    const nextEntries = entries.map((entry, i) =>
-      i === stepIndex - 1 ? { ...entry, answer } : entry
+    const nextEntries = entries.map((entry, index) =>
+      index === stepIndex - 1 ? { ...entry, answer } : entry
     );
     setEntries(nextEntries);
     return nextEntries;

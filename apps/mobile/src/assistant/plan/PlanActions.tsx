@@ -15,7 +15,7 @@ export function PlanActions({ plan }: PlanActionsProps) {
 
   function copyPlan() {
     clipboard.writeText(plan.text).then(
-      () => showToast({ message: 'Plan copied.' }),
+      () => showToast({ message: 'Plan copied' }),
       () => showToast({ message: 'The plan couldn’t be copied. Try again.', isError: true })
     );
   }
