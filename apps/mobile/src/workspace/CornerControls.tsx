@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   wideCorner: { flex: 1 },
   endCorner: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
   // In a corner that is too narrow for both, the hint moves above the Ask button.
-  wideEndCorner: { flexWrap: 'wrap' },
+  wideEndCorner: { flexWrap: 'wrap', rowGap: spacing.md },
   toolbarSpace: { width: MAX_TOOLBAR_WIDTH, pointerEvents: 'none' },
 });
