@@ -23,9 +23,12 @@ def build_rows_sql(table_name: str, parameter_name: str) -> str:
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_insert_sql(table_name: str) -> str:
+def build_insert_sql(model: type[Base]) -> str:
+    table_name = model.__tablename__
+    # Named, so that a column which a newer process has added gets its default rather than NULL.
+    columns = ", ".join(f'"{column.name}"' for column in model.__table__.c)
     rows_sql = build_rows_sql(table_name, f"inserted_{table_name}")
-    return f"INSERT INTO {table_name} SELECT * FROM {rows_sql}"
+    return f"INSERT INTO {table_name} ({columns}) SELECT {columns} FROM {rows_sql}"
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
@@ -61,7 +64,7 @@ async def write_rows(
     parameters: dict[str, object] = {}
     for model, rows in inserted_rows.items():
         if rows:
-            statements.append(build_insert_sql(model.__tablename__))
+            statements.append(build_insert_sql(model))
             parameters[f"inserted_{model.__tablename__}"] = serialize_rows(rows)
     for model, rows in updated_rows.items():
         if rows:

@@ -22,7 +22,7 @@ class RecordTable:
     card_columns: tuple[str, ...] = ()
 
 
-# A table's name is also its attribute in `ChangeSet`.
+# In foreign key order. A table's name is also its attribute in `ChangeSet`.
 RECORD_TABLES: dict[RecordModel, RecordTable] = {
     Category: RecordTable(records.Category, limits.MAX_CATEGORIES_PER_BOARD),
     Card: RecordTable(records.Card, limits.MAX_CARDS_PER_BOARD),
