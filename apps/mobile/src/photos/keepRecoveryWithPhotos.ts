@@ -17,19 +17,19 @@ export function keepRecoveryWithPhotos(
   return async (dispatch, _getState, { generateId }) => {
     const records = await dispatch(loadRecoveryRecords(recoveryId));
     const sourceKeys = new Set(listRecords(records.cards).flatMap(card => card.photoKey ?? []));
-    const copies: { sourceKey: string; key: string; content: PhotoContent }[] = [];
+    const copies: { source: PhotoReference; key: string; content: PhotoContent }[] = [];
     for (const sourceKey of sourceKeys) {
       const source: PhotoReference = { boardId: records.board.id, key: sourceKey };
       const content = await dispatch(findPhotoContent(source));
       if (content) {
-        copies.push({ sourceKey, key: generateId(), content });
+        copies.push({ source, key: generateId(), content });
       }
     }
 
-    const photoKeys = new Map(copies.map(({ sourceKey, key }) => [sourceKey, key]));
+    const photoKeys = new Map(copies.map(({ source, key }) => [source.key, key]));
     const boardId = dispatch(createBoardCopy(records, title, photoKeys));
-    for (const { key, content } of copies) {
-      await dispatch(enqueuePhotoCopy({ boardId, key }, content));
+    for (const { source, key, content } of copies) {
+      await dispatch(enqueuePhotoCopy(source, { boardId, key }, content));
     }
     if (copies.length < sourceKeys.size) {
       dispatch(noticeAdded({ kind: 'photosNotCopied', count: sourceKeys.size - copies.length }));

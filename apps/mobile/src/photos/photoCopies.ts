@@ -22,16 +22,17 @@ export function findPhotoContent(photo: PhotoReference): AppThunk<Promise<PhotoC
       return (await fileStorage.hasFile(path)) ? fileStorage.getUri(path) : null;
     }
 
+    const thumbnailUri = await findUri('thumbnail');
+    const fileUri = (await findUri('original')) ?? (await findUri('full')) ?? thumbnailUri;
+    // Read last: an upload that finishes leaves the queue before its file is deleted.
     const upload = selectPhotoUpload(getState(), photo.key);
     const storedPhoto = selectBoardSummary(getState(), photo.boardId) && photo;
     const source = upload ? upload.source : storedPhoto;
-    const thumbnailUri = await findUri('thumbnail');
-    const fileUri = (await findUri('original')) ?? (await findUri('full')) ?? thumbnailUri;
     return source || fileUri ? { source, fileUri, thumbnailUri } : null;
   };
 }
 
-export function enqueuePhotoCopy(
+function enqueueContent(
   copy: PhotoReference,
   { source, fileUri, thumbnailUri }: PhotoContent
 ): AppThunk<Promise<void>> {
@@ -40,5 +41,25 @@ export function enqueuePhotoCopy(
       await fileStorage.copyFile(thumbnailUri, selectPhotoPath(getState(), copy, 'thumbnail'));
     }
     await dispatch(enqueueUpload({ ...copy, source }, fileUri));
+  };
+}
+
+/** `content` is what `findPhotoContent` found for `photo`. */
+export function enqueuePhotoCopy(
+  photo: PhotoReference,
+  copy: PhotoReference,
+  content: PhotoContent
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    try {
+      await dispatch(enqueueContent(copy, content));
+    } catch (error) {
+      // The upload of `photo` may have finished since, which deletes its file.
+      const currentContent = await dispatch(findPhotoContent(photo));
+      if (!currentContent) {
+        throw error;
+      }
+      await dispatch(enqueueContent(copy, currentContent));
+    }
   };
 }

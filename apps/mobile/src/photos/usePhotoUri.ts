@@ -19,11 +19,13 @@ function loadThumbnailUri(photo: PhotoReference): AppThunk<Promise<string>> {
 }
 
 /** Only the photo viewed last stays on the device at full size. */
-function loadFullUri(photo: PhotoReference): AppThunk<Promise<string>> {
+export function loadFullUri(photo: PhotoReference): AppThunk<Promise<string>> {
   return async (dispatch, getState, { services }) => {
-    const upload = selectPhotoUpload(getState(), photo.key);
-    if (upload) {
-      return services.fileStorage.getUri(selectPhotoPath(getState(), upload, 'original'));
+    const originalPath = selectPhotoPath(getState(), photo, 'original');
+    const isQueued = selectPhotoUpload(getState(), photo.key) !== undefined;
+    // A queued copy may have no file.
+    if (isQueued && (await services.fileStorage.hasFile(originalPath))) {
+      return services.fileStorage.getUri(originalPath);
     }
     await dispatch(prunePhotoFiles('full', ({ key }) => key === photo.key));
     return services.fileStorage.getUri(await dispatch(ensurePhotoFile(photo, 'full')));

@@ -5,6 +5,8 @@ import { getErrorMessage } from '../../src/api/errors';
 import { keepRecoveryWithPhotos } from '../../src/photos/keepRecoveryWithPhotos';
 import { ensurePhotoFile, pruneRemovedBoardFiles } from '../../src/photos/photoFiles';
 import { selectPhotoUploads } from '../../src/photos/photoUploadsSlice';
+import { enqueueUpload, removeUpload } from '../../src/photos/uploadQueue';
+import { loadFullUri } from '../../src/photos/usePhotoUri';
 import { buildCardCreate } from '../../src/records/operations/cardOperations';
 import type { Card } from '../../src/records/types';
 import { duplicateBoard } from '../../src/sync/boardCommands';
@@ -84,6 +86,31 @@ it('uploads the device’s file when the source board is deleted before the copy
 
   const { photoKey } = await sendCopy(editor, device, boardId);
   expect(await getPhotoWidth(editor, { boardId, key: photoKey! })).toBe(512);
+});
+
+it('keeps a photo whose upload finishes while its version is being kept', async () => {
+  const { editor, device, photo, lowerRole, createRecovery } = await openBoardWithPhoto();
+  const recoveryId = await createRecovery(lowerRole);
+  await device.store.dispatch(enqueueUpload(photo, 'data:,pixels'));
+  jest.spyOn(device.services.fileStorage, 'copyFile').mockImplementationOnce(async () => {
+    await device.store.dispatch(removeUpload(photo));
+    throw new Error('the source file does not exist');
+  });
+
+  const boardId = await device.store.dispatch(keepRecoveryWithPhotos(recoveryId, 'Mine'));
+
+  const { photoKey } = await sendCopy(editor, device, boardId);
+  expect(await getPhotoWidth(editor, { boardId, key: photoKey! })).toBe(800);
+});
+
+it('gives the viewer no URI for a queued copy that has no file', async () => {
+  const { device, boardId, photo } = await openBoardWithPhoto();
+  const copy = { boardId, key: randomUUID() };
+  await device.store.dispatch(enqueueUpload({ ...copy, source: photo }, null));
+  // As on a phone, which does not check that the file exists.
+  jest.spyOn(device.services.fileStorage, 'getUri').mockResolvedValue('file:///missing');
+
+  await expect(device.store.dispatch(loadFullUri(copy))).rejects.toThrow('status 404');
 });
 
 it('keeps the text of a photo that nobody has, and says so', async () => {
