@@ -42,4 +42,4 @@ async def test_ids_from_another_board_are_refused(owner, route_values):
 
     responses = [await send_request(owner.client, route, values) for route in routes]
 
-    assert [response.status_code for response in responses] == [404] * 6
+    assert [response.status_code for response in responses] == [404] * 7
