@@ -119,6 +119,7 @@ export function getPointBounds(points: readonly Point[]): Rect {
 }
 
 export function getDistanceToSegment(point: Point, start: Point, end: Point): number {
+  'worklet';
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;

@@ -4,7 +4,7 @@ import { radii, type Colors } from '../../design/tokens';
 import type { Point } from '../geometry';
 import { getStrokeRadius, type StrokeContent } from '../render/drawStroke';
 import type { Feedback } from '../sharedState';
-import { drawLink } from './drawMovingItems';
+import { drawDashedLink } from './drawMovingItems';
 import { withPaint } from './paints';
 
 /** Screen points. */
@@ -58,7 +58,7 @@ export function drawFeedback(
       drawLasso(canvas, feedback.polygon, colors.accent, zoom);
       break;
     case 'connect':
-      withPaint(dashedLine, paint => drawLink(canvas, feedback.from, feedback.to, paint));
+      withPaint(dashedLine, paint => drawDashedLink(canvas, feedback.from, feedback.to, paint));
       break;
     case 'eraser': {
       const { center, radius } = feedback;

@@ -1,13 +1,23 @@
-import { Skia, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import {
+  PointMode,
+  Skia,
+  StrokeCap,
+  type SkCanvas,
+  type SkPaint,
+} from '@shopify/react-native-skia';
 
 import { getCenter, translateRect, type Point, type Rect } from '../geometry';
-import { getConnectionCurve, getCurveMidpoint } from '../render/connectionCurve';
+import { flattenCurve, getConnectionCurve, getCurveMidpoint } from '../render/connectionCurve';
 import { CONNECTION_WIDTHS } from '../render/drawConnection';
 import type { Motion, SceneFrame } from '../scene/sceneFrame';
 import { drawWithOpacity, withPaint } from './paints';
 
 const START_SCALES = { appear: 0.82, assemble: 0 };
 const LINK_DASH_LENGTH = 4;
+/** Board units. */
+const LINK_TOLERANCE = 0.3;
+const POLYLINE_MODE = PointMode.Polygon;
+const SQUARE_CAP = StrokeCap.Square;
 
 /** The values that change between two published frames. */
 export interface MotionState {
@@ -24,7 +34,8 @@ function getMotionOffset(motion: Motion | null, state: MotionState): Point {
   return (motion?.kind === 'drag' && state.dragOffsets[motion.dragKey]) || { x: 0, y: 0 };
 }
 
-export function drawLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint): void {
+/** A dash pattern needs one continuous path. */
+export function drawDashedLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint): void {
   'worklet';
   const { start, control1, control2, end } = getConnectionCurve(from, to);
   const builder = Skia.PathBuilder.Make();
@@ -36,6 +47,17 @@ export function drawLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint)
   builder.dispose();
 }
 
+/** Square-capped segments are batched as rectangles, where a path would be multisampled. */
+function drawSolidLink(canvas: SkCanvas, from: Rect, to: Rect, paint: SkPaint): void {
+  'worklet';
+  paint.setStrokeCap(SQUARE_CAP);
+  canvas.drawPoints(
+    POLYLINE_MODE,
+    flattenCurve(getConnectionCurve(from, to), LINK_TOLERANCE),
+    paint
+  );
+}
+
 export function drawMovingLinks(canvas: SkCanvas, frame: SceneFrame, state: MotionState): void {
   'worklet';
   const strokeWidth = CONNECTION_WIDTHS[frame.detailLevel];
@@ -43,7 +65,7 @@ export function drawMovingLinks(canvas: SkCanvas, frame: SceneFrame, state: Moti
     const fromRect = translateRect(from.rect, getMotionOffset(from.motion, state));
     const toRect = translateRect(to.rect, getMotionOffset(to.motion, state));
     withPaint({ color, strokeWidth, dashLength: isDashed ? LINK_DASH_LENGTH : 0 }, paint =>
-      drawLink(canvas, fromRect, toRect, paint)
+      (isDashed ? drawDashedLink : drawSolidLink)(canvas, fromRect, toRect, paint)
     );
     if (label) {
       const center = getCurveMidpoint(getConnectionCurve(fromRect, toRect));

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '../geometry';
+import { clamp, getDistanceToSegment, type Point, type Rect } from '../geometry';
 
 export interface Curve {
   start: Point;
@@ -12,6 +12,7 @@ export interface Curve {
  * outline, an ellipse included, so the card covers the end and no gap shows at a round corner.
  */
 const ENDPOINT_RECT_SCALE = 0.7;
+const MAX_SEGMENT_COUNT = 48;
 
 function getEndpoint(rect: Rect, directionX: number, directionY: number): Point {
   'worklet';
@@ -46,7 +47,7 @@ export function getConnectionCurve(from: Rect, to: Rect): Curve {
 }
 
 /** `progress` runs from 0 at the start to 1 at the end. */
-export function getCurvePoint({ start, control1, control2, end }: Curve, progress: number): Point {
+function getCurvePoint({ start, control1, control2, end }: Curve, progress: number): Point {
   'worklet';
   const remainder = 1 - progress;
   const startWeight = remainder ** 3;
@@ -65,6 +66,26 @@ export function getCurvePoint({ start, control1, control2, end }: Curve, progres
       control2.y * control2Weight +
       end.y * endWeight,
   };
+}
+
+/** How many segments follow, within `tolerance`, a curve that strays `deviation` from its chord. */
+export function countCurveSegments(deviation: number, tolerance: number): number {
+  'worklet';
+  return clamp(Math.ceil(Math.sqrt(deviation / tolerance)), 1, MAX_SEGMENT_COUNT);
+}
+
+/** A polyline within about `tolerance` board units of the curve. */
+export function flattenCurve(curve: Curve, tolerance: number): Point[] {
+  'worklet';
+  const { start, control1, control2, end } = curve;
+  const deviation = Math.max(
+    getDistanceToSegment(control1, start, end),
+    getDistanceToSegment(control2, start, end)
+  );
+  const segmentCount = countCurveSegments(deviation, tolerance);
+  return Array.from({ length: segmentCount + 1 }, (_, index) =>
+    getCurvePoint(curve, index / segmentCount)
+  );
 }
 
 /** The point half way between the ends. The curve advances faster vertically than horizontally. */

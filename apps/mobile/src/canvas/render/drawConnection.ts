@@ -2,15 +2,9 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { radii } from '../../design/tokens';
 import type { DetailLevel } from './detailLevel';
-import {
-  createCenteredRect,
-  getDistanceToSegment,
-  ORIGIN,
-  type Point,
-  type Rect,
-} from '../geometry';
-import { type Curve, getConnectionCurve, getCurveMidpoint, getCurvePoint } from './connectionCurve';
-import { countCurveSegments, drawLineMesh, type LinePoint } from './drawLineMesh';
+import { createCenteredRect, ORIGIN, type Point, type Rect } from '../geometry';
+import { type Curve, flattenCurve, getConnectionCurve, getCurveMidpoint } from './connectionCurve';
+import { drawLineMesh, getCurveTolerance } from './drawLineMesh';
 import { applyFading } from './paints';
 import { drawBox, drawPath } from './primitives';
 import type { RenderContext } from './renderContext';
@@ -42,19 +36,6 @@ export function drawCurve(canvas: SkCanvas, curve: Curve, paint: SkPaint): void 
       .moveTo(start.x, start.y)
       .cubicTo(control1.x, control1.y, control2.x, control2.y, end.x, end.y)
   );
-}
-
-function flattenCurve(context: RenderContext, curve: Curve, radius: number): LinePoint[] {
-  const { start, control1, control2, end } = curve;
-  const deviation = Math.max(
-    getDistanceToSegment(control1, start, end),
-    getDistanceToSegment(control2, start, end)
-  );
-  const segmentCount = countCurveSegments(context, deviation);
-  return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const { x, y } = getCurvePoint(curve, index / segmentCount);
-    return { x, y, radius };
-  });
 }
 
 export function drawConnectionLabel(
@@ -95,7 +76,12 @@ export function drawConnection(
   const context = applyFading(baseContext, { isDimmed });
   const curve = getConnectionCurve(from, to);
   const lineColor = color ?? context.colors.connection;
-  const points = flattenCurve(context, curve, CONNECTION_WIDTHS[detailLevel] / 2);
+  const radius = CONNECTION_WIDTHS[detailLevel] / 2;
+  const points = flattenCurve(curve, getCurveTolerance(context)).map(({ x, y }) => ({
+    x,
+    y,
+    radius,
+  }));
   drawLineMesh(canvas, context, points, lineColor);
   if (label && detailLevel === 'full') {
     drawConnectionLabel(canvas, context, label, getCurveMidpoint(curve));

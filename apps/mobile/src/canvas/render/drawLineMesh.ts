@@ -20,7 +20,6 @@ const TOLERANCE = 0.2;
 /** Pixels. A thinner line's round ends and joins would be too small to see. */
 const MIN_DISC_RADIUS = 1;
 const MAX_DISC_EDGE_COUNT = 32;
-const MAX_CURVE_SEGMENT_COUNT = 48;
 /** Indices have 16 bits, and a point takes at most a disc and two rows of vertices. */
 const MAX_MESH_POINT_COUNT = 1500;
 
@@ -116,10 +115,9 @@ class LineMesh {
   }
 }
 
-/** How many segments approximate a curve that strays `deviation` board units from its chord. */
-export function countCurveSegments({ pixelsPerUnit }: RenderContext, deviation: number): number {
-  const segmentCount = Math.ceil(Math.sqrt((deviation * pixelsPerUnit) / TOLERANCE));
-  return Math.min(Math.max(1, segmentCount), MAX_CURVE_SEGMENT_COUNT);
+/** Board units by which the points given to `drawLineMesh` may deviate from a curve unnoticed. */
+export function getCurveTolerance({ pixelsPerUnit }: RenderContext): number {
+  return TOLERANCE / pixelsPerUnit;
 }
 
 /**

@@ -2,7 +2,8 @@ import { getStrokePoints } from 'perfect-freehand';
 
 import type { Stroke, StrokePoint } from '../../records/types';
 import { getDistance, getDistanceToSegment } from '../geometry';
-import { countCurveSegments } from './drawLineMesh';
+import { countCurveSegments } from './connectionCurve';
+import { getCurveTolerance } from './drawLineMesh';
 import type { RenderContext } from './renderContext';
 
 const STREAMLINE = 0.3;
@@ -54,7 +55,8 @@ export function smoothStroke(
     }
     const start = interpolatePoints(previous, sample, 0.5);
     const end = interpolatePoints(sample, next, 0.5);
-    const segmentCount = countCurveSegments(context, getDistanceToSegment(sample, start, end) / 2);
+    const deviation = getDistanceToSegment(sample, start, end) / 2;
+    const segmentCount = countCurveSegments(deviation, getCurveTolerance(context));
     for (let segmentNumber = 1; segmentNumber <= segmentCount; segmentNumber++) {
       const progress = segmentNumber / segmentCount;
       const from = interpolatePoints(start, sample, progress);

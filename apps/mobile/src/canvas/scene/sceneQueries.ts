@@ -12,13 +12,14 @@ import {
   type Point,
   type Rect,
 } from '../geometry';
-import { getConnectionCurve, getCurvePoint } from '../render/connectionCurve';
+import { flattenCurve, getConnectionCurve } from '../render/connectionCurve';
 import { getStrokeBounds } from '../render/drawStroke';
 import type { Selection } from '../tools/editorSlice';
 import type { BoardLayout } from './BoardLayout';
 import { getItemRect, type SceneItem } from './SceneIndex';
 
-const CURVE_SEGMENT_COUNT = 24;
+/** Board units. */
+const CURVE_TOLERANCE = 1;
 /** Above this many cards, the board's bounds come from the index and no text is laid out. */
 const MAX_MEASURED_CARD_COUNT = 80;
 const SELECTION_PADDING = 12;
@@ -84,10 +85,7 @@ export function findConnectionAt(
     const connection = layout.getConnection(id);
     if (!connection) return [];
     const curve = getConnectionCurve(connection.from.rect, connection.to.rect);
-    const polyline = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
-      getCurvePoint(curve, index / CURVE_SEGMENT_COUNT)
-    );
-    const distance = getDistanceToPolyline(point, polyline);
+    const distance = getDistanceToPolyline(point, flattenCurve(curve, CURVE_TOLERANCE));
     return distance <= tolerance ? [{ id, distance }] : [];
   });
   return candidates.sort((first, second) => first.distance - second.distance)[0]?.id;
