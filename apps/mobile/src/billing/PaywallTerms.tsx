@@ -5,6 +5,7 @@ import { LegalLinks } from '../auth/LegalLinks';
 import { Button } from '../design/Button';
 import { Text } from '../design/Text';
 import { spacing } from '../design/tokens';
+import { useHasLargeText } from '../design/useHasLargeText';
 import { useIsOnline } from '../sync/hooks';
 import { useRestorePurchases } from './useRestorePurchases';
 
@@ -16,13 +17,14 @@ interface PaywallTermsProps {
 
 export function PaywallTerms({ hasProducts }: PaywallTermsProps) {
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const { restorePurchases, isRestoring } = useRestorePurchases();
   return (
     <View>
       <Text variant="caption" color="textMuted" align="center">
         {hasProducts && `${RENEWAL_TERMS} `}Boards, sketches and sharing stay free.
       </Text>
-      <View style={styles.links}>
+      <View style={!hasLargeText && styles.linkRow}>
         <Button
           label="Restore"
           variant="link"
@@ -32,9 +34,11 @@ export function PaywallTerms({ hasProducts }: PaywallTermsProps) {
           style={styles.restoreButton}
           onPress={restorePurchases}
         />
-        <Text aria-hidden variant="caption" color="textMuted">
-          ·
-        </Text>
+        {!hasLargeText && (
+          <Text aria-hidden variant="caption" color="textMuted">
+            ·
+          </Text>
+        )}
         <LegalLinks isProminent />
       </View>
     </View>
@@ -42,6 +46,11 @@ export function PaywallTerms({ hasProducts }: PaywallTermsProps) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  linkRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   restoreButton: { paddingHorizontal: spacing.sm },
 });

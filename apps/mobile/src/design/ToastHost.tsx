@@ -1,9 +1,10 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { forgetConfirmationToast } from './toast';
 import { ToastView } from './ToastView';
 import { useIsTopToastHost } from './useIsTopToastHost';
 
@@ -31,6 +32,8 @@ export function RootToastHost() {
 
 /** A `Sheet` has a window layer of its own, which covers every other host. */
 export function SheetToastHost() {
+  // An earlier confirmation would cover the title of a tall sheet.
+  useEffect(forgetConfirmationToast, []);
   return useIsTopToastHost('sheet') && <TopToast />;
 }
 

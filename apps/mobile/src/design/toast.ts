@@ -7,13 +7,24 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const messageDurationMs = 3500;
-const actionDurationMs = 8000;
+const confirmationDurationMs = 3500;
+const importantDurationMs = 8000;
+
+/** False for a confirmation, which the user loses nothing by missing. */
+function isImportant({ action, isError }: ToastOptions): boolean {
+  return Boolean(action || isError);
+}
 
 let currentToast: { options: ToastOptions; expiresAtMs: number } | null = null;
 
 export function forgetToast(): void {
   currentToast = null;
+}
+
+export function forgetConfirmationToast(): void {
+  if (currentToast && !isImportant(currentToast.options)) {
+    forgetToast();
+  }
 }
 
 /** Passes the current toast to the mounted `Toast`, for the time that it has left. */
@@ -26,7 +37,7 @@ export function presentToast(): void {
 
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
-  const durationMs = options.action || options.isError ? actionDurationMs : messageDurationMs;
+  const durationMs = isImportant(options) ? importantDurationMs : confirmationDurationMs;
   currentToast = { options, expiresAtMs: Date.now() + durationMs };
   presentToast();
 }

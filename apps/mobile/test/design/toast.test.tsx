@@ -6,6 +6,8 @@ import { Sheet } from '../../src/design/Sheet';
 import { showToast } from '../../src/design/toast';
 import { RootToastHost } from '../../src/design/ToastHost';
 
+const UNDO_ACTION = { label: 'Undo', onPress: () => undefined };
+
 function Hosts({ isSheetOpen }: { isSheetOpen: boolean }) {
   return (
     <>
@@ -29,9 +31,17 @@ it('shows a toast in the layer of an open sheet', () => {
   expect(getSheetOverlay().getByText('Card deleted')).toBeOnTheScreen();
 });
 
-it('moves a visible toast above a sheet that opens', () => {
+it('drops a confirmation when a sheet opens', () => {
   render(<Hosts isSheetOpen={false} />);
-  act(() => showToast({ message: 'Card deleted' }));
+  act(() => showToast({ message: 'Plan copied' }));
+  screen.rerender(<Hosts isSheetOpen />);
+
+  expect(screen.queryByText('Plan copied')).toBeNull();
+});
+
+it('moves a toast with an action above a sheet that opens', () => {
+  render(<Hosts isSheetOpen={false} />);
+  act(() => showToast({ message: 'Card deleted', action: UNDO_ACTION }));
   screen.rerender(<Hosts isSheetOpen />);
 
   expect(getSheetOverlay().getByText('Card deleted')).toBeOnTheScreen();
@@ -56,8 +66,8 @@ it('shows a toast outside a sheet that is closing', () => {
 
 it('does not repeat an expired toast in the next sheet', () => {
   render(<Hosts isSheetOpen={false} />);
-  act(() => showToast({ message: 'Card deleted' }));
-  act(() => jest.advanceTimersByTime(3500));
+  act(() => showToast({ message: 'Card deleted', action: UNDO_ACTION }));
+  act(() => jest.advanceTimersByTime(8000));
   screen.rerender(<Hosts isSheetOpen />);
 
   expect(screen.queryByText('Card deleted')).toBeNull();
