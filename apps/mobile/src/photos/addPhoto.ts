@@ -2,10 +2,10 @@ import { LIMITS } from '../api/generated/limits';
 import { addCard } from '../canvas/placement/addCard';
 import { PHOTO_PADDING } from '../canvas/render/drawPhotoCard';
 import type { PhotoSource, PickedPhoto } from '../native/photoPicker';
-import { listRecords } from '../records/recordTable';
+import { countPhotoCards } from '../records/editLimits';
 import { selectBoardRecords } from '../records/selectors';
 import type { Card } from '../records/types';
-import type { AppThunk, RootState } from '../state/store';
+import type { AppThunk } from '../state/store';
 import { createThumbnail, fitSize } from './thumbnails';
 import { enqueueUpload, removeUpload } from './uploadQueue';
 
@@ -22,16 +22,11 @@ function getCardSize(picked: PickedPhoto): Pick<Card, 'w' | 'h'> {
   return { w: toCardEdge(width), h: toCardEdge(height) };
 }
 
-function selectPhotoCount(state: RootState, boardId: string): number {
-  const records = selectBoardRecords(state, boardId);
-  const cards = records ? listRecords(records.cards) : [];
-  return cards.filter(card => card.photoKey).length;
-}
-
 /** Lets the user pick a photo, stores it on the device, and adds its card. Works offline. */
 export function addPhoto(boardId: string, source: PhotoSource): AppThunk<Promise<AddPhotoResult>> {
   return async (dispatch, getState, { services, generateId }) => {
-    if (selectPhotoCount(getState(), boardId) >= LIMITS.maxPhotosPerBoard) {
+    const records = selectBoardRecords(getState(), boardId);
+    if (records && countPhotoCards(records) >= LIMITS.maxPhotosPerBoard) {
       return 'boardFull';
     }
     const result = await services.photoPicker.pickPhoto(source);

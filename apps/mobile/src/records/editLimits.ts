@@ -3,7 +3,7 @@ import { beginTransaction, type BoardState } from './boardState';
 import { OPERATION_TYPES } from './operationTypes';
 import { isCreation } from './patches';
 import { listRecords } from './recordTable';
-import type { Operation } from './types';
+import type { BoardRecords, Operation } from './types';
 
 export const BOARD_LIMITS = {
   cards: LIMITS.maxCardsPerBoard,
@@ -40,6 +40,10 @@ function getCountChange(operation: Operation, table: (typeof COUNTED_TABLES)[num
   return description.action === 'restore' || isCreation(operation) ? 1 : 0;
 }
 
+export function countPhotoCards({ cards }: BoardRecords): number {
+  return listRecords(cards).filter(card => card.kind === 'photo').length;
+}
+
 function exceedsPhotoLimit(state: BoardState, operations: readonly Operation[]): boolean {
   const { records } = state.visible;
   const addedCount = operations.filter(({ type, recordId, fields }) => {
@@ -47,11 +51,7 @@ function exceedsPhotoLimit(state: BoardState, operations: readonly Operation[]):
       type === 'card:restore' ? beginTransaction(state).getRecord('cards', recordId) : fields;
     return card?.kind === 'photo';
   }).length;
-  return (
-    addedCount > 0 &&
-    listRecords(records.cards).filter(card => card.kind === 'photo').length + addedCount >
-      BOARD_LIMITS.photos
-  );
+  return addedCount > 0 && countPhotoCards(records) + addedCount > BOARD_LIMITS.photos;
 }
 
 /** The first board limit that `operations` would exceed, or null. */
