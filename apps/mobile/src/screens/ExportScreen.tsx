@@ -13,6 +13,7 @@ import { Row } from '../design/Row';
 import { useTheme } from '../design/theme';
 import { shareBoardImage, shareBoardText, type TextFormat } from '../exports/shareBoard';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { selectBoardRecords } from '../records/selectors';
 import type { BoardRecords } from '../records/types';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
@@ -84,14 +85,11 @@ function ExportOptions({ records }: { records: BoardRecords }) {
   );
 }
 
-export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
+export function ExportScreen({ route }: ScreenProps<'Export'>) {
+  const closeRoute = useCloseRoute();
   const records = useAppSelector(state => selectBoardRecords(state, route.params.boardId));
   return (
-    <RouteSheet
-      title="Export"
-      subtitle="The decision log stays in Holt."
-      onClose={() => navigation.goBack()}
-    >
+    <RouteSheet title="Export" subtitle="The decision log stays in Holt." onClose={closeRoute}>
       {records ? <ExportOptions records={records} /> : <UnavailableBoardState />}
     </RouteSheet>
   );

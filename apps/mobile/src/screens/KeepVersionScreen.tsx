@@ -8,6 +8,7 @@ import { RouteSheet } from '../design/RouteSheet';
 import { Text } from '../design/Text';
 import { ellipsizeText } from '../design/unicode';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { keepRecoveryWithPhotos } from '../photos/keepRecoveryWithPhotos';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { discardRecovery } from '../sync/recoveries';
@@ -26,6 +27,7 @@ const EXPLANATIONS: Record<RecoveryReason, string> = {
 
 export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersion'>) {
   const { recoveryId } = route.params;
+  const closeRoute = useCloseRoute();
   const dispatch = useAppDispatch();
   const recovery = useAppSelector(state => state.sync.recoveries[recoveryId]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -55,7 +57,7 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
   }
 
   function discardVersion() {
-    navigation.goBack();
+    closeRoute();
     void dispatch(discardRecovery(recoveryId));
   }
 
@@ -64,7 +66,7 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
       <RouteSheet
         title="Discard your version?"
         subtitle={recovery.title}
-        onClose={navigation.goBack}
+        onClose={closeRoute}
         footer={
           <>
             <Button label="Discard" variant="danger" onPress={discardVersion} />
@@ -84,7 +86,7 @@ export function KeepVersionScreen({ navigation, route }: ScreenProps<'KeepVersio
     <RouteSheet
       title="Your version is safe here"
       subtitle={recovery.title}
-      onClose={navigation.goBack}
+      onClose={closeRoute}
       footer={
         <>
           <Button

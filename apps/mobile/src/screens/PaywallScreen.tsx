@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../assistant/OfflineBanner';
@@ -16,6 +16,7 @@ import { spacing } from '../design/tokens';
 import { useAvailableHeight } from '../design/useAvailableHeight';
 import { useIsShort } from '../design/useIsShort';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { useIsOnline } from '../sync/hooks';
 
@@ -23,7 +24,8 @@ import { useIsOnline } from '../sync/hooks';
 const MIN_HEIGHT_FOR_FIXED_TERMS = 720;
 
 /** Closes itself once the account has the paid plan. The screen below then continues its action. */
-export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
+  const closeRoute = useEffectEvent(useCloseRoute());
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isSubscriber = useAppSelector(selectIsSubscriber);
@@ -38,9 +40,9 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
   useEffect(() => void dispatch(refreshAccount()), [dispatch]);
   useEffect(() => {
     if (isSubscriber) {
-      navigation.goBack();
+      closeRoute();
     }
-  }, [isSubscriber, navigation]);
+  }, [isSubscriber]);
 
   function renderAction() {
     if (!isOnline) {

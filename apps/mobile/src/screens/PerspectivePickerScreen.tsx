@@ -19,12 +19,14 @@ import { showToast } from '../design/toast';
 import { useIsNarrow } from '../design/useIsNarrow';
 import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { selectCanEdit } from '../records/selectors';
 import { useAppSelector } from '../state/hooks';
 import { useIsOnline } from '../sync/hooks';
 
 export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'PerspectivePicker'>) {
   const { boardId, cardId, perspectiveId: initialPerspectiveId } = route.params;
+  const closeRoute = useCloseRoute();
   const avatarSize = useIsNarrow() ? 36 : 56;
   const isOnline = useIsOnline();
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
@@ -34,7 +36,7 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
   function showSuggestion(suggestionId: string) {
     // The outline is the way to work without the canvas, so its users stay off the canvas.
     if (navigation.getState().routes.at(-2)?.name === 'Outline') {
-      navigation.goBack();
+      closeRoute();
       showToast({ message: 'Quibble added a suggestion under the card.' });
     } else {
       navigation.popTo('Board', { boardId, focusSuggestionId: suggestionId });
@@ -84,7 +86,7 @@ export function PerspectivePickerScreen({ route, navigation }: ScreenProps<'Pers
         <AssistantAvatar expression={loadingId ? 'thinking' : 'sceptical'} size={avatarSize} />
       }
       footer={renderNotice()}
-      onClose={navigation.goBack}
+      onClose={closeRoute}
     >
       <Panel>
         {BUILT_IN_PERSPECTIVES.map(perspective => (

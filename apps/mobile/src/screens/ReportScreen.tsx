@@ -15,13 +15,15 @@ import { TextField } from '../design/TextField';
 import { showToast } from '../design/toast';
 import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { REPORT_OPTIONS } from '../reports/reportOptions';
 
 /** Leaves room for the reason, which shares the request's one text field with the details. */
 const MAX_DETAILS_LENGTH = LIMITS.maxReportReasonLength - 100;
 
-export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  const closeRoute = useCloseRoute();
   const { title, reasons } = REPORT_OPTIONS[route.params.targetType];
   const [selectedReason, setSelectedReason] = useState<string | null>(null);
   const [details, setDetails] = useState('');
@@ -33,7 +35,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
     const reason = `${selectedReason}\n\n${details}`.trim();
     if (!(await sendReport({ ...route.params, reason })).error) {
       closeSheet(() => {
-        navigation.goBack();
+        closeRoute();
         showToast({ message: 'Report sent. Thank you.' });
       });
     }
@@ -44,7 +46,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
       ref={sheetRef}
       title={title}
       subtitle="Only the Holt team sees your report."
-      onClose={() => navigation.goBack()}
+      onClose={closeRoute}
       footer={
         <>
           {error && <Banner tone="danger" message={getErrorMessage(error)} />}

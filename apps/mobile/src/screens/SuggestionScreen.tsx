@@ -9,6 +9,7 @@ import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import { useSheet } from '../design/useSheet';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseRoute } from '../navigation/useCloseRoute';
 import { getCardTitle } from '../records/labels';
 import {
   buildSuggestionAccept,
@@ -27,6 +28,7 @@ const STATE_NOTICES = {
 
 export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'>) {
   const { boardId, suggestionId } = route.params;
+  const closeRoute = useCloseRoute();
   const styles = useStyles();
   const { sheetRef, closeSheet } = useSheet();
   const applyEdit = useApplyEdit(boardId);
@@ -38,7 +40,7 @@ export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'
 
   if (suggestion === undefined || anchor === undefined) {
     return (
-      <RouteSheet title="Suggestion" onClose={navigation.goBack}>
+      <RouteSheet title="Suggestion" onClose={closeRoute}>
         <Text color="textMuted">This suggestion is no longer on the board.</Text>
       </RouteSheet>
     );
@@ -48,7 +50,7 @@ export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'
     // The canvas animates the outcome, so the sheet leaves first.
     closeSheet(() => {
       if (applyEdit([operation])) {
-        navigation.goBack();
+        closeRoute();
       }
     });
   }
@@ -81,7 +83,7 @@ export function SuggestionScreen({ route, navigation }: ScreenProps<'Suggestion'
       subtitle={`On “${getCardTitle(anchor)}”`}
       leading={<AssistantAvatar expression="sceptical" size={56} />}
       footer={footer}
-      onClose={navigation.goBack}
+      onClose={closeRoute}
     >
       <View style={styles.card}>
         <Text variant="title" selectable>
