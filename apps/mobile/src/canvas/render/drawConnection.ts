@@ -21,7 +21,7 @@ export interface ConnectionContent {
 }
 
 export const CONNECTION_WIDTHS: Record<DetailLevel, number> = { full: 1.6, title: 3 };
-export const MAX_CONNECTION_LABEL_WIDTH = 156;
+const MAX_CONNECTION_LABEL_WIDTH = 156;
 const LABEL_PADDING = { x: 8, y: 3 };
 /** Covers any label that is centred on the origin. */
 export const LABEL_BOUNDS = createCenteredRect(ORIGIN, {
