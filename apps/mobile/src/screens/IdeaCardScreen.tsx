@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
-import { finishBlankCard } from '../canvas/placement/blankCards';
+import { finishBlankCard, untrackBlankCard } from '../canvas/placement/blankCards';
 import { CardSheet } from '../cards/CardSheet';
 import { Button } from '../design/Button';
 import { RouteSheet } from '../design/RouteSheet';
@@ -31,13 +32,26 @@ export function IdeaCardScreen({ route }: ScreenProps<'IdeaCard'>) {
 
   useEffect(() => {
     if (!isNew) {
+      dispatch(untrackBlankCard(boardId, cardId));
       return;
     }
     // Deferred, because React runs this cleanup before the inputs commit their text in theirs.
     return () => void Promise.resolve().then(() => dispatch(finishBlankCard(boardId, cardId)));
   }, [dispatch, boardId, cardId, isNew]);
 
-  if (records && card) {
+  // The screen below explains a missing board. iOS cannot remove a modal that another one covers.
+  const shouldClose = useIsFocused() && !records;
+  const closeOnBoardRemoval = useEffectEvent(closeRoute);
+  useEffect(() => {
+    if (shouldClose) {
+      closeOnBoardRemoval();
+    }
+  }, [shouldClose]);
+
+  if (!records) {
+    return null;
+  }
+  if (card) {
     return (
       <CardSheet key={cardId} records={records} card={card} isNew={isNew} onClose={closeRoute} />
     );
@@ -58,9 +72,7 @@ export function IdeaCardScreen({ route }: ScreenProps<'IdeaCard'>) {
       }
       onClose={closeRoute}
     >
-      <Text color="textMuted">
-        {records ? 'Someone deleted it from the board.' : 'Its board is no longer available.'}
-      </Text>
+      <Text color="textMuted">Someone deleted it from the board.</Text>
     </RouteSheet>
   );
 }

@@ -33,10 +33,17 @@ async function killAppWithBlankAnswer() {
     await renderApp({ account, services: restartedServices });
     await pressButton(/^Coffee bike/);
   }
+  /** Resolves once the app has decided what happens to the card, and has synced the result. */
+  async function waitForCleanup() {
+    const { entries } = restartedServices.keyValueStorage;
+    const getTrackedCards = () => [...entries].find(([key]) => key.includes('blankCards/'))?.[1];
+    await waitFor(() => expect(getTrackedCards()).toBe('[]'));
+    await screen.findByText('Saved');
+  }
   const answerId: string = (await listCards()).find(
     ({ id }: { id: string }) => id !== questionId
   ).id;
-  return { account, boardId, questionId, answerId, listCards, reopenBoard };
+  return { account, boardId, questionId, answerId, listCards, reopenBoard, waitForCleanup };
 }
 
 it('discards a card that was empty when the app was killed, and reopens its question', async () => {
@@ -55,14 +62,28 @@ it('discards a card that was empty when the app was killed, and reopens its ques
 });
 
 it('keeps such a card if someone has written in it since', async () => {
-  const { account, boardId, answerId, listCards, reopenBoard } = await killAppWithBlankAnswer();
+  const { account, boardId, answerId, listCards, reopenBoard, waitForCleanup } =
+    await killAppWithBlankAnswer();
   await account.applyOperations(boardId, [
     { type: 'card:upsert', recordId: answerId, fields: { title: 'The council' } },
   ]);
 
   await reopenBoard();
   await screen.findByLabelText(/^Idea: The council/);
-  await screen.findByText('Saved');
+  await waitForCleanup();
+
+  expect(await listCards()).toContainEqual(
+    expect.objectContaining({ id: answerId, deletedAt: null })
+  );
+});
+
+it('keeps such a card on a shared board, where another member may be typing in it', async () => {
+  const { account, boardId, answerId, listCards, reopenBoard, waitForCleanup } =
+    await killAppWithBlankAnswer();
+  await account.addMember(boardId, await TestAccount.create(), 'editor');
+
+  await reopenBoard();
+  await waitForCleanup();
 
   expect(await listCards()).toContainEqual(
     expect.objectContaining({ id: answerId, deletedAt: null })

@@ -1,9 +1,9 @@
 import { buildCardUpdate } from '../../records/operations/cardOperations';
-import { selectCard } from '../../records/selectors';
+import { selectCard, selectMembers } from '../../records/selectors';
 import { savePreference, selectPreference, type Preference } from '../../state/preferences';
 import type { AppThunk } from '../../state/store';
 import { applyEdit, discardEmptyCard } from '../../sync/edits';
-import { flushBoard } from '../../sync/openBoard';
+import { flushBoard, reloadBoard } from '../../sync/openBoard';
 
 /** A card that was added without text, and whose sheet has not closed yet. */
 export interface BlankCard {
@@ -24,33 +24,53 @@ export function trackBlankCard(boardId: string, blankCard: BlankCard): AppThunk 
   };
 }
 
-/** Stops tracking the card, and deletes it if it is still empty. */
-export function finishBlankCard(boardId: string, cardId: string): AppThunk {
+/** A card that the user opens again is in use, and is no longer discarded. */
+export function untrackBlankCard(boardId: string, cardId: string): AppThunk {
   return (dispatch, getState) => {
-    dispatch(discardEmptyCard(boardId, cardId));
     const preference = getBlankCardsPreference(boardId);
-    const otherCards = selectPreference(getState(), preference).filter(
-      blankCard => blankCard.cardId !== cardId
-    );
-    dispatch(savePreference(preference, otherCards));
+    const blankCards = selectPreference(getState(), preference);
+    const otherCards = blankCards.filter(blankCard => blankCard.cardId !== cardId);
+    if (otherCards.length < blankCards.length) dispatch(savePreference(preference, otherCards));
   };
 }
 
-/** Deletes the cards that were still empty when the app was killed, and reopens their questions. */
+/** Stops tracking the card, and deletes it if it is still empty. */
+export function finishBlankCard(boardId: string, cardId: string): AppThunk {
+  return dispatch => {
+    dispatch(discardEmptyCard(boardId, cardId));
+    dispatch(untrackBlankCard(boardId, cardId));
+  };
+}
+
+/** After a restart no undo history exists, from which `discardEmptyCard` would revert the question. */
+function discardAbandonedCard(boardId: string, { cardId, questionCardId }: BlankCard): AppThunk {
+  return (dispatch, getState) => {
+    const getCard = (id: string) => selectCard(getState(), boardId, id);
+    if (!getCard(cardId)) return;
+    dispatch(discardEmptyCard(boardId, cardId));
+    if (!getCard(cardId) && questionCardId && getCard(questionCardId)?.status === 'decided') {
+      dispatch(applyEdit(boardId, [buildCardUpdate(questionCardId, { status: 'open' })]));
+    }
+  };
+}
+
+/**
+ * Deletes the cards that were still empty when the app was killed, and reopens their questions.
+ * Keeps them for good if the board is shared, since text that another member is typing does not
+ * sync until blur, or if the server's copy of the board cannot be read.
+ */
 export function discardAbandonedCards(boardId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const blankCards = selectPreference(getState(), getBlankCardsPreference(boardId));
-    // Another member may have written in a card since, which only a sync can show.
-    if (blankCards.length === 0 || !(await dispatch(flushBoard(boardId)))) return;
-    const getCard = (cardId: string) => selectCard(getState(), boardId, cardId);
+    const listBlankCards = () => selectPreference(getState(), getBlankCardsPreference(boardId));
+    const abandonedCards = listBlankCards();
+    if (abandonedCards.length === 0) return;
+    await dispatch(reloadBoard(boardId));
+    const isSynced = await dispatch(flushBoard(boardId));
+    const canDiscard = isSynced && selectMembers(getState(), boardId).length === 1;
 
-    for (const { cardId, questionCardId } of blankCards) {
-      const wasOnBoard = getCard(cardId) !== undefined;
-      dispatch(finishBlankCard(boardId, cardId));
-      const isDiscarded = wasOnBoard && !getCard(cardId);
-      if (isDiscarded && questionCardId && getCard(questionCardId)?.status === 'decided') {
-        dispatch(applyEdit(boardId, [buildCardUpdate(questionCardId, { status: 'open' })]));
-      }
+    for (const blankCard of abandonedCards.filter(card => listBlankCards().includes(card))) {
+      if (canDiscard) dispatch(discardAbandonedCard(boardId, blankCard));
+      dispatch(untrackBlankCard(boardId, blankCard.cardId));
     }
   };
 }
