@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../api/generated/limits';
 import { Button } from '../design/Button';
+import { ConfirmSheet } from '../design/ConfirmSheet';
 import { IconButton } from '../design/IconButton';
 import { Text } from '../design/Text';
 import { createThemedStyles } from '../design/theme';
@@ -33,6 +35,7 @@ export function ConflictingValuePanel({
   const styles = useStyles();
   const applyEdit = useApplyEdit(records.board.id);
   const userId = useAppSelector(selectUserId);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { id, field, value, at } = conflictingValue;
   const combinedNotes = `${currentNotes}\n\n${value}`;
   const canKeepBoth =
@@ -65,7 +68,7 @@ export function ConflictingValuePanel({
           label="Discard this version"
           color="warning"
           style={styles.discard}
-          onPress={() => applyEdit([buildConflictingValueDelete(id)])}
+          onPress={() => setIsConfirmingDiscard(true)}
         />
       </View>
       <Text selectable>{value || '(empty)'}</Text>
@@ -85,6 +88,15 @@ export function ConflictingValuePanel({
           />
         )}
       </View>
+      <ConfirmSheet
+        isOpen={isConfirmingDiscard}
+        title="Discard this version?"
+        message="It’s removed for everyone on the board, and can’t be brought back."
+        confirmLabel="Discard"
+        isDestructive
+        onConfirm={() => applyEdit([buildConflictingValueDelete(id)])}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
     </View>
   );
 }

@@ -29,7 +29,7 @@ async function openCard(fields: Record<string, unknown> = {}) {
         expect.objectContaining(expected)
       )
     );
-  return { boardId, cardId, editor, expectSavedRecord };
+  return { boardId, cardId, owner, editor, expectSavedRecord };
 }
 
 it('answers a question with a connected idea, and marks it decided', async () => {
@@ -70,7 +70,7 @@ it('connects the card to one that is then chosen on the canvas', async () => {
   expect(await screen.findByRole('button', { name: 'Connections, 2' })).toBeOnTheScreen();
 });
 
-it('keeps both versions of notes that two people wrote at once', async () => {
+async function openCardWithConflictingNotes() {
   const { boardId, cardId, editor, expectSavedRecord } = await openCard();
   await typeText('Notes', 'Apply by April');
   await editor.applyOperations(boardId, [
@@ -81,10 +81,34 @@ it('keeps both versions of notes that two people wrote at once', async () => {
     },
   ]);
   fireEvent(screen.getByLabelText('Notes'), 'blur');
+  return { cardId, expectSavedRecord };
+}
+
+it('asks before discarding another version, which cannot be undone', async () => {
+  const { cardId, expectSavedRecord } = await openCardWithConflictingNotes();
+
+  await pressButton('Discard this version');
+  await screen.findByText('Discard this version?');
+  await pressButton('Discard');
+
+  await expectSavedRecord('conflictingValues', { cardId, deletedAt: expect.any(String) });
+});
+
+it('keeps both versions of notes that two people wrote at once', async () => {
+  const { cardId, expectSavedRecord } = await openCardWithConflictingNotes();
 
   await pressButton('Keep both');
 
   await expectSavedRecord('cards', { id: cardId, notes: 'Apply by May\n\nApply by April' });
+});
+
+it('closes the card when its board is deleted', async () => {
+  const { owner, boardId } = await openCard();
+
+  await owner.api.delete(`/boards/${boardId}`);
+
+  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  expect(await screen.findByText(/no longer shared with you/)).toBeOnTheScreen();
 });
 
 it('closes the card, and not a route that has opened above it', async () => {
