@@ -32,6 +32,15 @@ test('showing a filter’s cards brings them all into view', async ({ page }) =>
   await expect(getCard(page, 'Insurance')).toBeInViewport();
 });
 
+test('a search that the filter leaves empty offers to search all cards', async ({ page }) => {
+  await page.getByRole('checkbox', { name: '#legal' }).tap();
+  await page.getByRole('textbox', { name: 'Search this board' }).fill('Market');
+
+  await getButton(page, 'Search all cards').tap();
+
+  await expect(page.getByRole('button', { name: /^Market/ })).toBeVisible();
+});
+
 test('a filter stays on the board until it is cleared', async ({ page }) => {
   await page.getByRole('checkbox', { name: '#mornings' }).tap();
   await getButton(page, 'Show 1 card').tap();

@@ -23,7 +23,8 @@ test('outline, search and export', async ({ openDevice }) => {
   await captureScreen(page, 'search-results');
   await page.getByRole('textbox').fill('zeppelin');
   await captureScreen(page, 'search-no-results');
-  await getButton(page, 'Back').tap();
+  await page.getByRole('textbox').clear();
+  await getButton(page, 'Show 3 cards').tap();
   await captureScreen(page, 'canvas-filtered');
 
   await chooseMenuItem(page, 'Export');

@@ -2,11 +2,13 @@ import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import {
+  clearCardFilter,
   EMPTY_FILTER,
   isFilterActive,
   matchesFilter,
   type CardFilter,
 } from '../canvas/filterSlice';
+import { Button } from '../design/Button';
 import { EmptyState } from '../design/EmptyState';
 import { PanelItem } from '../design/Panel';
 import { ScreenList } from '../design/ScreenList';
@@ -14,6 +16,7 @@ import { LiveText } from '../design/LiveText';
 import { spacing } from '../design/tokens';
 import { formatCount } from '../design/unicode';
 import type { BoardRecords } from '../records/types';
+import { useAppDispatch } from '../state/hooks';
 import { buildSearchIndex, searchCards, type SearchResult } from './searchCards';
 import { SearchResultRow } from './SearchResultRow';
 import { getSearchTerms } from './searchText';
@@ -31,6 +34,8 @@ export function SearchResults({
   filter = EMPTY_FILTER,
   onSelectCard,
 }: SearchResultsProps) {
+  const dispatch = useAppDispatch();
+  const hasFilter = isFilterActive(filter);
   const deferredQuery = useDeferredValue(query);
   const terms = getSearchTerms(deferredQuery);
   const searchIndex = useMemo(() => buildSearchIndex(records), [records]);
@@ -58,7 +63,7 @@ export function SearchResults({
       ListHeaderComponent={
         results.length > 0 ? (
           <LiveText variant="small" color="textMuted" style={styles.count}>
-            {formatCount(results.length, 'card')}
+            {`${formatCount(results.length, 'card')}${hasFilter ? ' · a filter is on' : ''}`}
           </LiveText>
         ) : null
       }
@@ -67,11 +72,19 @@ export function SearchResults({
           expression="thinking"
           title="Nothing matches"
           message={
-            isFilterActive(filter)
+            hasFilter
               ? 'A filter is on. Clear it, or try other words.'
               : 'Try fewer words, or other ones.'
           }
-        />
+        >
+          {hasFilter && (
+            <Button
+              label="Search all cards"
+              variant="secondary"
+              onPress={() => dispatch(clearCardFilter(records.board.id))}
+            />
+          )}
+        </EmptyState>
       }
     />
   );
