@@ -11,11 +11,13 @@ import { useIsOnline } from '../sync/hooks';
 
 interface AskButtonProps {
   hasLabel: boolean;
+  /** Beside the toolbar, the offline notice fits on one line only in a smaller size. */
+  isBesideToolbar: boolean;
   onPress: () => void;
 }
 
 /** Offline it still opens the chat, where earlier answers can be read. */
-export function AskButton({ hasLabel, onPress }: AskButtonProps) {
+export function AskButton({ hasLabel, isBesideToolbar, onPress }: AskButtonProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const label = isOnline ? 'Ask' : OFFLINE_NOTICE;
@@ -30,7 +32,7 @@ export function AskButton({ hasLabel, onPress }: AskButtonProps) {
       <AssistantAvatar expression={isOnline ? 'curious' : 'asleep'} size={38} />
       {hasLabel && (
         <Text
-          variant="smallStrong"
+          variant={isBesideToolbar && !isOnline ? 'captionMedium' : 'smallStrong'}
           color={isOnline ? 'text' : 'textMuted'}
           numberOfLines={2}
           maxFontSizeMultiplier={barMaxFontScale}

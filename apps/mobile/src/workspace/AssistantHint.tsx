@@ -41,7 +41,6 @@ export function AssistantHint({ hint }: AssistantHintProps) {
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     bubble: {
-      minWidth: 240,
       maxWidth: 280,
       flexShrink: 1,
       flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AskPanel } from '../assistant/AskPanel';
 import { BoardCanvas } from '../canvas/BoardCanvas';
+import { isFilterActive, selectCardFilter } from '../canvas/filterSlice';
 import { useForceLayout } from '../canvas/forceLayout/useForceLayout';
 import type { Rect } from '../canvas/geometry';
 import { BlankSheet } from '../canvas/overlays/BlankSheet';
@@ -17,6 +18,7 @@ import { useCanvasSession } from '../canvas/useCanvasSession';
 import { DecisionLogPanel } from '../decisions/DecisionLogPanel';
 import { createThemedStyles } from '../design/theme';
 import { spacing } from '../design/tokens';
+import { useIsNarrow } from '../design/useIsNarrow';
 import { useIsTablet } from '../design/useIsTablet';
 import type { RootStackParamList } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -60,11 +62,13 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const [requestedPanel, setRequestedPanel] = useState<SidePanelRoute | null>(null);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const sidePanel = isTablet ? requestedPanel : null;
-  const layout = useWorkspaceLayout(sidePanel !== null);
+  const hasFilter = useAppSelector(state => isFilterActive(selectCardFilter(state, boardId)));
+  const layout = useWorkspaceLayout(sidePanel !== null, hasFilter);
   const session = useCanvasSession(boardId, layout.viewport, useThumbnailSource(boardId));
   const canEdit = useAppSelector(state => selectCanEdit(state, boardId));
   const hasTool = useAppSelector(state => selectEditorState(state, boardId).tool !== 'select');
@@ -121,7 +125,7 @@ export function BoardWorkspace({ params }: BoardWorkspaceProps) {
             />
             <View style={[styles.chips, layout.isWide && styles.wideChips]}>
               <FilterChip boardId={boardId} />
-              <RecentChangesChip boardId={boardId} />
+              {!isNarrow && <RecentChangesChip boardId={boardId} />}
               {!isBlank && <BackToContentButton session={session} />}
             </View>
           </View>

@@ -55,15 +55,21 @@ export function BottomControls(props: BottomControlsProps) {
   const isToolActive = tool !== 'select' || isSelecting;
   useToolExitOnBack(boardId, isToolActive);
   const isDrawing = tool === 'pen' || tool === 'eraser';
+  const isLandscapePhone = useIsShort() && isWide;
   // On a phone in landscape, two stacked bars would cover a third of the drawing area.
-  const hasBarsInRow = useIsShort() && isWide && isDrawing;
+  const hasBarsInRow = isLandscapePhone && isDrawing;
   const hasCornerControls = isWide ? !hasBarsInRow : !isToolActive && !isBlank;
 
   return (
     <View style={styles.container}>
-      {isToolActive && <ToolHint boardId={boardId} selectedCount={selectedCount} />}
+      {isToolActive && (
+        <View style={[styles.hintRow, isLandscapePhone && styles.sideHintRow]}>
+          <ToolHint boardId={boardId} selectedCount={selectedCount} />
+        </View>
+      )}
       {hasCornerControls && (
         <CornerControls
+          boardId={boardId}
           session={session}
           canEdit={canEdit}
           isToolActive={isToolActive}
@@ -84,6 +90,9 @@ export function BottomControls(props: BottomControlsProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, pointerEvents: 'box-none' },
+  hintRow: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  // A fitted board is centred, so a wide canvas has free space at its sides.
+  sideHintRow: { justifyContent: 'flex-start' },
   bars: {
     width: '100%',
     maxWidth: MAX_TOOLBAR_WIDTH,

@@ -4,11 +4,15 @@ import type { CanvasSession } from '../canvas/CanvasSession';
 import { ZoomButton } from '../canvas/overlays/CameraButtons';
 import { useFirstUseHint } from '../canvas/overlays/useFirstUseHint';
 import { spacing } from '../design/tokens';
+import { useIsNarrow } from '../design/useIsNarrow';
+import { RecentChangesChip } from '../recentChanges/RecentChangesChip';
+import { useChangedCardCount } from '../recentChanges/useChangedCardCount';
 import { AskButton } from './AskButton';
 import { AssistantHint } from './AssistantHint';
 import { MAX_TOOLBAR_WIDTH } from './useWorkspaceLayout';
 
 interface CornerControlsProps {
+  boardId: string;
   session: CanvasSession;
   canEdit: boolean;
   isToolActive: boolean;
@@ -17,10 +21,15 @@ interface CornerControlsProps {
   onAsk: () => void;
 }
 
-/** The zoom figure and the Ask button. A first-use hint shares their row, so it covers no card. */
+/**
+ * The zoom figure and the Ask button. A first-use hint, or a narrow phone's recent changes chip,
+ * shares their row so that it covers no card.
+ */
 export function CornerControls(props: CornerControlsProps) {
-  const { session, canEdit, isToolActive, isWide, onAsk } = props;
-  const hint = useFirstUseHint(session, canEdit && !isToolActive);
+  const { boardId, session, canEdit, isToolActive, isWide, onAsk } = props;
+  const isNarrow = useIsNarrow();
+  const hasChip = useChangedCardCount(boardId) > 0 && isNarrow;
+  const hint = useFirstUseHint(session, canEdit && !isToolActive && !hasChip);
   return (
     <View style={[styles.row, isWide && styles.wideRow]}>
       {(isWide || !hint) && (
@@ -31,7 +40,10 @@ export function CornerControls(props: CornerControlsProps) {
       {isWide && <View style={styles.toolbarSpace} />}
       <View style={[styles.corner, styles.endCorner, isWide && styles.wideEndCorner]}>
         {hint && <AssistantHint hint={hint} />}
-        {canEdit && <AskButton hasLabel={!hint} onPress={onAsk} />}
+        {hasChip && <RecentChangesChip boardId={boardId} isCompact />}
+        {canEdit && (
+          <AskButton hasLabel={!hint && !hasChip} isBesideToolbar={isWide} onPress={onAsk} />
+        )}
       </View>
     </View>
   );

@@ -20,7 +20,7 @@ export interface WorkspaceLayout {
   padding: Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number>;
 }
 
-export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
+export function useWorkspaceLayout(hasSidePanel: boolean, hasFilterChip = false): WorkspaceLayout {
   const { width: windowWidth, height } = useSafeAreaFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const fontScale = useFontScale();
@@ -35,7 +35,8 @@ export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
       paddingLeft: left + sidePadding,
       paddingRight: (hasSidePanel ? 0 : right) + sidePadding,
     };
-    const y = padding.paddingTop + PANEL_HEIGHT + spacing.sm;
+    const chipRowHeight = hasFilterChip && !isWide ? minTouchTarget : 0;
+    const y = padding.paddingTop + PANEL_HEIGHT + spacing.sm + chipRowHeight;
     const cornerRowHeight = isWide ? 0 : minTouchTarget + spacing.sm;
     const controlsHeight = PANEL_HEIGHT + spacing.sm + cornerRowHeight;
     const contentArea = {
@@ -45,5 +46,5 @@ export function useWorkspaceLayout(hasSidePanel: boolean): WorkspaceLayout {
       height: height - y - padding.paddingBottom - controlsHeight,
     };
     return { viewport: { width, height, contentArea, fontScale }, isWide, padding };
-  }, [windowWidth, height, top, bottom, left, right, hasSidePanel, fontScale]);
+  }, [windowWidth, height, top, bottom, left, right, hasSidePanel, hasFilterChip, fontScale]);
 }

@@ -36,7 +36,6 @@ export function Hint({ message, action }: HintProps) {
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     hint: {
-      alignSelf: 'center',
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
