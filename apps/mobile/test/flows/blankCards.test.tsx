@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCard, TestAccount } from '../../../../scripts/testAccount';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -29,16 +29,17 @@ async function killAppWithBlankAnswer() {
   services.network.setConnected(false);
   screen.unmount();
 
-  async function reopenBoard() {
+  async function reopenBoard({ isOnline = true } = {}) {
     await renderApp({ account, services: restartedServices });
+    act(() => restartedServices.network.setConnected(isOnline));
     await pressButton(/^Coffee bike/);
   }
   /** Resolves once the app has decided what happens to the card, and has synced the result. */
-  async function waitForCleanup() {
+  async function waitForCleanup(syncStatus = 'Saved') {
     const { entries } = restartedServices.keyValueStorage;
     const getTrackedCards = () => [...entries].find(([key]) => key.includes('blankCards/'))?.[1];
     await waitFor(() => expect(getTrackedCards()).toBe('[]'));
-    await screen.findByText('Saved');
+    await screen.findByText(syncStatus);
   }
   const answerId: string = (await listCards()).find(
     ({ id }: { id: string }) => id !== questionId
@@ -88,4 +89,13 @@ it('keeps such a card on a shared board, where another member may be typing in i
   expect(await listCards()).toContainEqual(
     expect.objectContaining({ id: answerId, deletedAt: null })
   );
+});
+
+it('keeps such a card on a board that opens offline', async () => {
+  const { reopenBoard, waitForCleanup } = await killAppWithBlankAnswer();
+
+  await reopenBoard({ isOnline: false });
+  await waitForCleanup('Offline');
+
+  expect(await screen.findByLabelText(/^Idea: /)).toBeOnTheScreen();
 });
