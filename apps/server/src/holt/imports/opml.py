@@ -33,7 +33,9 @@ def _parse_xml(text: str) -> Element:
             "This file declares XML entities, which Holt never expands."
         ) from error
     except ParseError as error:
-        raise ImportRefusedError(f"This isn’t valid OPML: {error}.") from error
+        raise ImportRefusedError(
+            f"This isn’t valid OPML: it is damaged or cut off at line {error.position[0]}."
+        ) from error
     return root
 
 
