@@ -7,6 +7,11 @@ import { timings } from './motion';
 
 const closedIndex = -1;
 
+/** An exit that delays the user's action is the shorter one. */
+function getExitTiming(onClosed: (() => void) | undefined) {
+  return onClosed ? timings.fast : timings.base;
+}
+
 /** Runs the exit of the `BottomSheet` that has `bottomSheetRef` and `handleAnimate`. */
 export function useSheetExit(onClose: () => void) {
   const bottomSheetRef = useRef<BottomSheet>(null);
@@ -30,7 +35,8 @@ export function useSheetExit(onClose: () => void) {
       return;
     }
     // The library reports no close when it is dismissed before its first layout, so a timer does.
-    const timer = setTimeout(() => finishClosing(), isMotionReduced ? 0 : timings.base.duration);
+    const durationMs = isMotionReduced ? 0 : getExitTiming(onClosedRef.current).duration;
+    const timer = setTimeout(() => finishClosing(), durationMs);
     return () => clearTimeout(timer);
   }, [phase, isMotionReduced]);
 
@@ -39,7 +45,7 @@ export function useSheetExit(onClose: () => void) {
     Keyboard.dismiss();
     // `onAnimate` comes from the UI thread. After a 0 ms timer it would start a second exit.
     if (!isMotionReduced) {
-      bottomSheetRef.current?.close(timings.base);
+      bottomSheetRef.current?.close(getExitTiming(onClosedRef.current));
     }
     setPhase('closing');
   }
