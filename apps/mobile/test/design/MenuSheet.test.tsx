@@ -16,14 +16,14 @@ beforeEach(() => jest.useFakeTimers());
 
 it('stays mounted during its exit animation', () => {
   const { calls } = chooseItem();
-  act(() => jest.advanceTimersByTime(199));
+  act(() => jest.advanceTimersByTime(119));
 
   expect(calls).toEqual([]);
 });
 
 it('closes before it runs the chosen item', () => {
   const { calls } = chooseItem();
-  act(() => jest.advanceTimersByTime(200));
+  act(() => jest.advanceTimersByTime(120));
 
   expect(calls).toEqual(['onClose', 'onPress']);
 });
