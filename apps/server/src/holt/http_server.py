@@ -1,6 +1,7 @@
 import gc
 import signal
 import sys
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -19,6 +20,13 @@ THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
 # Net allocations between collections. At Python 3.11's default, 700, the tasks that wait on idle
 # sockets reach the oldest generation, and cause frequent full collections.
 GARBAGE_COLLECTION_THRESHOLD = 10_000
+
+
+class GracefulServer(uvicorn.Server):
+    """Uvicorn aborts its shutdown on a second SIGINT, which a parent sends by forwarding Ctrl-C."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
@@ -40,7 +48,7 @@ def create_http_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
-    return uvicorn.Server(config)
+    return GracefulServer(config)
 
 
 async def run_http_server(app: FastAPI, settings: Settings) -> None:
