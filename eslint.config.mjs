@@ -91,6 +91,16 @@ export default defineConfig(
         ].map(name => ({ name, message: MISSING_ON_HERMES })),
         { name: '__DEV__', message: 'Development behaviour belongs in an entry point under dev/.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          String.raw`JSXText[value=/\S|^ +$/]`,
+          'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+        ].map(child => ({
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ${child}`,
+          message: `Text must be inside <Text>. ${MISSING_ON_HERMES}`,
+        })),
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Intl', property: 'Segmenter', message: MISSING_ON_HERMES },

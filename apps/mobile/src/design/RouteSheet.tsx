@@ -101,7 +101,6 @@ export function RouteSheet({
 
   return (
     <>
-      {' '}
       <BottomSheet
         ref={bottomSheetRef}
         accessible={false}
